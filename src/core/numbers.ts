@@ -1,0 +1,21 @@
+/** Shown where there is no number: before a first reading, or after a division by zero. */
+export const NO_VALUE = '—';
+
+export function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.min(max, Math.max(min, value));
+}
+
+/** How many decimals `value` has when written in full. */
+export function decimalsOf(value: number): number {
+  const [digits = '', exponent = '0'] = Math.abs(value).toExponential().split('e');
+  return Math.max(0, digits.replace('.', '').length - 1 - Number(exponent));
+}
+
+/** Plain decimals, in full unless rounded to `decimals`: no trailing zeros, exponent or `-0`. */
+export function plainDecimal(value: number, decimals = decimalsOf(value)): string {
+  // Past these sizes no device means the digits, and toFixed no longer gives them.
+  if (decimals > 20 || Math.abs(value) >= 1e21) return String(Number(value.toPrecision(15)));
+  const rounded = Number(value.toFixed(decimals));
+  return rounded === 0 ? '0' : rounded.toFixed(decimalsOf(rounded));
+}
