@@ -1,0 +1,136 @@
+import {
+  CONNECT_TIMEOUT_MS,
+  type PairedDevice,
+  type SerialLink,
+} from '../src/core/device/SerialLink';
+import { Emitter, type Unsubscribe } from '../src/core/Emitter';
+
+export const DEMO_ROVER: PairedDevice = { name: 'Demo rover', address: '98:D3:31:F5:2A:07' };
+export const LOOPBACK: PairedDevice = { name: 'Loopback', address: '98:D3:31:F5:2A:08' };
+
+export type ConnectMode = 'accept' | 'refuse' | 'hang';
+export type WriteMode = 'deliver' | 'stall' | 'vanish' | 'reject';
+
+/** What is wired to the far side of a module. */
+export interface Peripheral {
+  receive(text: string): void;
+  onOutput(listener: (chunk: string) => void): Unsubscribe;
+}
+
+interface Pending {
+  resolve: () => void;
+  reject: (error: Error) => void;
+}
+
+const LOG_LIMIT = 20_000;
+
+function record<Entry>(log: Entry[], entry: Entry) {
+  if (log.push(entry) > LOG_LIMIT) log.splice(0, LOG_LIMIT / 2);
+}
+
+/** A serial link whose far end, and whose faults, are in the hands of a test or the bench. */
+export class FakeSerialLink implements SerialLink {
+  paired = [DEMO_ROVER, LOOPBACK];
+  connectMode: ConnectMode = 'accept';
+  /** How long a module takes to accept or refuse. */
+  connectMs = 100;
+  connectAttempts: number[] = [];
+  /** What reached the module. */
+  writes: { at: number; text: string }[] = [];
+
+  private mode: WriteMode = 'deliver';
+  private socket: { peripheral?: Peripheral; detach?: Unsubscribe } | null = null;
+  private abandonAttempt: (() => void) | null = null;
+  private readonly stalled: (Pending & { text: string })[] = [];
+  private readonly data = new Emitter<string>();
+  private readonly loss = new Emitter<string>();
+
+  readonly onData = this.data.subscribe;
+  readonly onDisconnect = this.loss.subscribe;
+
+  /** `rover` answers as "Demo rover". Every other device says only what is pushed. */
+  constructor(private readonly rover?: Peripheral) {}
+
+  get connected(): boolean {
+    return this.socket !== null;
+  }
+
+  get listenerCount(): number {
+    return this.data.listenerCount + this.loss.listenerCount;
+  }
+
+  get writeMode(): WriteMode {
+    return this.mode;
+  }
+
+  /** Writes that were stalled meet the new mode. */
+  set writeMode(mode: WriteMode) {
+    this.mode = mode;
+    for (const { text, resolve, reject } of this.stalled.splice(0)) {
+      this.write(text).then(resolve, reject);
+    }
+  }
+
+  listPaired(): Promise<PairedDevice[]> {
+    return Promise.resolve([...this.paired]);
+  }
+
+  connect(address: string): Promise<void> {
+    this.close();
+    record(this.connectAttempts, performance.now());
+    const mode = this.connectMode;
+    return new Promise((resolve, reject) => {
+      const answer = () => {
+        this.abandonAttempt = null;
+        if (mode === 'hang') return reject(new Error('The module did not answer within 10 s.'));
+        if (mode === 'refuse') return reject(new Error('The module refused the connection.'));
+        const peripheral = address === DEMO_ROVER.address ? this.rover : undefined;
+        this.socket = { peripheral, detach: peripheral?.onOutput((chunk) => this.push(chunk)) };
+        resolve();
+      };
+      const timer = setTimeout(answer, mode === 'hang' ? CONNECT_TIMEOUT_MS : this.connectMs);
+      this.abandonAttempt = () => {
+        clearTimeout(timer);
+        reject(new Error('Connecting was cancelled.'));
+      };
+    });
+  }
+
+  write(text: string): Promise<void> {
+    return new Promise((resolve, reject) => {
+      if (!this.socket) return reject(new Error('Not connected.'));
+      if (this.mode === 'reject') return reject(new Error('The message could not be sent.'));
+      if (this.mode === 'stall') return void this.stalled.push({ text, resolve, reject });
+      if (this.mode === 'deliver') {
+        record(this.writes, { at: performance.now(), text });
+        this.socket.peripheral?.receive(text);
+      }
+      resolve();
+    });
+  }
+
+  disconnect(): Promise<void> {
+    this.close();
+    return Promise.resolve();
+  }
+
+  /** The module sends `chunk`. With no open socket, nobody hears it. */
+  push(chunk: string): void {
+    if (this.socket) this.data.emit(chunk);
+  }
+
+  /** The open link is lost. */
+  drop(reason = 'The connection was lost.'): void {
+    if (!this.socket) return;
+    this.close();
+    this.loss.emit(reason);
+  }
+
+  private close(): void {
+    this.abandonAttempt?.();
+    this.abandonAttempt = null;
+    this.socket?.detach?.();
+    this.socket = null;
+    for (const { reject } of this.stalled.splice(0)) reject(new Error('The socket was closed.'));
+  }
+}
