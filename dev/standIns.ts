@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
-import type { Services } from '../src/core/device/Services';
 import { browserFiles } from './browserFiles';
+import { DemoRover } from './demo/DemoRover';
 import { FakeBluetooth } from './FakeBluetooth';
 import { FakeDisplay } from './FakeDisplay';
 import { FakeLifecycle } from './FakeLifecycle';
@@ -10,7 +10,8 @@ import { FakeSerialLink } from './FakeSerialLink';
 import { FakeTiltSensor } from './FakeTiltSensor';
 import { FaultyStorage } from './FaultyStorage';
 
-const link = new FakeSerialLink();
+const rover = new DemoRover();
+const link = new FakeSerialLink(rover);
 const bluetooth = new FakeBluetooth();
 const display = new FakeDisplay();
 const lifecycle = new FakeLifecycle();
@@ -25,7 +26,7 @@ document.addEventListener('visibilitychange', () =>
 window.addEventListener('blur', () => lifecycle.set(false));
 window.addEventListener('focus', () => lifecycle.set(true));
 
-/** The device, as a browser page plays it. */
+/** The device, as a browser page plays it, and the rover at the far end of its link. */
 export const standIns = {
   link,
   bluetooth,
@@ -35,4 +36,5 @@ export const standIns = {
   storage: new FaultyStorage(AsyncStorage),
   files: browserFiles,
   newId: randomUUID,
-} satisfies Services;
+  rover,
+};
