@@ -62,7 +62,10 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [
-            { group: ['react*', '@react*', 'expo*', '@expo/*'], message: 'core is plain TypeScript.' },
+            {
+              group: ['react*', '@react*', 'expo*', '@expo/*'],
+              message: 'core is plain TypeScript.',
+            },
           ],
         },
       ],

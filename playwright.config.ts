@@ -20,5 +20,9 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: chromiumLaunchOptions(),
   },
-  webServer: { command: `sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${port}`, cwd: __dirname, port },
+  webServer: {
+    command: `sirv dev/dist --dev --quiet --host 127.0.0.1 --port ${port}`,
+    cwd: __dirname,
+    port,
+  },
 });

@@ -6,7 +6,8 @@ import { LIMITS } from './limits';
 // Each message completes a sentence that starts with the field's name, in a form or in a file.
 
 const expected = (what: string) => ({
-  error: ({ input }: { input?: unknown }) => (input === undefined ? 'is missing' : `must be ${what}`),
+  error: ({ input }: { input?: unknown }) =>
+    input === undefined ? 'is missing' : `must be ${what}`,
 });
 
 export const text = (maxLength: number) =>

@@ -79,7 +79,8 @@ const slider = item(
       const { min, max, step, value } = props;
       checkRange(props, context);
       if (step <= 0) refuse(context, ['step'], 'must be more than 0');
-      else if (step < LIMITS.smallestStep) refuse(context, ['step'], `must be at least ${smallestStep}`);
+      else if (step < LIMITS.smallestStep)
+        refuse(context, ['step'], `must be at least ${smallestStep}`);
       if (min >= max) return;
       if (step > spanOf(props)) refuse(context, ['step'], 'must be at most max − min');
       if (value < min || value > max) refuse(context, ['value'], 'must lie between min and max');
@@ -132,9 +133,11 @@ const plot = item(
         refuse(context, ['lineColors'], 'must hold one colour for each id');
       }
       listenIds.forEach((id, index) => {
-        if (listenIds.indexOf(id) < index) refuse(context, ['listenIds', index], 'is already in this plot');
+        if (listenIds.indexOf(id) < index)
+          refuse(context, ['listenIds', index], 'is already in this plot');
       });
-      if (yMin !== null && yMax !== null) checkRange({ min: yMin, max: yMax }, context, 'yMin', 'yMax');
+      if (yMin !== null && yMax !== null)
+        checkRange({ min: yMin, max: yMax }, context, 'yMin', 'yMax');
     }),
 );
 

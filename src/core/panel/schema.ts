@@ -7,10 +7,7 @@ import { LIMITS } from './limits';
 
 export const SCHEMA_VERSION = 1;
 
-export const nameSchema = field
-  .text(LIMITS.nameLength)
-  .trim()
-  .min(1, 'must not be empty');
+export const nameSchema = field.text(LIMITS.nameLength).trim().min(1, 'must not be empty');
 
 export const linkSettingsSchema = field.group({
   terminator: field.oneOf(['LF', 'CR', 'CRLF']),

@@ -1,0 +1,105 @@
+import { Alarms } from '../Alarms';
+import type { Services } from '../device/Services';
+import type { Unsubscribe } from '../Emitter';
+import { listenIdsOf } from '../panel/ids';
+import type { Panel } from '../panel/schema';
+import { Receiver } from '../protocol/Receiver';
+import { Sender } from '../protocol/Sender';
+import { Traffic } from '../protocol/Traffic';
+import { ReadingsStore } from '../readings/ReadingsStore';
+import { TiltDriver } from '../tilt/TiltDriver';
+import { Connection } from './Connection';
+
+type SessionServices = Pick<Services, 'link' | 'lifecycle' | 'tilt' | 'display'>;
+
+/**
+ * Wires the link to the open interface. There is one for the app's life, because an interface's last
+ * stops are still going out after its screen has closed.
+ */
+export class Session {
+  readonly readings = new ReadingsStore();
+  readonly traffic = new Traffic();
+  readonly receiver = new Receiver(this.readings, this.traffic);
+  readonly sender: Sender;
+  readonly connection: Connection;
+  readonly tilt: TiltDriver;
+
+  private readonly alarms = new Alarms();
+  private autoReconnect = false;
+  private appInFront = true;
+  private runInFront = false;
+
+  constructor(private readonly services: SessionServices) {
+    const { link } = services;
+    this.sender = new Sender(
+      {
+        write: (text, bytes) => {
+          this.traffic.recordWrite(text, bytes, performance.now());
+          return link.write(text);
+        },
+        onFailure: (reason) => this.connection.lose(reason),
+      },
+      this.alarms,
+    );
+    this.connection = new Connection(
+      link,
+      {
+        autoReconnect: () => this.autoReconnect,
+        onOpen: (address) => this.sender.linkOpened(address),
+        onLost: () => {
+          this.sender.linkLost();
+          this.receiver.linkEnded(performance.now());
+        },
+        beforeClose: () => {
+          const finished = this.sender.finish();
+          this.receiver.linkEnded(performance.now());
+          return finished;
+        },
+      },
+      this.alarms,
+    );
+    this.tilt = new TiltDriver(services, this.sender);
+  }
+
+  /** Listens to the device until the result is called. */
+  start(): Unsubscribe {
+    const { link, lifecycle } = this.services;
+    const subscriptions = [
+      link.onData((chunk) => {
+        const now = performance.now();
+        this.alarms.ringDue(now);
+        if (this.connection.receiving) this.receiver.push(chunk, now);
+      }),
+      link.onDisconnect((reason) => this.connection.lose(reason)),
+      lifecycle.onFrontChange((inFront) => {
+        this.appInFront = inFront;
+        this.setRunInFront(this.runInFront);
+        this.alarms.ringDue();
+      }),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  /** Takes on the interface that is open: at first, and after each edit. */
+  configure(panel: Panel): void {
+    const ids = panel.items.flatMap(listenIdsOf);
+    const plots = panel.items.filter(({ type }) => type === 'plot');
+    this.autoReconnect = panel.autoReconnect;
+    this.sender.configure(panel);
+    this.readings.listenFor(ids, plots.flatMap(listenIdsOf));
+    ids.forEach((id) => this.traffic.unheardIds.delete(id));
+  }
+
+  setRunInFront(inFront: boolean): void {
+    this.runInFront = inFront;
+    this.sender.setAttended(inFront && this.appInFront);
+  }
+
+  /** Leaves the interface: disconnects, and forgets its readings and traffic. */
+  close(): void {
+    this.connection.reset();
+    this.sender.forgetWritten();
+    this.readings.listenFor([], []);
+    this.traffic.reset();
+  }
+}

@@ -1,0 +1,78 @@
+import type { z } from 'zod';
+
+import type { PickedFile, SharedFile } from '../device/Files';
+import { safeFileName } from '../fileName';
+import { LIMITS } from './limits';
+import { type Panel, panelSchema, SCHEMA_VERSION } from './schema';
+
+export type ParsedPanel =
+  | { ok: true; panel: Panel }
+  | {
+      ok: false;
+      cause: string;
+      /** It may be sound, but a later release wrote it. */
+      newer?: boolean;
+      name?: string;
+    };
+
+const fieldOf = (value: unknown, key: PropertyKey): unknown =>
+  typeof value === 'object' && value !== null ? Reflect.get(value, key) : undefined;
+
+/** Such as "Item 3 (slider): min must be less than max". */
+function describe({ path, message }: z.core.$ZodIssue, data: unknown): string {
+  const [first, index, ...inItem] = path;
+  const name = (keys: PropertyKey[]) =>
+    keys.map((key) => (typeof key === 'number' ? `entry ${key + 1}` : String(key)));
+  if (first !== 'items' || typeof index !== 'number') return [...name(path), message].join(' ');
+  const typed = inItem.length > 0 && inItem[0] !== 'type';
+  const type = typed ? ` (${String(['items', index, 'type'].reduce(fieldOf, data))})` : '';
+  const keys = inItem.length > 1 ? inItem.slice(1) : inItem;
+  return [`Item ${index + 1}${type}:`, ...name(keys), message].join(' ');
+}
+
+/** Reads an exported file or a stored record, which have the same form. */
+export function parsePanel(text: string): ParsedPanel {
+  // Trimming also takes a byte-order mark off.
+  const json = text.trim();
+  if (json === '') return { ok: false, cause: 'It is empty' };
+  let data: unknown;
+  try {
+    data = JSON.parse(json);
+  } catch {
+    const cause = json.startsWith('{')
+      ? 'Its JSON is cut short or has a mistake in it'
+      : 'It is not JSON text in UTF-8';
+    return { ok: false, cause };
+  }
+  const version = fieldOf(data, 'schemaVersion');
+  const title = fieldOf(data, 'name');
+  const name = typeof title === 'string' ? title.slice(0, LIMITS.nameLength) : undefined;
+  if (typeof version === 'number' && version > SCHEMA_VERSION) {
+    const cause = `It needs a newer version of Tillerpad (its schemaVersion is ${version})`;
+    return { ok: false, cause, name, newer: true };
+  }
+  if (version !== SCHEMA_VERSION) {
+    const cause = `schemaVersion ${version === undefined ? 'is missing' : `must be ${SCHEMA_VERSION}`}`;
+    return { ok: false, cause, name };
+  }
+  const result = panelSchema.safeParse(data);
+  if (result.success) return { ok: true, panel: result.data };
+  return { ok: false, cause: describe(result.error.issues[0]!, data), name };
+}
+
+export async function readPanelFile(file: PickedFile): Promise<ParsedPanel> {
+  if (file.size > LIMITS.fileBytes) return { ok: false, cause: 'It is larger than 1 MB' };
+  return parsePanel(await file.text());
+}
+
+export const sharedPanelText = (name: string, text: string): SharedFile => ({
+  name: safeFileName(name, '.rrui.json'),
+  mimeType: 'application/json',
+  text,
+});
+
+export const exportPanel = (panel: Panel) =>
+  sharedPanelText(
+    panel.name,
+    `${JSON.stringify({ ...panel, lastDeviceAddress: null }, null, 2)}\n`,
+  );

@@ -1,0 +1,123 @@
+import type { Alarms } from '../Alarms';
+import { Emitter } from '../Emitter';
+import type { PropsOf } from '../panel/itemSchema';
+import { DEFAULT_LINK_SETTINGS, type LinkSettings } from '../panel/schema';
+import type { Channel } from './channels';
+import { type Grip, Transmitter, type TransmitterHost } from './Transmitter';
+
+const DEAD_GRIP: Grip = { release: () => {} };
+
+/** What controls talk to, link or no link. It knows every finger that is down, and can lift them. */
+export class Sender {
+  /** Every touch has ended. Controls show their rest, and driving again takes a new touch. */
+  readonly lifted = new Emitter();
+  /** A control was touched with no link. */
+  readonly touchedOffline = new Emitter();
+
+  private settings = DEFAULT_LINK_SETTINGS;
+  private attended = false;
+  private transmitter: Transmitter | null = null;
+  private accepting = false;
+  private readonly grips = new Set<Grip>();
+  private readonly written = new Map<string, string[]>();
+  /** By address, the stops of every control used since a link to that device last closed cleanly. */
+  private readonly stopsOwed = new Map<string, Set<string>>();
+  private address = '';
+
+  constructor(
+    private readonly wire: Pick<TransmitterHost, 'write' | 'onFailure'>,
+    private readonly alarms: Alarms,
+  ) {}
+
+  hold(button: PropsOf<'button'>): Grip {
+    return this.take((transmitter) => transmitter.hold(button));
+  }
+
+  steer(channel: Channel): Grip {
+    return this.take((transmitter) => transmitter.steer(channel));
+  }
+
+  /** Acts as lifting every finger. The stops are on their way when it returns. */
+  letGo(): void {
+    this.grips.forEach((grip) => grip.release());
+    this.endTouches();
+  }
+
+  /** Whether Run is in front of the user. Only then is the heartbeat sent. */
+  setAttended(attended: boolean): void {
+    if (!attended) this.letGo();
+    if (attended === this.attended) return;
+    this.attended = attended;
+    if (this.accepting) this.transmitter?.setBeating(attended);
+  }
+
+  configure(settings: LinkSettings): void {
+    this.settings = settings;
+  }
+
+  lastWritten(channel: Channel): string[] | undefined {
+    return this.written.get(channel.key);
+  }
+
+  forgetWritten(): void {
+    this.written.clear();
+  }
+
+  /** Loss is noticed late, so a stop that seemed sent may not have arrived: those go first. */
+  linkOpened(address: string): void {
+    const stops = this.stopsOwed.get(address) ?? new Set<string>();
+    this.stopsOwed.set(address, stops);
+    this.address = address;
+    this.endTouches();
+    const transmitter = new Transmitter(
+      {
+        ...this.wire,
+        settings: () => this.settings,
+        onUse: (stop) => stops.add(stop),
+        onValuesWritten: ({ key }, values) => this.written.set(key, values),
+      },
+      this.alarms,
+    );
+    this.transmitter = transmitter;
+    this.accepting = true;
+    stops.forEach((stop) => transmitter.send(stop));
+    transmitter.setBeating(this.attended);
+  }
+
+  /** Lets go, and resolves once the socket has nothing more to carry. */
+  async finish(): Promise<void> {
+    this.letGo();
+    this.accepting = false;
+    if (await this.transmitter?.finish()) this.stopsOwed.delete(this.address);
+    this.dropTransmitter();
+  }
+
+  linkLost(): void {
+    this.accepting = false;
+    this.dropTransmitter();
+    this.endTouches();
+  }
+
+  private dropTransmitter(): void {
+    this.transmitter?.close();
+    this.transmitter = null;
+  }
+
+  private endTouches(): void {
+    this.grips.clear();
+    this.lifted.emit();
+  }
+
+  private take(begin: (transmitter: Transmitter) => Grip): Grip {
+    if (!this.transmitter || !this.accepting) {
+      this.touchedOffline.emit();
+      return DEAD_GRIP;
+    }
+    const grip = begin(this.transmitter);
+    this.grips.add(grip);
+    return {
+      move: (values) => this.grips.has(grip) && grip.move?.(values),
+      release: () => this.grips.delete(grip) && grip.release(),
+    };
+  }
+}

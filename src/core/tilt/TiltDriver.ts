@@ -1,0 +1,62 @@
+import type { Services } from '../device/Services';
+import type { Gravity } from '../device/TiltSensor';
+import type { Unsubscribe } from '../Emitter';
+import { Observable } from '../Observable';
+import type { ItemOf } from '../panel/itemSchema';
+import { channelOf } from '../protocol/channels';
+import type { Sender } from '../protocol/Sender';
+import { FLAT, onScreenAxes, poseFrom, tiltValues } from './pose';
+
+/** The weight of each new sample. At 100 Hz it calms a hand's tremor and lags by about 25 ms. */
+const SMOOTHING = 0.3;
+
+const blend = (from: Gravity, to: Gravity): Gravity => ({
+  x: from.x + (to.x - from.x) * SMOOTHING,
+  y: from.y + (to.y - from.y) * SMOOTHING,
+  z: from.z + (to.z - from.z) * SMOOTHING,
+});
+
+/** Run's tilt toggle: while it is on, the accelerometer steers every tilt control. */
+export class TiltDriver {
+  readonly on = new Observable(false);
+  /** Relative to the pose at switching on. */
+  readonly pose = new Observable(FLAT);
+
+  private cleanups: Unsubscribe[] = [];
+
+  constructor(
+    private readonly services: Pick<Services, 'tilt' | 'display'>,
+    private readonly sender: Sender,
+  ) {}
+
+  async switchOn(items: ItemOf<'tilt'>[]): Promise<void> {
+    const { tilt, display } = this.services;
+    this.switchOff();
+    const off = () => this.switchOff();
+    const cleanups = [this.sender.lifted.subscribe(off), display.onRotate(off)];
+    this.cleanups = cleanups;
+    const rotation = await display.rotation();
+    if (this.cleanups !== cleanups) return;
+
+    const steered = items.map((item) => ({ item, grip: this.sender.steer(channelOf(item)) }));
+    let zero: Gravity | undefined;
+    let smoothed: Gravity | undefined;
+    const follow = (sample: Gravity) => {
+      const gravity = onScreenAxes(sample, rotation);
+      zero ??= gravity;
+      smoothed = blend(smoothed ?? gravity, gravity);
+      const pose = poseFrom(zero, smoothed);
+      steered.forEach(({ item, grip }) => grip.move?.(tiltValues(item.props, pose)));
+      this.pose.set(pose);
+    };
+    cleanups.push(...steered.map(({ grip }) => grip.release), tilt.subscribe(follow));
+    this.on.set(true);
+  }
+
+  switchOff(): void {
+    this.cleanups.forEach((cleanup) => cleanup());
+    this.cleanups = [];
+    this.pose.set(FLAT);
+    this.on.set(false);
+  }
+}
