@@ -1,0 +1,44 @@
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+
+import { colours } from '../../constants/colours';
+import { TOUCH_TARGET } from '../../constants/layout';
+import type { IconName } from './Icon';
+
+const MODES = {
+  main: 'contained',
+  danger: 'contained',
+  second: 'outlined',
+  quiet: 'text',
+} as const;
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  kind?: keyof typeof MODES;
+  icon?: IconName;
+  disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({ label, onPress, kind = 'main', style, ...rest }: Props) {
+  return (
+    <PaperButton
+      {...rest}
+      mode={MODES[kind]}
+      buttonColor={kind === 'danger' ? colours.danger : undefined}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: TOUCH_TARGET / 2 },
+  content: { minHeight: TOUCH_TARGET },
+  label: { fontWeight: '600' },
+});

@@ -1,0 +1,44 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { type Tint, tints } from '../../constants/colours';
+import { RADIUS, space } from '../../constants/layout';
+import { typography } from '../../constants/typography';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  tint: Tint;
+  icon: IconName;
+  lead?: string;
+  text: string;
+  /** A strip from edge to edge, not a rounded box. */
+  strip?: boolean;
+}
+
+/** A tinted message, with any children, such as a button, at its end. */
+export function Notice({ tint, icon, lead, text, strip, children }: PropsWithChildren<Props>) {
+  const { color, backgroundColor } = tints[tint];
+  return (
+    <View aria-live="polite" style={[styles.notice, !strip && styles.box, { backgroundColor }]}>
+      <Icon name={icon} size={20} color={color} />
+      <Text style={[styles.text, { color }]}>
+        {lead !== undefined && <Text style={styles.lead}>{lead} </Text>}
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+  },
+  box: { borderRadius: RADIUS, paddingHorizontal: space.md, paddingVertical: space.md },
+  text: { ...typography.hint, flex: 1 },
+  lead: { fontWeight: '700' },
+});

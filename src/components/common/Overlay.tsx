@@ -1,0 +1,62 @@
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ReactNativeModal } from 'react-native-modal';
+
+import type { OverlayProps } from '../../hooks/useOverlay';
+
+const OPEN_MS = 200;
+const CLOSE_MS = 140;
+
+interface Props extends OverlayProps {
+  title: string;
+  from: 'bottom' | 'centre';
+}
+
+/** What sheets and dialogs share: the backdrop, the motion, and staying above the keyboard. */
+export function Overlay({
+  title,
+  from,
+  visible,
+  onClose,
+  onHidden,
+  children,
+}: PropsWithChildren<Props>) {
+  const { width, height } = useWindowDimensions();
+  const dismiss = () => visible && onClose();
+  return (
+    <ReactNativeModal
+      aria-label={title}
+      isVisible={visible}
+      onBackButtonPress={dismiss}
+      onModalHide={onHidden}
+      animationIn={from === 'bottom' ? 'slideInUp' : 'fadeIn'}
+      animationOut={from === 'bottom' ? 'slideOutDown' : 'fadeOut'}
+      animationInTiming={OPEN_MS}
+      animationOutTiming={CLOSE_MS}
+      backdropTransitionInTiming={OPEN_MS}
+      backdropTransitionOutTiming={CLOSE_MS}
+      backdropOpacity={0.5}
+      deviceWidth={width}
+      deviceHeight={height}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <GestureHandlerRootView style={[styles.fill, !visible && styles.closing]}>
+        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
+        <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles[from]]}>
+          {children}
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </ReactNativeModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0 },
+  fill: { flex: 1 },
+  // A second tap during the closing animation must not act twice.
+  closing: { pointerEvents: 'none' },
+  bottom: { pointerEvents: 'box-none', justifyContent: 'flex-end' },
+  centre: { pointerEvents: 'box-none', justifyContent: 'center' },
+});
