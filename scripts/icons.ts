@@ -11,7 +11,7 @@ const GROUND = 'linear-gradient(160deg, #00707D, #00525C)';
 const PICTURES = [
   { name: 'icon', ground: GROUND, mark: 0.64 },
   // A launcher may crop an adaptive icon to a circle of 61% of its width.
-  { name: 'icon-foreground', ground: 'none', mark: 0.45 },
+  { name: 'icon-foreground', ground: 'none', mark: 0.42 },
   { name: 'icon-background', ground: GROUND, mark: 0 },
   { name: 'splash', ground: 'none', mark: 1 },
 ];

@@ -70,6 +70,8 @@ async function expectNothingLeft() {
 }
 
 beforeEach(() => {
+  // One test's leak would otherwise fail all that follow it.
+  EVENTS.forEach((event) => DeviceEventEmitter.removeAllListeners(event));
   link = new BluetoothLink(bluetooth, lifecycle);
   link.onData((chunk) => tell(`data ${chunk}`));
   link.onDisconnect((reason) => tell(`lost: ${reason}`));
