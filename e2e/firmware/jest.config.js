@@ -1,0 +1,9 @@
+module.exports = {
+  rootDir: '../..',
+  roots: ['<rootDir>/e2e/firmware'],
+  testEnvironment: 'node',
+  testTimeout: 300_000,
+  globalSetup: '<rootDir>/e2e/firmware/support/requireTools.ts',
+  // The rig steps these timers with the simulator, and waits on setImmediate for promises to settle.
+  fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate', 'nextTick'] },
+};
