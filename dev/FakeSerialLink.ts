@@ -4,6 +4,7 @@ import {
   type SerialLink,
 } from '../src/core/device/SerialLink';
 import { Emitter, type Unsubscribe } from '../src/core/Emitter';
+import { FakeBluetooth } from './FakeBluetooth';
 
 export const DEMO_ROVER: PairedDevice = { name: 'Demo rover', address: '98:D3:31:F5:2A:07' };
 export const LOOPBACK: PairedDevice = { name: 'Loopback', address: '98:D3:31:F5:2A:08' };
@@ -49,7 +50,14 @@ export class FakeSerialLink implements SerialLink {
   readonly onDisconnect = this.loss.subscribe;
 
   /** `rover` answers as "Demo rover". Every other device says only what is pushed. */
-  constructor(private readonly rover?: Peripheral) {}
+  constructor(
+    private readonly rover?: Peripheral,
+    private readonly bluetooth = new FakeBluetooth(),
+  ) {
+    bluetooth.onPowerChange((enabled) => {
+      if (!enabled) this.drop('Bluetooth was turned off.');
+    });
+  }
 
   get connected(): boolean {
     return this.socket !== null;
@@ -79,7 +87,10 @@ export class FakeSerialLink implements SerialLink {
     this.close();
     record(this.connectAttempts, performance.now());
     const mode = this.connectMode;
+    const { enabled, permission } = this.bluetooth;
     return new Promise((resolve, reject) => {
+      if (permission === 'denied') return reject(new Error('The app may not use Bluetooth.'));
+      if (!enabled) return reject(new Error('Bluetooth is off.'));
       const answer = () => {
         this.abandonAttempt = null;
         if (mode === 'hang') return reject(new Error('The module did not answer within 10 s.'));

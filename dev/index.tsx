@@ -1,17 +1,18 @@
 import { registerRootComponent } from 'expo';
-import { Dimensions } from 'react-native';
+import { useSyncExternalStore } from 'react';
 
 import App from '../App';
+import { mountBench } from './bench/mountBench';
+import { startPhoneScreen } from './bench/phoneScreen';
+import { launches } from './launches';
 import { standIns } from './standIns';
 
-Object.assign(globalThis, { standIns });
-
-function turnWithWindow() {
-  const { width, height } = Dimensions.get('window');
-  standIns.display.turn(width > height ? 90 : 0);
+function AppOnStandIns() {
+  const launch = useSyncExternalStore(launches.subscribe, launches.get);
+  return <App key={launch} services={standIns} />;
 }
 
-turnWithWindow();
-Dimensions.addEventListener('change', turnWithWindow);
-
-registerRootComponent(() => <App services={standIns} />);
+Object.assign(globalThis, { standIns });
+startPhoneScreen(standIns.display);
+registerRootComponent(AppOnStandIns);
+mountBench();

@@ -11,14 +11,10 @@ import { FakeTiltSensor } from './FakeTiltSensor';
 import { FaultyStorage } from './FaultyStorage';
 
 const rover = new DemoRover();
-const link = new FakeSerialLink(rover);
 const bluetooth = new FakeBluetooth();
+const link = new FakeSerialLink(rover, bluetooth);
 const display = new FakeDisplay();
 const lifecycle = new FakeLifecycle();
-
-bluetooth.onPowerChange((enabled) => {
-  if (!enabled) link.drop('Bluetooth was turned off.');
-});
 
 document.addEventListener('visibilitychange', () =>
   lifecycle.set(document.visibilityState === 'visible'),
