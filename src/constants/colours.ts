@@ -13,6 +13,7 @@ export const colours = {
   divider: '#E9ECEF',
   outline: '#CED4DA',
   danger: '#C62828',
+  grid: '#E4E7E8',
   guide: '#C2255C',
   onDark: '#FFFFFF',
   onDarkOutline: 'rgba(255, 255, 255, 0.6)',

@@ -6,6 +6,17 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+export interface Range {
+  min: number;
+  max: number;
+}
+
+/** Where `value` lies in the range, from 0 to 1. */
+export const shareOf = ({ min, max }: Range, value: number) =>
+  clamp((value - min) / (max - min), 0, 1);
+
+export const valueAt = ({ min, max }: Range, share: number) => min + share * (max - min);
+
 /** How many decimals `value` has when written in full. */
 export function decimalsOf(value: number): number {
   const [digits = '', exponent = '0'] = Math.abs(value).toExponential().split('e');

@@ -13,6 +13,7 @@ interface Props extends OverlayProps {
   title: string;
   message?: string;
   dismissLabel?: string;
+  keepOpen?: boolean;
   /** The dialog closes as it runs. */
   action?: { label: string; run: () => void; destructive?: boolean; disabled?: boolean };
 }

@@ -11,12 +11,15 @@ const CLOSE_MS = 140;
 interface Props extends OverlayProps {
   title: string;
   from: 'bottom' | 'centre';
+  /** A stray tap on the backdrop doesn't close it. */
+  keepOpen?: boolean;
 }
 
 /** What sheets and dialogs share: the backdrop, the motion, and staying above the keyboard. */
 export function Overlay({
   title,
   from,
+  keepOpen,
   visible,
   onClose,
   onHidden,
@@ -43,7 +46,12 @@ export function Overlay({
       style={styles.modal}
     >
       <GestureHandlerRootView style={[styles.fill, !visible && styles.closing]}>
-        <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={dismiss} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={keepOpen ? undefined : dismiss}
+        />
         <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles[from]]}>
           {children}
         </KeyboardAvoidingView>

@@ -7,6 +7,10 @@ import { colours } from '../../constants/colours';
 export interface TapProps {
   /** The name that a screen reader gives it. */
   label: string;
+  /** What a screen reader says after the name. */
+  value?: string;
+  /** Makes it a switch. */
+  checked?: boolean;
   onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -15,6 +19,8 @@ export interface TapProps {
 /** A button on gesture-handler, so that it answers while other fingers are on controls. */
 export function Tap({
   label,
+  value,
+  checked,
   onPress,
   disabled,
   style,
@@ -22,9 +28,11 @@ export function Tap({
 }: TapProps & { children: ReactNode }) {
   return (
     <Pressable
-      accessibilityRole="button"
+      accessibilityRole={checked === undefined ? 'button' : 'switch'}
       accessibilityLabel={label}
-      accessibilityState={{ disabled }}
+      accessibilityValue={{ text: value }}
+      accessibilityState={{ disabled, checked }}
+      aria-checked={checked}
       aria-disabled={disabled}
       disabled={disabled}
       onPress={() => onPress()}

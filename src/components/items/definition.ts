@@ -15,6 +15,8 @@ export interface ItemViewProps<Type extends ItemType> {
 
 export interface ItemFormProps<Type extends ItemType> {
   props: Field<PropsOf<Type>>;
+  /** The ids that the interface sends or listens for. */
+  usedIds: ReadonlySet<string>;
 }
 
 /** All that the app knows of an item type, beyond its schema. */
@@ -24,6 +26,7 @@ export interface ItemDefinition<Type extends ItemType> {
   summary: string;
   icon: IconName;
   size: Size;
+  /** A vertical item has these two swapped. */
   minSize: Size;
   /** A new item's fields. Its ids must differ for each `serial`. */
   defaults: (serial: number) => Partial<ItemOf<Type>> & { props: PropsOf<Type> };

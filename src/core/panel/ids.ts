@@ -6,19 +6,21 @@ export function listenIdsOf({ props }: Item): string[] {
 }
 
 /** For a button, the first word of each message. */
-export function sendIdsOf({ props }: Item): string[] {
+function sendIdsOf({ props }: Item): string[] {
   if ('sendId' in props) return [props.sendId];
   if ('sendIdX' in props) return [props.sendIdX, props.sendIdY];
   const messages = 'pressMsg' in props ? [props.pressMsg, props.releaseMsg] : [];
-  return [...new Set(messages.flatMap((message) => message.match(/\S+/) ?? []))];
+  return messages.flatMap((message) => message.match(/\S+/) ?? []);
 }
+
+export const idsUsedBy = (items: Item[]) =>
+  new Set([...items.flatMap(sendIdsOf), ...items.flatMap(listenIdsOf)]);
 
 /** The first of `make(1)`, `make(2)` and so on that shares no id with `others`. */
 export function withUnusedIds(others: Item[], make: (serial: number) => Item): Item {
-  const idsOf = (item: Item) => [...sendIdsOf(item), ...listenIdsOf(item)];
-  const used = new Set(others.flatMap(idsOf));
+  const used = idsUsedBy(others);
   for (let serial = 1; ; serial += 1) {
     const item = make(serial);
-    if (!idsOf(item).some((id) => used.has(id))) return item;
+    if (![...idsUsedBy([item])].some((id) => used.has(id))) return item;
   }
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { labelError, PLACEHOLDER } from '../expression';
-import { plainDecimal } from '../numbers';
+import { plainDecimal, type Range } from '../numbers';
 import * as field from './fields';
 import { LIMITS } from './limits';
 
@@ -23,11 +23,6 @@ const item = <Type extends string, Props extends z.ZodType>(type: Type, props: P
     zIndex: field.whole(-LIMITS.zIndex, LIMITS.zIndex),
     props,
   });
-
-export interface Range {
-  min: number;
-  max: number;
-}
 
 const range = { min: field.number, max: field.number };
 
@@ -174,3 +169,5 @@ export type Item = z.output<typeof itemSchema>;
 export type ItemType = Item['type'];
 export type ItemOf<Type extends ItemType> = Extract<Item, { type: Type }>;
 export type PropsOf<Type extends ItemType> = ItemOf<Type>['props'];
+
+export const isVertical = ({ props }: Item) => 'vertical' in props && props.vertical;

@@ -13,6 +13,8 @@ export class Sender {
   readonly lifted = new Emitter();
   /** A control was touched with no link. */
   readonly touchedOffline = new Emitter();
+  /** The channel with this key has a new `lastWritten`. */
+  readonly wrote = new Emitter<string>();
 
   private settings = DEFAULT_LINK_SETTINGS;
   private attended = false;
@@ -74,7 +76,10 @@ export class Sender {
         ...this.wire,
         settings: () => this.settings,
         onUse: (stop) => stops.add(stop),
-        onValuesWritten: ({ key }, values) => this.written.set(key, values),
+        onValuesWritten: ({ key }, values) => {
+          this.written.set(key, values);
+          this.wrote.emit(key);
+        },
       },
       this.alarms,
     );

@@ -92,14 +92,9 @@ export class Transmitter {
     let latest: string[] | undefined;
     return {
       move: (values) => {
-        if (periodMs === null && values.join() === latest?.join()) return;
         if (rest && !latest) this.host.onUse(frame(rest));
         latest = values;
-        this.queue.offer(
-          key,
-          drive(values),
-          Math.max(this.host.settings().throttleMs, periodMs ?? 0),
-        );
+        this.queue.offer(key, drive(values), Math.max(this.host.settings().throttleMs, periodMs));
       },
       release: () => {
         if (!latest) return;

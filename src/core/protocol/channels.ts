@@ -6,22 +6,23 @@ import { deflectedValue } from './values';
 export interface Channel {
   key: string;
   ids: string[];
+  start: string[];
   /** What it sends when let go, or null if it stays where it is. */
   rest: string[] | null;
-  /** If set, it sends at this period whether or not its values change. */
-  periodMs: number | null;
+  /** Its own shortest time between values. The interface's throttle applies if that is longer. */
+  periodMs: number;
 }
 
-export type ContinuousItem = ItemOf<'slider' | 'joystick' | 'tilt'>;
-
-export function channelOf({ id, type, props }: ContinuousItem): Channel {
+export function channelOf({ id, type, props }: ItemOf<'slider' | 'joystick' | 'tilt'>): Channel {
   const ids = type === 'slider' ? [props.sendId] : [props.sendIdX, props.sendIdY];
   const returns = type === 'slider' ? props.autoReturn : type === 'tilt' || props.autoCenter;
-  const rest = type === 'slider' ? plainDecimal(props.value) : deflectedValue(props, 0);
+  const value = type === 'slider' ? plainDecimal(props.value) : deflectedValue(props, 0);
+  const start = ids.map(() => value);
   return {
     key: [id, ...ids].join(' '),
     ids,
-    rest: returns ? ids.map(() => rest) : null,
-    periodMs: type === 'tilt' ? 1000 / props.rateHz : null,
+    start,
+    rest: returns ? start : null,
+    periodMs: type === 'tilt' ? 1000 / props.rateHz : 0,
   };
 }

@@ -1,5 +1,5 @@
-import { clamp, decimalsOf, plainDecimal } from '../numbers';
-import { type Range, spanOf } from '../panel/itemSchema';
+import { clamp, decimalsOf, plainDecimal, type Range } from '../numbers';
+import { spanOf } from '../panel/itemSchema';
 
 /** The share of each half axis that counts as the centre. */
 const DEAD_ZONE = 0.05;

@@ -1,0 +1,67 @@
+import { memo, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { tints } from '../../constants/colours';
+import { RADIUS } from '../../constants/layout';
+import type { Rect } from '../../core/panel/geometry';
+import type { Item } from '../../core/panel/itemSchema';
+import { CrashGuard } from '../common/CrashGuard';
+import { Tap } from '../common/Tap';
+import type { ItemMode } from '../items/definition';
+import { Box } from '../items/parts/Box';
+import { ItemText } from '../items/parts/ItemText';
+import { innerRect } from '../items/parts/layout';
+import { definitionOf } from '../items/registry';
+
+const CRASHED = 'This item stopped working. Tap to restart it.';
+
+interface Props {
+  item: Item;
+  mode: ItemMode;
+}
+
+const GuardedView = memo(function GuardedView({ item, mode }: Props) {
+  const { View } = definitionOf(item.type);
+  return (
+    <CrashGuard
+      resetKey={item}
+      fallback={(_cause, retry) => (
+        <Tap label={CRASHED} onPress={retry} style={styles.crashed}>
+          <ItemText
+            rect={innerRect(item)}
+            size={14}
+            align="center"
+            text={CRASHED}
+            color={tints.error.color}
+          />
+        </Tap>
+      )}
+    >
+      <View item={item} mode={mode} />
+    </CrashGuard>
+  );
+});
+
+/** An item in its place, or at `rect`. Moving it that way doesn't render the item again. */
+export function CanvasItem({
+  item,
+  mode,
+  rect = item,
+  children,
+}: PropsWithChildren<Props & { rect?: Rect }>) {
+  return (
+    <Box
+      rect={rect}
+      testID={mode === 'preview' ? 'preview' : `item-${item.type}`}
+      style={mode !== 'run' && styles.inert}
+    >
+      <GuardedView item={item} mode={mode} />
+      {children}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  inert: { pointerEvents: 'box-only' },
+  crashed: { flex: 1, borderRadius: RADIUS, backgroundColor: tints.error.backgroundColor },
+});

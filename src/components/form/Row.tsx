@@ -1,0 +1,63 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { colours } from '../../constants/colours';
+import { ROW_HEIGHT, space } from '../../constants/layout';
+import { typography } from '../../constants/typography';
+
+export interface RowProps {
+  label: string;
+  hint?: string;
+  /** Puts the control under the label, at full width. */
+  stacked?: boolean;
+}
+
+/** What a control needs of a draft's field. It may read a null, but writes only `Value`. */
+export interface Binding<Value> {
+  value: Value | null;
+  error?: string;
+  set: (value: Value) => void;
+}
+
+export function FieldError({ error }: { error: string | undefined }) {
+  if (error === undefined) return null;
+  return (
+    <Text role="alert" style={styles.error}>
+      {error.charAt(0).toUpperCase() + error.slice(1)}
+    </Text>
+  );
+}
+
+export function Row({
+  label,
+  hint,
+  stacked,
+  error,
+  children,
+}: PropsWithChildren<RowProps & { error?: string }>) {
+  return (
+    <View>
+      <View style={stacked ? styles.stacked : styles.inline}>
+        <View style={!stacked && styles.words}>
+          <Text style={typography.body}>{label}</Text>
+          {hint !== undefined && <Text style={typography.caption}>{hint}</Text>}
+        </View>
+        {children}
+      </View>
+      <FieldError error={error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  inline: {
+    minHeight: ROW_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingVertical: space.xs,
+  },
+  stacked: { gap: space.sm, paddingVertical: space.md },
+  words: { flex: 1, paddingVertical: space.xs, paddingRight: space.xs },
+  error: { ...typography.hint, paddingBottom: space.sm, color: colours.danger },
+});

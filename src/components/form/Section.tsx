@@ -1,0 +1,39 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { colours } from '../../constants/colours';
+import { card, space } from '../../constants/layout';
+import { typography } from '../../constants/typography';
+import { Icon, type IconName } from '../common/Icon';
+
+interface Props {
+  icon: IconName;
+  title: string;
+}
+
+/** An icon heading over a white group, in which each child is a row. */
+export function Section({ icon, title, children }: PropsWithChildren<Props>) {
+  return (
+    <View style={styles.section}>
+      <View style={styles.heading}>
+        <Icon name={icon} size={22} />
+        <Text role="heading" style={typography.heading}>
+          {title}
+        </Text>
+      </View>
+      <View style={styles.group}>
+        {Children.map(
+          children,
+          (row, index) => row !== null && <View style={index > 0 && styles.divided}>{row}</View>,
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  group: { ...card, paddingHorizontal: space.md },
+  divided: { borderTopWidth: 1, borderTopColor: colours.divider },
+});

@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { useSession } from '../../../context/SessionContext';
+import type { PropsOf } from '../../../core/panel/itemSchema';
+import type { Sender } from '../../../core/protocol/Sender';
+import type { Grip } from '../../../core/protocol/Transmitter';
+import { ACTION_HOLD_MS, useFinger } from '../../../hooks/useFinger';
+import { inkOn } from '../../common/contrast';
+import type { ItemViewProps } from '../definition';
+import { ItemCard, useCardCorners } from '../parts/ItemCard';
+import { ItemText } from '../parts/ItemText';
+import { innerRect } from '../parts/layout';
+import { TouchArea } from '../parts/TouchArea';
+
+function holding(sender: Sender, props: PropsOf<'button'>) {
+  let grip: Grip | null = null;
+  return {
+    begin: () => {
+      grip ??= sender.hold(props);
+    },
+    end: () => {
+      grip?.release();
+      grip = null;
+    },
+  };
+}
+
+export function ButtonView({ item, mode }: ItemViewProps<'button'>) {
+  const { props, w, h } = item;
+  const { sender } = useSession();
+  const handlers = useMemo(() => holding(sender, props), [sender, props]);
+  const { gesture, origin } = useFinger(handlers);
+  const pressed = useAnimatedStyle(() => ({ opacity: origin.get() ? 0.3 : 0 }));
+  const corners = useCardCorners();
+
+  const activate = () => {
+    if (mode !== 'run') return;
+    handlers.begin();
+    setTimeout(handlers.end, ACTION_HOLD_MS);
+  };
+
+  return (
+    <ItemCard
+      accessible={mode === 'run'}
+      role={mode === 'run' ? 'button' : undefined}
+      aria-label={item.label || props.pressMsg || 'button'}
+      accessibilityActions={[{ name: 'activate' }]}
+      onAccessibilityAction={activate}
+      style={{ backgroundColor: props.fillColor }}
+    >
+      <Animated.View
+        testID="pressed"
+        style={[
+          StyleSheet.absoluteFill,
+          corners,
+          { backgroundColor: inkOn(props.fillColor) },
+          pressed,
+        ]}
+      />
+      <TouchArea rect={{ x: 0, y: 0, w, h }} mode={mode} gesture={gesture}>
+        <ItemText
+          rect={innerRect(item)}
+          size={item.textSize}
+          align="center"
+          text={item.label}
+          color={item.labelColor}
+        />
+      </TouchArea>
+    </ItemCard>
+  );
+}

@@ -1,0 +1,33 @@
+import { itemColours } from '../../../constants/colours';
+import type { ItemDefinition } from '../definition';
+import { axesWire } from '../parts/axesWire';
+import { SketchDisc } from '../parts/sketches';
+import { JoystickForm } from './JoystickForm';
+import { JoystickView } from './JoystickView';
+
+export const joystick: ItemDefinition<'joystick'> = {
+  title: 'Joystick',
+  summary: 'Sends two numbers at once, to steer and drive',
+  icon: 'gamepad-circle-outline',
+  size: { w: 208, h: 232 },
+  minSize: { w: 96, h: 112 },
+  defaults: (serial) => ({
+    props: {
+      sendIdX: `jx${serial}`,
+      sendIdY: `jy${serial}`,
+      min: -100,
+      max: 100,
+      autoCenter: true,
+      color: itemColours.teal,
+    },
+  }),
+  wire: axesWire,
+  View: JoystickView,
+  Form: JoystickForm,
+  Sketch: (item) => (
+    <>
+      <SketchDisc item={item} color={item.props.color} share={0.82} faint />
+      <SketchDisc item={item} color={item.props.color} share={0.36} />
+    </>
+  ),
+};

@@ -1,0 +1,35 @@
+import { itemColours } from '../../../constants/colours';
+import type { ItemDefinition } from '../definition';
+import { SketchBar } from '../parts/sketches';
+import { LevelForm } from './LevelForm';
+import { LevelView, sampleReading } from './LevelView';
+
+export const level: ItemDefinition<'level'> = {
+  title: 'Level indicator',
+  summary: 'Shows a reading as a bar, such as a battery’s charge',
+  icon: 'battery-70',
+  size: { w: 200, h: 72 },
+  minSize: { w: 80, h: 48 },
+  defaults: (serial) => ({
+    label: 'Level',
+    props: {
+      listenId: `lv${serial}`,
+      min: 0,
+      max: 100,
+      barColor: itemColours.green,
+      vertical: false,
+      labelExpr: '{v}',
+    },
+  }),
+  wire: (props) => ({ listensFor: [`${props.listenId} ${sampleReading(props)}`] }),
+  View: LevelView,
+  Form: LevelForm,
+  Sketch: (item) => (
+    <SketchBar
+      item={item}
+      color={item.props.barColor}
+      share={0.34}
+      vertical={item.props.vertical}
+    />
+  ),
+};

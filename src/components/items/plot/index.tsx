@@ -1,0 +1,43 @@
+import { Polyline } from 'react-native-svg';
+
+import { LINE_COLOURS } from '../../../constants/plot';
+import type { ItemDefinition } from '../definition';
+import { PlotForm, SAMPLE_READING } from './PlotForm';
+import { PlotView } from './PlotView';
+
+const SKETCH_STEPS = Array.from({ length: 13 }, (_, step) => step / 12);
+
+export const plot: ItemDefinition<'plot'> = {
+  title: 'Plot',
+  summary: 'Draws up to four readings over time',
+  icon: 'chart-line',
+  size: { w: 280, h: 192 },
+  minSize: { w: 96, h: 64 },
+  defaults: (serial) => ({
+    props: {
+      listenIds: [`p${serial}`],
+      lineColors: LINE_COLOURS.slice(0, 1),
+      windowSec: 30,
+      yMin: null,
+      yMax: null,
+      labelExpr: '{v}',
+    },
+  }),
+  wire: ({ listenIds }) => ({ listensFor: listenIds.map((id) => `${id} ${SAMPLE_READING}`) }),
+  View: PlotView,
+  Form: PlotForm,
+  Sketch: ({ w, h, props }) =>
+    props.lineColors.map((colour, line) => (
+      <Polyline
+        key={line}
+        points={SKETCH_STEPS.map(
+          (t) => `${w * (0.1 + t * 0.8)},${h * (0.5 + Math.sin(t * 9 + line * 2) * 0.26)}`,
+        ).join(' ')}
+        fill="none"
+        stroke={colour}
+        strokeWidth={Math.min(w, h) * 0.06}
+        strokeLinejoin="round"
+        strokeLinecap="round"
+      />
+    )),
+};

@@ -1,0 +1,43 @@
+import { itemColours } from '../../../constants/colours';
+import { valueAt } from '../../../core/numbers';
+import { steppedValue } from '../../../core/protocol/values';
+import type { ItemDefinition } from '../definition';
+import { SketchBar, SketchDisc } from '../parts/sketches';
+import { SliderForm } from './SliderForm';
+import { SliderView } from './SliderView';
+
+export const slider: ItemDefinition<'slider'> = {
+  title: 'Slider',
+  summary: 'Sends a number from a range, such as a speed',
+  icon: 'tune-variant',
+  size: { w: 240, h: 80 },
+  minSize: { w: 96, h: 56 },
+  defaults: (serial) => ({
+    props: {
+      sendId: `sl${serial}`,
+      min: 0,
+      max: 255,
+      step: 1,
+      value: 0,
+      vertical: false,
+      trackColor: itemColours.teal,
+      thumbColor: itemColours.white,
+      autoReturn: false,
+      labelExpr: '{v}',
+    },
+  }),
+  wire: (props) => ({ sends: [`${props.sendId} ${steppedValue(props, valueAt(props, 0.5))}`] }),
+  View: SliderView,
+  Form: SliderForm,
+  Sketch: (item) => (
+    <>
+      <SketchBar
+        item={item}
+        color={item.props.trackColor}
+        share={0.16}
+        vertical={item.props.vertical}
+      />
+      <SketchDisc item={item} color={item.props.trackColor} share={0.5} />
+    </>
+  ),
+};

@@ -1,0 +1,35 @@
+import { colours } from '../../../constants/colours';
+import type { ItemDefinition } from '../definition';
+import { axesWire } from '../parts/axesWire';
+import { SketchDisc } from '../parts/sketches';
+import { TiltForm } from './TiltForm';
+import { TiltView } from './TiltView';
+
+export const tilt: ItemDefinition<'tilt'> = {
+  title: 'Tilt control',
+  summary: 'Sends two numbers as you tilt the phone',
+  icon: 'axis-arrow',
+  size: { w: 160, h: 176 },
+  minSize: { w: 80, h: 96 },
+  defaults: (serial) => ({
+    label: 'Tilt',
+    props: {
+      sendIdX: `tx${serial}`,
+      sendIdY: `ty${serial}`,
+      axisX: 'roll',
+      rangeDeg: 30,
+      min: -100,
+      max: 100,
+      rateHz: 20,
+    },
+  }),
+  wire: axesWire,
+  View: TiltView,
+  Form: TiltForm,
+  Sketch: (item) => (
+    <>
+      <SketchDisc item={item} color={colours.muted} share={0.8} faint />
+      <SketchDisc item={item} color={colours.faint} share={0.28} />
+    </>
+  ),
+};

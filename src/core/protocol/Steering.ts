@@ -1,0 +1,62 @@
+import { Emitter, type Unsubscribe } from '../Emitter';
+import { Observable } from '../Observable';
+import type { Channel } from './channels';
+import type { Sender } from './Sender';
+import type { Grip } from './Transmitter';
+
+/** A slider or joystick on screen: what it shows, under a finger and after it. */
+export class Steering {
+  readonly shown: Observable<string[]>;
+  /** With no finger on it, the thumb belongs at these values. */
+  readonly settled = new Emitter<string[]>();
+
+  private touching = false;
+  private grip: Grip | null = null;
+
+  constructor(
+    private readonly sender: Sender,
+    private readonly channel: Channel,
+  ) {
+    this.shown = new Observable(channel.start);
+  }
+
+  /** Keeps it showing what the device was last told, until the result is called. */
+  follow(): Unsubscribe {
+    const { sender, channel } = this;
+    const showSent = () => {
+      this.end();
+      this.settle(channel.rest ?? sender.lastWritten(channel) ?? channel.start);
+    };
+    showSent();
+    const subscriptions = [
+      sender.lifted.subscribe(showSent),
+      sender.wrote.subscribe((key) => key === channel.key && !this.touching && showSent()),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  readonly begin = (): void => {
+    this.touching = true;
+  };
+
+  /** A touch sends nothing until it changes the values. */
+  readonly move = (values: string[]): void => {
+    if (!this.touching || values.join() === this.shown.get().join()) return;
+    this.grip ??= this.sender.steer(this.channel);
+    this.grip.move?.(values);
+    this.shown.set(values);
+  };
+
+  readonly end = (): void => {
+    const { grip } = this;
+    this.touching = false;
+    this.grip = null;
+    grip?.release();
+    this.settle(this.channel.rest ?? this.shown.get());
+  };
+
+  private settle(values: string[]): void {
+    this.shown.set(values);
+    this.settled.emit(values);
+  }
+}

@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+
+import { usePanelActions } from '../context/PanelsContext';
+import { useServices } from '../context/ServicesContext';
+import { useSession } from '../context/SessionContext';
+import { useToast } from '../context/ToastContext';
+import type { Panel } from '../core/panel/schema';
+import { useConnection } from './useConnection';
+
+const OFFLINE_TOAST_GAP_MS = 5000;
+
+/** Holds the session and the display for `panel` while Run is in the stack, under other screens too. */
+export function useOpenPanel(panel: Panel): void {
+  const session = useSession();
+  const { display } = useServices();
+  const { save } = usePanelActions();
+  const { phase, device } = useConnection();
+  const toast = useToast();
+
+  useEffect(() => session.configure(panel), [session, panel]);
+  useEffect(() => () => session.close(), [session]);
+  useFocusEffect(
+    useCallback(() => {
+      session.setRunInFront(true);
+      return () => session.setRunInFront(false);
+    }, [session]),
+  );
+
+  useEffect(() => display.keepAwake(), [display]);
+  useEffect(() => display.lockOrientation(panel.orientation), [display, panel.orientation]);
+  useEffect(() => () => display.lockOrientation(null), [display]);
+
+  const address = phase === 'connected' ? device?.address : undefined;
+  useEffect(() => {
+    if (address && address !== panel.lastDeviceAddress)
+      save({ ...panel, lastDeviceAddress: address });
+  }, [address, panel, save]);
+
+  useEffect(() => {
+    let shownAt = -Infinity;
+    return session.sender.touchedOffline.subscribe(() => {
+      if (performance.now() - shownAt < OFFLINE_TOAST_GAP_MS) return;
+      shownAt = performance.now();
+      toast('Not connected');
+    });
+  }, [session, toast]);
+}
