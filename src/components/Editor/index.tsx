@@ -1,0 +1,100 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colours } from '../../constants/colours';
+import { usePanelActions } from '../../context/PanelsContext';
+import { canvasOf } from '../../core/panel/geometry';
+import type { Item } from '../../core/panel/itemSchema';
+import type { Panel } from '../../core/panel/schema';
+import { useOverlay } from '../../hooks/useOverlay';
+import { Canvas } from '../Canvas';
+import { EmptyState } from '../common/EmptyState';
+import { HeaderButton } from '../common/HeaderParts';
+import { IconButton } from '../common/IconButton';
+import { Page } from '../common/Page';
+import { PropertiesSheet } from '../Properties';
+import { AddSheet } from './AddSheet';
+import { ItemsSheet } from './ItemsSheet';
+import { SettingsSheet } from './SettingsSheet';
+import { Tools } from './Tools';
+import { useEditor } from './useEditor';
+import { Workbench } from './Workbench';
+
+/** From this width the tools fit in the header, and the canvas keeps its full size. */
+const WIDE = 600;
+
+interface Props {
+  panel: Panel;
+  onDone: () => void;
+}
+
+export function Editor({ panel: opened, onDone }: Props) {
+  const editor = useEditor(opened);
+  const { panel } = editor;
+  const { flush } = usePanelActions();
+  const [sheet, open] = useOverlay();
+  const wide = useWindowDimensions().width >= WIDE;
+
+  const showProperties = (item: Item) => {
+    editor.select(item.id);
+    open((overlay) => (
+      <PropertiesSheet
+        {...overlay}
+        panel={panel}
+        item={item}
+        onSave={editor.change}
+        onDuplicate={editor.duplicate}
+        onDelete={editor.remove}
+      />
+    ));
+  };
+  const showAdd = () =>
+    editor.checkRoom() && open((overlay) => <AddSheet {...overlay} onAdd={editor.add} />);
+  const showItems = () =>
+    open((overlay) => (
+      <ItemsSheet
+        {...overlay}
+        items={panel.items}
+        onOpen={showProperties}
+        onRaise={editor.bringToFront}
+      />
+    ));
+  const showSettings = () =>
+    open((overlay) => <SettingsSheet {...overlay} settings={panel} onSave={editor.configure} />);
+  const tools = <Tools editor={editor} inHeader={wide} onAdd={showAdd} onItems={showItems} />;
+
+  return (
+    <Page
+      title={panel.name}
+      onBack={onDone}
+      actions={
+        <>
+          {wide && tools}
+          <IconButton icon="cog-outline" label="Connection settings" onPress={showSettings} />
+          <HeaderButton
+            label="Save"
+            onPress={() => void flush().then((stored) => stored && onDone())}
+          />
+        </>
+      }
+    >
+      <View style={styles.desk}>
+        <Canvas size={canvasOf(panel)}>
+          <Workbench editor={editor} onOpen={showProperties} />
+        </Canvas>
+        {panel.items.length === 0 && (
+          <View style={StyleSheet.absoluteFill}>
+            <EmptyState
+              icon="shape-square-rounded-plus"
+              title="Add your first item"
+              hint="Tap Add to place one. Then drag it to move it, pull its corner to resize it, and tap it to set what it sends or shows."
+            />
+          </View>
+        )}
+      </View>
+      {!wide && tools}
+      {sheet}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({ desk: { flex: 1, backgroundColor: colours.desk } });

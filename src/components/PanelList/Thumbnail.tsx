@@ -1,0 +1,49 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Rect } from 'react-native-svg';
+
+import { colours } from '../../constants/colours';
+import { RADIUS, space } from '../../constants/layout';
+import type { Panel } from '../../core/panel/schema';
+import { backToFront } from '../../core/panel/stacking';
+import { definitionOf } from '../items/registry';
+
+interface Props {
+  panel: Panel;
+  large?: boolean;
+}
+
+export const Thumbnail = memo(function Thumbnail({ panel, large }: Props) {
+  return (
+    <View aria-hidden testID="thumbnail" style={[styles.frame, large && styles.large]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${panel.canvasWidth} ${panel.canvasHeight}`}>
+        <Rect
+          width={panel.canvasWidth}
+          height={panel.canvasHeight}
+          rx={RADIUS * 2}
+          fill={colours.desk}
+        />
+        {backToFront(panel.items).map((item) => {
+          const { Sketch } = definitionOf(item.type);
+          return (
+            <G key={item.id} transform={`translate(${item.x} ${item.y})`}>
+              <Rect width={item.w} height={item.h} rx={RADIUS} fill={colours.card} />
+              <Sketch {...item} />
+            </G>
+          );
+        })}
+      </Svg>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  frame: {
+    width: 88,
+    height: 72,
+    padding: space.xs,
+    borderRadius: 8,
+    backgroundColor: colours.page,
+  },
+  large: { width: '100%', height: 148, padding: space.sm },
+});

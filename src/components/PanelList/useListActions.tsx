@@ -1,0 +1,98 @@
+import { usePanelActions, usePanelList } from '../../context/PanelsContext';
+import { useServices } from '../../context/ServicesContext';
+import { messageOf } from '../../core/errors';
+import { copyPanel, emptyPanel, unusedName } from '../../core/panel/create';
+import { exportPanel, readPanelFile, sharedPanelText } from '../../core/panel/file';
+import type { Orientation, Panel } from '../../core/panel/schema';
+import { isPanel, type StoredRecord, type UnreadableRecord } from '../../core/storage/PanelStore';
+import { useOverlay } from '../../hooks/useOverlay';
+import { useRunArea } from '../../hooks/useRunArea';
+import { useShare } from '../../hooks/useShare';
+import { Dialog } from '../common/Dialog';
+import { nameOf } from './describe';
+import { ExamplesSheet } from './ExamplesSheet';
+import { ImportPreview } from './ImportPreview';
+import { NameDialog, NewDialog } from './NameDialog';
+
+/** All that can be done from the list, and the dialog that is open for it. */
+export function useListActions(onCreated: (panelId: string) => void) {
+  const { records } = usePanelList();
+  const { save, remove } = usePanelActions();
+  const { files, newId } = useServices();
+  const [dialog, open] = useOverlay();
+  const runArea = useRunArea();
+  const share = useShare();
+
+  const freeName = (name: string, owner?: Panel) =>
+    unusedName(name, records.filter((record) => record !== owner).map(nameOf));
+  const copyOf = (panel: Panel) => copyPanel(panel, freeName(panel.name), newId);
+  const tell = (title: string, message: string) =>
+    open((overlay) => <Dialog {...overlay} title={title} message={message} dismissLabel="OK" />);
+
+  const preview = (imported: Panel) => {
+    const panel = { ...copyOf(imported), lastDeviceAddress: null };
+    open((overlay) => <ImportPreview {...overlay} panel={panel} onConfirm={save} />);
+  };
+
+  const importFile = async () => {
+    const file = await files.pick();
+    if (!file) return;
+    const parsed = await readPanelFile(file);
+    if (parsed.ok) preview(parsed.panel);
+    else tell('File is not a valid interface', parsed.cause);
+  };
+
+  const create = (name: string, orientation: Orientation) => {
+    const panel = emptyPanel(newId(), freeName(name), orientation, runArea(orientation));
+    save(panel);
+    onCreated(panel.id);
+  };
+
+  const rename = (panel: Panel, name: string) => {
+    if (name !== panel.name)
+      save({ ...panel, name: freeName(name, panel), updatedAt: new Date().toISOString() });
+  };
+
+  return {
+    dialog,
+    create: () => open((overlay) => <NewDialog {...overlay} onCreate={create} />),
+    importFile: () =>
+      void importFile().catch((error: unknown) => tell('Couldn’t read the file', messageOf(error))),
+    addExample: () => open((overlay) => <ExamplesSheet {...overlay} onPick={preview} />),
+    duplicate: (panel: Panel) => save(copyOf(panel)),
+    share: (record: StoredRecord) =>
+      share(
+        isPanel(record) ? exportPanel(record) : sharedPanelText(nameOf(record), record.text ?? ''),
+      ),
+    rename: (panel: Panel) =>
+      open((overlay) => (
+        <NameDialog
+          {...overlay}
+          title="Rename interface"
+          name={panel.name}
+          confirmLabel="Rename"
+          onConfirm={(name) => rename(panel, name)}
+        />
+      )),
+    remove: (record: StoredRecord) =>
+      open((overlay) => (
+        <Dialog
+          {...overlay}
+          title={`Delete “${nameOf(record)}”?`}
+          message="Its items go with it, and this can’t be undone. Export it first to keep a copy."
+          action={{ label: 'Delete', destructive: true, run: () => remove(record.id) }}
+        />
+      )),
+    explain: ({ cause, newer, text }: UnreadableRecord) => {
+      const repair = text
+        ? ' You can export it, mend it in a text editor and import it again.'
+        : '';
+      tell(
+        'This interface can’t be opened',
+        `${cause}. It is kept as it is.${newer ? ' Update the app to open it.' : repair}`,
+      );
+    },
+  };
+}
+
+export type ListActions = ReturnType<typeof useListActions>;

@@ -1,0 +1,98 @@
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { colours } from '../../constants/colours';
+import { space } from '../../constants/layout';
+import { canvasOf, keepInside } from '../../core/panel/geometry';
+import { idsUsedBy } from '../../core/panel/ids';
+import { isVertical, type Item, itemSchema } from '../../core/panel/itemSchema';
+import type { Panel } from '../../core/panel/schema';
+import { useDraft } from '../../hooks/useDraft';
+import type { OverlayProps } from '../../hooks/useOverlay';
+import { useSize } from '../../hooks/useSize';
+import { IconButton } from '../common/IconButton';
+import { ColourField, FormScroll, FormSheet, NumberField, Section, TextField } from '../form';
+import { definitionOf } from '../items/registry';
+import { ItemPreview } from './ItemPreview';
+
+/** The preview stays in sight beside the form from this width, or above it from this height. */
+const PINNED = { width: 560, height: 520 };
+
+interface Props extends OverlayProps {
+  panel: Panel;
+  item: Item;
+  onSave: (item: Item) => void;
+  onDuplicate: (item: Item) => void;
+  onDelete: (item: Item) => void;
+}
+
+export function PropertiesSheet({ panel, item, onSave, onDuplicate, onDelete, ...overlay }: Props) {
+  const { title, Form } = definitionOf(item.type);
+  const draft = useDraft(itemSchema, item);
+  const { root, lastValid } = draft;
+  // An item that changes direction takes its box round with it.
+  const edited = useMemo(
+    () =>
+      isVertical(lastValid) === isVertical(item)
+        ? lastValid
+        : keepInside({ ...lastValid, w: item.h, h: item.w }, canvasOf(panel)),
+    [lastValid, item, panel],
+  );
+
+  const window = useWindowDimensions();
+  const [room, onLayout] = useSize();
+  const beside = window.width >= PINNED.width;
+  const pinned = beside || (room?.h ?? window.height) >= PINNED.height;
+  const preview = <ItemPreview item={edited} fill={beside} />;
+  const finishWith = (action: (item: Item) => void) => () => {
+    onSave(edited);
+    action(edited);
+    overlay.onClose();
+  };
+
+  return (
+    <FormSheet
+      {...overlay}
+      title={title}
+      draft={draft}
+      onSave={() => onSave(edited)}
+      actions={
+        <>
+          <IconButton
+            icon="content-copy"
+            label="Duplicate"
+            color={colours.action}
+            disabled={draft.problems > 0}
+            onPress={finishWith(onDuplicate)}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            label="Delete item"
+            color={colours.danger}
+            onPress={finishWith(onDelete)}
+          />
+        </>
+      }
+    >
+      <View style={[styles.body, beside && styles.columns]} onLayout={onLayout}>
+        {pinned && <View style={beside ? styles.side : styles.top}>{preview}</View>}
+        <FormScroll>
+          {!pinned && preview}
+          <Form props={root.at('props')} usedIds={idsUsedBy(panel.items)} />
+          <Section icon="format-text" title="Text">
+            <TextField label="Label" stacked prose field={root.at('label')} />
+            <NumberField label="Text size" hint="8 to 48" field={root.at('textSize')} />
+            <ColourField label="Text colour" field={root.at('labelColor')} />
+          </Section>
+        </FormScroll>
+      </View>
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  columns: { flexDirection: 'row' },
+  side: { width: '40%', paddingLeft: space.lg, paddingBottom: space.lg },
+  top: { paddingHorizontal: space.lg, paddingBottom: space.sm },
+});

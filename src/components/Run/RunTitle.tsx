@@ -1,0 +1,69 @@
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { TOUCH_TARGET } from '../../constants/layout';
+import { useServices } from '../../context/ServicesContext';
+import { useSession } from '../../context/SessionContext';
+import { useConnection } from '../../hooks/useConnection';
+import { useOverlay } from '../../hooks/useOverlay';
+import { HeaderTitle } from '../common/HeaderParts';
+import { StatusChip } from '../common/StatusChip';
+import { Tap } from '../common/Tap';
+import { TrafficSheet } from '../Traffic';
+
+/** From this width the name and the chip fit side by side. */
+const WIDE = 600;
+
+const CHIPS = {
+  disconnected: { tint: 'idle', icon: 'bluetooth-off', text: 'Disconnected' },
+  connecting: { tint: 'waiting', icon: 'bluetooth-settings', text: 'Connecting' },
+  connected: { tint: 'good', icon: 'bluetooth-connect', text: 'Connected' },
+  error: { tint: 'error', icon: 'alert-circle-outline', text: 'Error' },
+} as const;
+
+interface Props {
+  name: string;
+  onPickDevice: () => void;
+}
+
+/** The interface's name and the state chip, which opens the traffic sheet. */
+export function RunTitle({ name, onPickDevice }: Props) {
+  const { bluetooth } = useServices();
+  const { sender } = useSession();
+  const { phase, device } = useConnection();
+  const [sheet, openSheet] = useOverlay();
+  const wide = useWindowDimensions().width >= WIDE;
+  const chip = CHIPS[phase];
+  const text =
+    wide && device && phase === 'connected' ? `${chip.text} · ${device.name}` : chip.text;
+
+  const showTraffic = () => {
+    sender.letGo();
+    openSheet((overlay) => <TrafficSheet {...overlay} />);
+  };
+
+  return (
+    <>
+      {wide && <HeaderTitle text={name} />}
+      <Tap
+        label="Link status"
+        value={text}
+        onPress={bluetooth.supported ? showTraffic : onPickDevice}
+        style={styles.target}
+      >
+        {!wide && <HeaderTitle text={name} small />}
+        <StatusChip {...chip} text={text} small={!wide} testID="connection-state" />
+      </Tap>
+      {sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    alignItems: 'flex-start',
+    gap: 2,
+    borderRadius: 12,
+  },
+});

@@ -1,0 +1,35 @@
+import { useNavigationState } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { Run } from '../components/Run';
+import { usePanel } from '../context/PanelsContext';
+import { useSession } from '../context/SessionContext';
+import { useOpenPanel } from '../hooks/useOpenPanel';
+import type { ScreenProps } from '../navigation/routes';
+
+export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
+  const panel = usePanel(route.params.panelId);
+  const { sender } = useSession();
+  const editing = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Editor'));
+  useOpenPanel(panel);
+
+  // Run loses focus only once the next screen has rendered, and a stop must not wait for that.
+  useEffect(
+    () => navigation.addListener('beforeRemove', () => sender.letGo()),
+    [navigation, sender],
+  );
+  const leaveFor = (screen: 'Editor' | 'DevicePicker') => () => {
+    sender.letGo();
+    navigation.navigate(screen, route.params);
+  };
+
+  return (
+    <Run
+      panel={panel}
+      editing={editing}
+      onBack={() => navigation.popTo('List')}
+      onEdit={leaveFor('Editor')}
+      onPickDevice={leaveFor('DevicePicker')}
+    />
+  );
+}
