@@ -1,9 +1,11 @@
-import { swatches } from './colours';
+import { colours, swatches } from './colours';
 
 /** A new plot's lines, in order. They stay apart under the common kinds of colour blindness. */
 export const LINE_COLOURS = [
   swatches.Vermilion,
   swatches.Blue,
   swatches.Navy,
-  swatches.Amber,
+  swatches.Pink,
 ] as const;
+
+export const gridColours = { line: colours.divider, zero: colours.outline } as const;

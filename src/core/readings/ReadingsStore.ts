@@ -1,59 +1,127 @@
-import { Emitter, type Unsubscribe } from '../Emitter';
+import type { Unsubscribe } from '../Emitter';
+import { History, type Past } from './History';
+import { NO_READING, type Reading, type Readings } from './Readings';
+import { Topics } from './Topics';
 
-export interface Reading {
-  /** The last good value, or null before the first. */
-  value: number | null;
-  /** The device has since reported a failed reading, such as `nan`. */
-  failed: boolean;
+export type { Reading };
+
+class Channel {
+  /** The last good value, and the last of any kind. */
+  good: number | null = null;
+  newest = 0;
+  history: History | undefined = undefined;
+  hasNews = false;
+  announced = NO_READING;
+  private built = NO_READING;
+
+  /** Built when asked for, so that taking a sample allocates nothing. */
+  get reading(): Reading {
+    const failed = Number.isNaN(this.newest);
+    if (this.built.value !== this.good || this.built.failed !== failed) {
+      this.built = { value: this.good, failed };
+    }
+    return this.built;
+  }
 }
 
-const NO_READING: Reading = { value: null, failed: false };
-
 /** What the device has reported, for the ids that some item listens for. */
-export class ReadingsStore {
-  private readings = new Map<string, Reading>();
-  private readonly listeners = new Map<string, Emitter>();
-  private readonly changed = new Set<string>();
+export class ReadingsStore implements Readings {
+  private channels = new Map<string, Channel>();
+  private readonly changes = new Topics();
+  private readonly samples = new Topics();
+  private readonly inChunk: History[] = [];
+  private inChunkCount = 0;
   private frameRequested = false;
 
   /** Sets the ids to keep, and those among them that are plotted. Ids that stay keep their data. */
-  listenFor(ids: readonly string[], _plotted: readonly string[]): void {
-    this.readings = new Map(ids.map((id) => [id, this.latest(id)]));
+  listenFor(ids: readonly string[], plotted: readonly string[]): void {
+    const withHistory = new Set(plotted);
+    this.channels = new Map(ids.map((id) => [id, this.channels.get(id) ?? new Channel()]));
+    this.channels.forEach((channel, id) => {
+      channel.history = withHistory.has(id) ? (channel.history ?? new History()) : undefined;
+    });
+    this.inChunk.length = this.inChunkCount;
   }
 
   /** Takes one reading of a chunk; NaN is a failed one. False if nothing listens for `id`. */
   add(id: string, value: number): boolean {
-    const last = this.readings.get(id);
-    if (!last) return false;
-    const failed = Number.isNaN(value);
-    this.readings.set(id, { value: failed ? last.value : value, failed });
-    this.changed.add(id);
+    const channel = this.channels.get(id);
+    if (channel === undefined) return false;
+    channel.newest = value;
+    if (value === value) channel.good = value;
+    if (channel.history?.add(value)) this.inChunk[this.inChunkCount++] = channel.history;
+    if (!channel.hasNews) this.announceSoon(channel);
     return true;
   }
 
   /** Ends the chunk that arrived at `now`. */
-  commit(_now: number): void {
-    if (this.frameRequested || this.changed.size === 0) return;
-    this.frameRequested = true;
-    requestAnimationFrame(() => {
-      this.frameRequested = false;
-      this.changed.forEach((id) => this.listeners.get(id)?.emit());
-      this.changed.clear();
-    });
+  commit(now: number): void {
+    const { inChunk, inChunkCount } = this;
+    for (let index = 0; index < inChunkCount; index += 1) inChunk[index]!.commit(now);
+    this.inChunkCount = 0;
   }
 
   /** The link ended at `now`: no line is drawn from before it to after it. */
-  breakLines(_now: number): void {}
+  breakLines(now: number): void {
+    this.channels.forEach(({ history }) => history?.breakLine(now));
+  }
 
   /** The same object until the reading changes. */
   latest(id: string): Reading {
-    return this.readings.get(id) ?? NO_READING;
+    return this.channels.get(id)?.reading ?? NO_READING;
   }
 
-  /** Calls `listener` at most once a frame, when `id` has news. */
-  subscribe(id: string, listener: () => void): Unsubscribe {
-    const emitter = this.listeners.get(id) ?? new Emitter();
-    this.listeners.set(id, emitter);
-    return emitter.subscribe(listener);
+  past(id: string): Past | undefined {
+    return this.channels.get(id)?.history;
   }
+
+  /** Forgets the past of `ids`. Their latest readings stand. */
+  clear(ids: readonly string[]): void {
+    for (const id of ids) {
+      const channel = this.channels.get(id);
+      if (!channel?.history) continue;
+      channel.history = new History();
+      this.announceSoon(channel);
+    }
+  }
+
+  /** `ids` as they stand at `now`, whatever arrives later. */
+  snapshot(ids: readonly string[], now: number): Readings {
+    const latest = new Map(ids.map((id) => [id, this.latest(id)]));
+    const pasts = new Map(ids.map((id) => [id, this.channels.get(id)?.history?.frozen()]));
+    return {
+      frozenAt: now,
+      latest: (id) => latest.get(id) ?? NO_READING,
+      past: (id) => pasts.get(id),
+    };
+  }
+
+  /** Calls `listener` at most once a frame, when the latest reading of `id` has changed. */
+  subscribe(id: string, listener: () => void): Unsubscribe {
+    return this.changes.subscribe(id, listener);
+  }
+
+  /** Like `subscribe`, but also when a value is repeated or the past is cleared. */
+  onSamples(id: string, listener: () => void): Unsubscribe {
+    return this.samples.subscribe(id, listener);
+  }
+
+  private announceSoon(channel: Channel): void {
+    channel.hasNews = true;
+    if (this.frameRequested) return;
+    this.frameRequested = true;
+    requestAnimationFrame(this.announce);
+  }
+
+  private readonly announce = () => {
+    this.frameRequested = false;
+    this.channels.forEach((channel, id) => {
+      if (!channel.hasNews) return;
+      channel.hasNews = false;
+      this.samples.emit(id);
+      if (channel.reading === channel.announced) return;
+      channel.announced = channel.reading;
+      this.changes.emit(id);
+    });
+  };
 }

@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+
+import { colours } from '../../../../constants/colours';
+import { typography } from '../../../../constants/typography';
+import { LINE_HEIGHT, textWidth } from '../../../../core/panel/fitText';
+
+const ANCHORS = { center: 0.5, right: 1 } as const;
+
+interface Props {
+  text: string;
+  size: number;
+  /** Where the side named by `align` goes. */
+  x: number;
+  /** Where the text's middle goes. */
+  y: number;
+  align: keyof typeof ANCHORS;
+}
+
+export const AxisText = memo(function AxisText({ text, size, x, y, align }: Props) {
+  const width = textWidth(text, size) + size;
+  const lineHeight = size * LINE_HEIGHT;
+  const place = { left: x - width * ANCHORS[align], top: y - lineHeight / 2, width };
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[styles.text, place, { fontSize: size, lineHeight, textAlign: align }]}
+    >
+      {text}
+    </Text>
+  );
+});
+
+const styles = StyleSheet.create({
+  text: { ...typography.figures, position: 'absolute', color: colours.muted, userSelect: 'none' },
+});

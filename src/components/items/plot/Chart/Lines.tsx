@@ -1,0 +1,77 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import type { Observable } from '../../../../core/Observable';
+import { UNITS_PER_DP } from '../../../../core/plot/path';
+import type { Picture } from '../../../../core/plot/Plotter';
+import { type Strip, STRIP_WIDTH } from '../../../../core/plot/Ribbon';
+import type { Line } from '../../../../core/plot/subject';
+import { useObservable } from '../../../../hooks/useObservable';
+
+interface Pen {
+  lines: Line[];
+  thickness: number;
+}
+
+const StripSvg = memo(function StripSvg(props: Pen & { strip: Strip; left: number }) {
+  const { strip, left, lines, thickness } = props;
+  const { top, height, paths } = strip;
+  return (
+    <Svg
+      width={STRIP_WIDTH}
+      height={height}
+      viewBox={[0, top, STRIP_WIDTH, height].map((dp) => dp * UNITS_PER_DP).join(' ')}
+      // Layout may round a strip by a pixel, and its paths must still meet its neighbours'.
+      preserveAspectRatio="none"
+      style={[styles.strip, { left, top }]}
+    >
+      {lines.map(
+        ({ colour }, index) =>
+          paths[index] !== '' && (
+            <Path
+              key={index}
+              d={paths[index]}
+              fill="none"
+              stroke={colour}
+              strokeWidth={thickness * UNITS_PER_DP}
+              strokeLinejoin="bevel"
+            />
+          ),
+      )}
+    </Svg>
+  );
+});
+
+const Strips = memo(function Strips(props: Pen & Pick<Picture, 'strips' | 'origin'>) {
+  const { strips, origin, lines, thickness } = props;
+  return strips.map((strip) => (
+    <StripSvg
+      key={strip.serial}
+      strip={strip}
+      left={(strip.serial - origin) * STRIP_WIDTH}
+      lines={lines}
+      thickness={thickness}
+    />
+  ));
+});
+
+interface Props extends Pen {
+  pictures: Observable<Picture>;
+  height: number;
+}
+
+/** The lines, as still strips inside one View that moves. */
+export function Lines({ pictures, height, ...pen }: Props) {
+  const { strips, origin, stretch, shiftX, shiftY } = useObservable(pictures);
+  // A View is stretched about its middle, and a picture from its top.
+  const translateY = shiftY + ((stretch - 1) * height) / 2;
+  const transform = [{ translateX: shiftX }, { translateY }, { scaleY: stretch }];
+  return (
+    <View style={{ height, transform }}>
+      <Strips strips={strips} origin={origin} {...pen} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ strip: { position: 'absolute' } });

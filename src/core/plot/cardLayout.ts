@@ -1,0 +1,72 @@
+import { clamp } from '../numbers';
+import { fitText, LINE_HEIGHT, textWidth } from '../panel/fitText';
+import type { Rect } from '../panel/geometry';
+import type { ItemOf } from '../panel/itemSchema';
+import { layOutLegend, TARGET } from './legendLayout';
+
+// All in the interface's reference dp.
+export const AXIS_TEXT = 11;
+const NARROW_TARGET = 40;
+const GAP = 8;
+const READOUT_SCALE = 1.5;
+const TIME_AXIS = 18;
+
+type Plot = ItemOf<'plot'>;
+
+function layOutButtons({ w, h }: Plot) {
+  const count = h < 96 || w < 152 ? 0 : w < 232 ? 1 : 2;
+  const width = w < 320 ? NARROW_TARGET : TARGET;
+  const at = (place: number): Rect | null =>
+    place <= count ? { x: w - width * place, y: 0, w: width, h: TARGET } : null;
+  return { expand: at(1), pause: at(2), width: width * count };
+}
+
+/** The label and the readout: side by side, unless the label reads clearly better above. */
+function layOutHeading({ label, textSize, h }: Plot, area: Omit<Rect, 'h'>, lowest: number) {
+  const tallest = Math.max(lowest, h * 0.26);
+  const size = Math.min(Math.max(14, textSize * READOUT_SCALE), tallest / LINE_HEIGHT);
+  const natural = Math.max(...label.split('\n').map((line) => textWidth(line, textSize)));
+  const widest = Math.max(area.w / 2, area.w - GAP - textWidth('−000.0 mm', size));
+  const beside = fitText(label, textSize, { w: widest, h: tallest });
+  const above = fitText(label, textSize, { w: area.w, h: h * 0.22 });
+
+  if (h >= 144 && above.size > beside.size * 1.2) {
+    const rect = { ...area, h: Math.max(above.height, 18) };
+    const under = { ...area, y: area.y + rect.h, h: Math.min(size * LINE_HEIGHT, h * 0.16) };
+    return { label: { rect, size: above.size }, readout: { rect: under, size } };
+  }
+  const row = { ...area, h: Math.max(lowest, size * LINE_HEIGHT, beside.height) };
+  const width = Math.min(widest, Math.ceil((natural * beside.size) / textSize) + 1);
+  const taken = label === '' ? 0 : width + GAP / 2;
+  return {
+    label: { rect: { ...row, w: width }, size: beside.size },
+    readout: { rect: { ...row, x: row.x + taken, w: row.w - taken }, size },
+  };
+}
+
+/** Where the parts of a plot's card go. Smaller cards shed the least needed first. */
+export function layOutCard(item: Plot) {
+  const { w, h } = item;
+  const buttons = layOutButtons(item);
+  const margin = buttons.expand ? 12 : 8;
+  const heading = layOutHeading(
+    item,
+    { x: margin, y: buttons.expand ? 8 : 4, w: w - margin - Math.max(margin, buttons.width) },
+    buttons.expand ? 28 : 18,
+  );
+  const { rect } = heading.readout;
+  const top = rect.y + rect.h + clamp(h / 32, 3, GAP);
+  const legend = layOutLegend(item, margin, h - top);
+  const timed = legend.top - top >= 68 && w >= 152;
+  const bottom = legend.top - (timed ? TIME_AXIS : 2);
+  // An imported item may be smaller than the Editor would make it.
+  const chart = { x: margin, y: top, w: Math.max(1, w - margin * 2), h: Math.max(1, bottom - top) };
+  return {
+    ...heading,
+    buttons,
+    legend: legend.cells,
+    chart,
+    timed,
+    labelled: chart.h >= 36 && w >= 128,
+  };
+}
