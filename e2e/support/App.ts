@@ -1,0 +1,131 @@
+import { expect } from '@playwright/test';
+
+/** The dev entry in a page: the steps that a user takes, and the far end of the link. */
+export class App {
+  constructor(readonly page) {}
+
+  /** Screens under the top one stay in the page, hidden. */
+  testId(id) {
+    return this.page.getByTestId(id).filter({ visible: true });
+  }
+
+  text(text) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  button(name, within = this.page) {
+    return within.getByRole('button', { name, exact: true });
+  }
+
+  field(name) {
+    return this.page.getByRole('textbox', { name, exact: true });
+  }
+
+  item(type) {
+    return this.testId(`item-${type}`);
+  }
+
+  /** The sheet or dialog on top. */
+  get dialog() {
+    return this.page.getByRole('dialog').last();
+  }
+
+  get state() {
+    return this.testId('connection-state');
+  }
+
+  /** Taps a button in the sheet or dialog on top, and waits for all of them to go. */
+  async closeWith(name) {
+    await this.button(name, this.dialog).tap();
+    await this.overlaysGone();
+  }
+
+  overlaysGone() {
+    return expect(this.page.locator('[aria-modal]')).toHaveCount(0);
+  }
+
+  /** Starts the app with these interfaces already stored. */
+  async start(...panels) {
+    await this.page.goto('/?alone');
+    if (panels.length === 0) return;
+    await this.page.evaluate((records) => {
+      for (const record of records) {
+        localStorage.setItem(`interface:${record.id}`, JSON.stringify(record));
+      }
+    }, panels);
+    await this.page.reload();
+  }
+
+  /** Every interface as it is stored now. */
+  stored() {
+    return this.page.evaluate(() => Object.values(localStorage).map((text) => JSON.parse(text)));
+  }
+
+  async pickFile(contents, name = 'picked.rrui.json') {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.button('Import').tap();
+    const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) };
+    await (await chooser).setFiles(file);
+  }
+
+  async choose(menu, entry) {
+    await this.button(menu).tap();
+    await this.page.getByRole('menuitem', { name: entry }).tap();
+  }
+
+  async addExample(name) {
+    await this.choose('More', 'Add an example');
+    await this.dialog.getByText(name, { exact: true }).tap();
+    await this.closeWith('Confirm');
+  }
+
+  async open(name) {
+    await this.text(name).tap();
+    await expect(this.state).toBeVisible();
+  }
+
+  async pickDevice(device = 'Loopback') {
+    await this.button('Connect').tap();
+    await this.text(device).tap();
+  }
+
+  async connect(device = 'Loopback') {
+    await this.pickDevice(device);
+    await expect(this.state).toHaveText(/^Connected/);
+  }
+
+  /** From a fresh start to Run, connected. */
+  async drive(panel, device = 'Loopback') {
+    await this.start(panel);
+    await this.open(panel.name);
+    await this.connect(device);
+  }
+
+  /** From a fresh start to the Editor. */
+  async edit(panel) {
+    await this.start(panel);
+    await this.open(panel.name);
+    await this.button('Edit').tap();
+    await expect(this.button('Undo')).toBeVisible();
+  }
+
+  /** Sets fields of a stand-in, as in `set('link', { connectMode: 'refuse' })`. */
+  set(standIn, fields) {
+    return this.page.evaluate(
+      ([name, values]) => void Object.assign(globalThis.standIns[name], values),
+      [standIn, fields],
+    );
+  }
+
+  push(text) {
+    return this.page.evaluate((chunk) => globalThis.standIns.link.push(chunk), text);
+  }
+
+  drop() {
+    return this.page.evaluate(() => globalThis.standIns.link.drop());
+  }
+
+  /** What has reached the module, write by write. It can be handed to `expect.poll`. */
+  readonly writes = () =>
+    this.page.evaluate(() => globalThis.standIns.link.writes.map(({ text }) => text));
+}
