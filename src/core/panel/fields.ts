@@ -64,5 +64,5 @@ export const message = text(LIMITS.messageLength);
 
 export const labelExpression = text(LIMITS.expressionLength).superRefine((template, context) => {
   const error = labelError(template);
-  if (error) context.addIssue(error);
+  if (error) context.addIssue({ code: 'custom', message: error });
 });
