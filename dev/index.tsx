@@ -4,6 +4,7 @@ import { useSyncExternalStore } from 'react';
 import App from '../App';
 import { mountBench } from './bench/mountBench';
 import { startPhoneScreen } from './bench/phoneScreen';
+import { suppressGhostClicks } from './ghostClicks';
 import { launches } from './launches';
 import { standIns } from './standIns';
 
@@ -13,6 +14,7 @@ function AppOnStandIns() {
 }
 
 Object.assign(globalThis, { standIns });
+suppressGhostClicks();
 startPhoneScreen(standIns.display);
 registerRootComponent(AppOnStandIns);
 mountBench();

@@ -83,7 +83,7 @@ export const tours = {
     await app.closeWith('Close');
     await app.connect();
     await app.push(READINGS);
-    await page.getByRole('switch', { name: 'Tilt' }).tap();
+    await app.button('Turn tilt on').tap();
     await expect.poll(app.writes).not.toEqual([]);
     await page.evaluate(() => globalThis.standIns.tilt.set({ pitch: 8, roll: 14 }));
     await fingers.drag(app.item('slider'), 70, 0);

@@ -47,13 +47,14 @@ export function CanvasItem({
   item,
   mode,
   rect = item,
+  raised,
   children,
-}: PropsWithChildren<Props & { rect?: Rect }>) {
+}: PropsWithChildren<Props & { rect?: Rect; raised?: boolean }>) {
   return (
     <Box
       rect={rect}
       testID={mode === 'preview' ? 'preview' : `item-${item.type}`}
-      style={mode !== 'run' && styles.inert}
+      style={[mode !== 'run' && styles.inert, raised && styles.raised]}
     >
       <GuardedView item={item} mode={mode} />
       {children}
@@ -63,5 +64,6 @@ export function CanvasItem({
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'box-only' },
+  raised: { zIndex: 1, opacity: 0.9 },
   crashed: { flex: 1, borderRadius: RADIUS, backgroundColor: tints.error.backgroundColor },
 });

@@ -16,14 +16,14 @@ export function Selection({ item, drag }: { item: Item; drag: Drag }) {
   const draft = useObservable(drag.draft);
   const corners = useCardCorners();
   return (
-    <>
+    <View style={styles.layer}>
       {draft && <Lines {...draft.guides} color={colours.guide} testID="guide" />}
       <Box rect={draft?.rect ?? item} style={[styles.outline, corners]}>
         <View testID="resize-handle" style={styles.handle}>
           <Icon name="arrow-top-left-bottom-right" size={14} color={colours.onDark} />
         </View>
       </Box>
-    </>
+    </View>
   );
 }
 
@@ -33,7 +33,8 @@ export function CornerGrip() {
 }
 
 const styles = StyleSheet.create({
-  outline: { pointerEvents: 'none', borderWidth: 2, borderColor: colours.action },
+  layer: { ...StyleSheet.absoluteFill, zIndex: 2, pointerEvents: 'none' },
+  outline: { borderWidth: 2, borderColor: colours.action },
   handle: {
     position: 'absolute',
     right: -9,

@@ -20,7 +20,7 @@ const MovableItem = memo(function MovableItem({ item, drag }: { item: Item; drag
   const { w, h } = rect;
   const sized = useMemo(() => ({ ...item, w, h }), [item, w, h]);
   return (
-    <CanvasItem item={sized} mode="edit" rect={rect}>
+    <CanvasItem item={sized} mode="edit" rect={rect} raised={rect !== item}>
       <CornerGrip />
     </CanvasItem>
   );

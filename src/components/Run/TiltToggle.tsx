@@ -27,7 +27,7 @@ export function TiltToggle({ items }: { items: ItemOf<'tilt'>[] }) {
   };
 
   return (
-    <Tap label="Tilt" checked={on} onPress={toggle} style={styles.target}>
+    <Tap label={`Turn tilt ${on ? 'off' : 'on'}`} onPress={toggle} style={styles.target}>
       <View style={[styles.disc, on && styles.lit]}>
         <Icon
           name={available ? 'axis-arrow' : 'axis-arrow-lock'}

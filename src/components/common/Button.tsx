@@ -38,7 +38,7 @@ export function Button({ label, onPress, kind = 'main', style, ...rest }: Props)
 }
 
 const styles = StyleSheet.create({
-  button: { borderRadius: TOUCH_TARGET / 2 },
+  button: { minWidth: 88, borderRadius: TOUCH_TARGET / 2 },
   content: { minHeight: TOUCH_TARGET },
   label: { fontWeight: '600' },
 });

@@ -22,20 +22,13 @@ interface Props {
 
 export function MoreMenu({ label, color, entries }: Props) {
   const [open, setOpen] = useState(false);
+  const button = (
+    <IconButton icon="dots-vertical" label={label} color={color} onPress={() => setOpen(true)} />
+  );
+  // A Menu that mounts closed runs its closing animation, which would undo an early tap.
+  if (!open) return button;
   return (
-    <Menu
-      visible={open}
-      onDismiss={() => setOpen(false)}
-      contentStyle={styles.menu}
-      anchor={
-        <IconButton
-          icon="dots-vertical"
-          label={label}
-          color={color}
-          onPress={() => setOpen(true)}
-        />
-      }
-    >
+    <Menu visible onDismiss={() => setOpen(false)} contentStyle={styles.menu} anchor={button}>
       <View role="menu">
         {entries.map(({ title, icon, run, destructive }) => (
           <Menu.Item
@@ -47,7 +40,7 @@ export function MoreMenu({ label, color, entries }: Props) {
             )}
             onPress={() => {
               setOpen(false);
-              if (open) run();
+              run();
             }}
           />
         ))}

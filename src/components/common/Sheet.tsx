@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours } from '../../constants/colours';
@@ -18,8 +18,9 @@ export interface SheetProps extends OverlayProps {
 
 export function Sheet({ actions, tall, children, ...overlay }: PropsWithChildren<SheetProps>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const insets = {
-    marginTop: top + space.sm,
+    marginTop: top + (height > 640 ? space.xl : space.sm),
     paddingBottom: bottom,
     paddingLeft: left,
     paddingRight: right,

@@ -9,8 +9,6 @@ export interface TapProps {
   label: string;
   /** What a screen reader says after the name. */
   value?: string;
-  /** Makes it a switch. */
-  checked?: boolean;
   onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -20,7 +18,6 @@ export interface TapProps {
 export function Tap({
   label,
   value,
-  checked,
   onPress,
   disabled,
   style,
@@ -28,11 +25,10 @@ export function Tap({
 }: TapProps & { children: ReactNode }) {
   return (
     <Pressable
-      accessibilityRole={checked === undefined ? 'button' : 'switch'}
+      accessibilityRole="button"
       accessibilityLabel={label}
       accessibilityValue={{ text: value }}
-      accessibilityState={{ disabled, checked }}
-      aria-checked={checked}
+      accessibilityState={{ disabled }}
       aria-disabled={disabled}
       disabled={disabled}
       onPress={() => onPress()}

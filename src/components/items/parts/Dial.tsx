@@ -28,7 +28,7 @@ export function Dial({ rect, color }: Props) {
     <Drawing rect={rect}>
       <G stroke={color} strokeOpacity={0.28} fill="none">
         <Circle cx={middle} cy={middle} r={radius} fill={color} fillOpacity={0.1} />
-        <Circle cx={middle} cy={middle} r={radius / 2} />
+        <Circle cx={middle} cy={middle} r={radius * 0.66} />
         <Path d={`M1 ${middle}h${radius * 2}M${middle} 1v${radius * 2}`} />
       </G>
     </Drawing>

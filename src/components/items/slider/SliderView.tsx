@@ -14,7 +14,7 @@ import { useFinger } from '../../../hooks/useFinger';
 import { SETTLE, useSteering } from '../../../hooks/useSteering';
 import type { ItemViewProps } from '../definition';
 import { Box } from '../parts/Box';
-import { barIn, layOutCard, widest } from '../parts/layout';
+import { barIn, centred, layOutCard, widest } from '../parts/layout';
 import { SteeredCard } from '../parts/SteeredCard';
 import { Thumb } from '../parts/Thumb';
 import { TouchArea } from '../parts/TouchArea';
@@ -82,8 +82,13 @@ export function SliderView({ item, mode }: ItemViewProps<'slider'>) {
   const stride = Math.max(props.step, (props.max - props.min) / 20);
   const stepBy = (change: number) => () =>
     nudge([steppedValue(props, Number(shown.get()[0]) + change)]);
-  const rail = barIn(body, vertical, side * 0.3);
-  const fill = { x: vertical ? 0 : -side / 2, y: vertical ? side / 2 : 0, w: rail.w, h: rail.h };
+  // The rail's round ends lie under the thumb when that is at min or max.
+  const girth = side * 0.3;
+  const rail = centred(
+    body,
+    vertical ? { w: girth, h: travel + 2 * girth } : { w: travel + 2 * girth, h: girth },
+  );
+  const fill = { ...rail, x: vertical ? 0 : -girth, y: vertical ? girth : 0 };
 
   return (
     <SteeredCard
