@@ -18,7 +18,8 @@ export interface Peripheral {
   onOutput(listener: (chunk: string) => void): Unsubscribe;
 }
 
-interface Pending {
+interface Write {
+  text: string;
   resolve: () => void;
   reject: (error: Error) => void;
 }
@@ -42,7 +43,7 @@ export class FakeSerialLink implements SerialLink {
   private mode: WriteMode = 'deliver';
   private socket: { peripheral?: Peripheral; detach?: Unsubscribe } | null = null;
   private abandonAttempt: (() => void) | null = null;
-  private readonly stalled: (Pending & { text: string })[] = [];
+  private readonly stalled: Write[] = [];
   private readonly data = new Emitter<string>();
   private readonly loss = new Emitter<string>();
 
@@ -74,9 +75,7 @@ export class FakeSerialLink implements SerialLink {
   /** Writes that were stalled meet the new mode. */
   set writeMode(mode: WriteMode) {
     this.mode = mode;
-    for (const { text, resolve, reject } of this.stalled.splice(0)) {
-      this.write(text).then(resolve, reject);
-    }
+    this.stalled.splice(0).forEach((write) => this.carry(write));
   }
 
   listPaired(): Promise<PairedDevice[]> {
@@ -108,16 +107,7 @@ export class FakeSerialLink implements SerialLink {
   }
 
   write(text: string): Promise<void> {
-    return new Promise((resolve, reject) => {
-      if (!this.socket) return reject(new Error('Not connected.'));
-      if (this.mode === 'reject') return reject(new Error('The message could not be sent.'));
-      if (this.mode === 'stall') return void this.stalled.push({ text, resolve, reject });
-      if (this.mode === 'deliver') {
-        record(this.writes, { at: performance.now(), text });
-        this.socket.peripheral?.receive(text);
-      }
-      resolve();
-    });
+    return new Promise((resolve, reject) => this.carry({ text, resolve, reject }));
   }
 
   disconnect(): Promise<void> {
@@ -135,6 +125,17 @@ export class FakeSerialLink implements SerialLink {
     if (!this.socket) return;
     this.close();
     this.loss.emit(reason);
+  }
+
+  private carry({ text, resolve, reject }: Write): void {
+    if (!this.socket) return reject(new Error('Not connected.'));
+    if (this.mode === 'reject') return reject(new Error('The message could not be sent.'));
+    if (this.mode === 'stall') return void this.stalled.push({ text, resolve, reject });
+    if (this.mode === 'deliver') {
+      record(this.writes, { at: performance.now(), text });
+      this.socket.peripheral?.receive(text);
+    }
+    resolve();
   }
 
   private close(): void {

@@ -67,6 +67,7 @@ export class Session {
     const subscriptions = [
       link.onData((chunk) => {
         const now = performance.now();
+        this.sender.deviceHeard();
         this.alarms.ringDue(now);
         if (this.connection.receiving) this.receiver.push(chunk, now);
       }),

@@ -9,6 +9,7 @@ const BUDGET = 0.8;
 const BITS_PER_BYTE = 10;
 
 const encoder = new TextEncoder();
+const bytesIn = (text: string) => encoder.encode(text).length;
 
 interface Outgoing {
   text: string;
@@ -18,6 +19,8 @@ interface Outgoing {
 export interface Wire {
   write(text: string, bytes: number): Promise<void>;
   baudRate(): number;
+  /** What stops every control that has been used. */
+  allStops(): string;
   /** A write failed or stalled. The queue is already closed. */
   onFailure(reason: string): void;
   /** Nothing is in flight or waiting. */
@@ -102,11 +105,11 @@ export class SendQueue {
   }
 
   private write({ text, onWrite }: Outgoing, now: number): void {
-    const bytes = encoder.encode(text).length;
+    const bytes = bytesIn(text);
     const costMs = (bytes * BITS_PER_BYTE * 1000) / (this.wire.baudRate() * BUDGET);
     this.budgetFreeAt = Math.max(this.budgetFreeAt, now) + costMs;
     this.inFlight = true;
-    this.alarm = this.alarms.after(STALL_MS, () => this.fail('The module stopped taking data.'));
+    this.alarm = this.alarms.after(STALL_MS, () => this.giveUp());
     onWrite?.();
     this.wire.write(text, bytes).then(
       () => {
@@ -115,6 +118,13 @@ export class SendQueue {
       },
       (error: unknown) => this.fail(messageOf(error)),
     );
+  }
+
+  /** A stalled write can't be taken back. If it gets through after all, stops must follow it. */
+  private giveUp(): void {
+    const stops = this.wire.allStops();
+    if (stops) this.wire.write(stops, bytesIn(stops)).catch(() => {});
+    this.fail('The module stopped taking data.');
   }
 
   private fail(reason: string): void {

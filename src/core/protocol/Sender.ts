@@ -1,8 +1,9 @@
 import type { Alarms } from '../Alarms';
 import { Emitter } from '../Emitter';
 import type { PropsOf } from '../panel/itemSchema';
-import { DEFAULT_LINK_SETTINGS, type LinkSettings } from '../panel/schema';
+import { DEFAULT_LINK_SETTINGS, type Panel } from '../panel/schema';
 import type { Channel } from './channels';
+import { OwedStops } from './OwedStops';
 import { type Grip, Transmitter, type TransmitterHost } from './Transmitter';
 
 const DEAD_GRIP: Grip = { release: () => {} };
@@ -22,8 +23,7 @@ export class Sender {
   private accepting = false;
   private readonly grips = new Set<Grip>();
   private readonly written = new Map<string, string[]>();
-  /** By address, the stops of every control used since a link to that device last closed cleanly. */
-  private readonly stopsOwed = new Map<string, Set<string>>();
+  private readonly owed = new OwedStops();
   private address = '';
 
   constructor(
@@ -53,8 +53,13 @@ export class Sender {
     if (this.accepting) this.transmitter?.setBeating(attended);
   }
 
-  configure(settings: LinkSettings): void {
-    this.settings = settings;
+  configure(panel: Panel): void {
+    this.settings = panel;
+    this.owed.revise(panel);
+  }
+
+  deviceHeard(): void {
+    this.transmitter?.deviceHeard();
   }
 
   lastWritten(channel: Channel): string[] | undefined {
@@ -67,15 +72,14 @@ export class Sender {
 
   /** Loss is noticed late, so a stop that seemed sent may not have arrived: those go first. */
   linkOpened(address: string): void {
-    const stops = this.stopsOwed.get(address) ?? new Set<string>();
-    this.stopsOwed.set(address, stops);
     this.address = address;
     this.endTouches();
     const transmitter = new Transmitter(
       {
         ...this.wire,
         settings: () => this.settings,
-        onUse: (stop) => stops.add(stop),
+        allStops: () => this.owed.to(address).join(''),
+        onUse: (stop) => this.owed.add(address, stop),
         onValuesWritten: ({ key }, values) => {
           this.written.set(key, values);
           this.wrote.emit(key);
@@ -85,7 +89,7 @@ export class Sender {
     );
     this.transmitter = transmitter;
     this.accepting = true;
-    stops.forEach((stop) => transmitter.send(stop));
+    this.owed.to(address).forEach((stop) => transmitter.sendStop(stop));
     transmitter.setBeating(this.attended);
   }
 
@@ -93,7 +97,7 @@ export class Sender {
   async finish(): Promise<void> {
     this.letGo();
     this.accepting = false;
-    if (await this.transmitter?.finish()) this.stopsOwed.delete(this.address);
+    if (await this.transmitter?.finish()) this.owed.clear(this.address);
     this.dropTransmitter();
   }
 

@@ -10,20 +10,17 @@ const DELAYS_MS = [250, 1500];
 export class StopRepeats<Part> {
   private readonly stops = new Set<{ parts: Part[]; alarms: Alarm[] }>();
 
-  constructor(
-    private readonly alarms: Alarms,
-    private readonly send: (parts: Part[]) => void,
-  ) {}
+  constructor(private readonly alarms: Alarms) {}
 
   get pending(): boolean {
     return this.stops.size > 0;
   }
 
-  schedule(parts: Part[]): void {
+  schedule(parts: Part[], send: (parts: Part[]) => void): void {
     const alarms = DELAYS_MS.map((delay) =>
       this.alarms.after(delay, () => {
         if (delay === DELAYS_MS.at(-1)) this.stops.delete(stop);
-        this.send(stop.parts);
+        send(stop.parts);
       }),
     );
     const stop = { parts, alarms };

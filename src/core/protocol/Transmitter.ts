@@ -3,6 +3,7 @@ import type { PropsOf } from '../panel/itemSchema';
 import type { LinkSettings } from '../panel/schema';
 import type { Channel } from './channels';
 import {
+  buttonStop,
   buttonTerminatorOf,
   type Command,
   commandLine,
@@ -21,7 +22,7 @@ export interface Grip {
   release: () => void;
 }
 
-export interface TransmitterHost extends Pick<Wire, 'write' | 'onFailure'> {
+export interface TransmitterHost extends Pick<Wire, 'write' | 'allStops' | 'onFailure'> {
   settings(): LinkSettings;
   /** A control has been used, and `text` stops what it started. */
   onUse(text: string): void;
@@ -33,8 +34,12 @@ export class Transmitter {
   private readonly queue: SendQueue;
   private readonly restRepeats: StopRepeats<Command>;
   private readonly releaseRepeats: StopRepeats<string>;
-  private buttonsHeld = 0;
+  /** The buttons that are held, each with its repeat if it has one. */
+  private readonly held = new Map<symbol, Alarm | null>();
   private heartbeat?: Alarm;
+  private deviceTalks = false;
+  /** A device that talks has said nothing since the last stop, so it may be out of range. */
+  private stopInDoubt = false;
   private onFinished?: (delivered: boolean) => void;
 
   constructor(
@@ -45,63 +50,79 @@ export class Transmitter {
       { ...host, baudRate: () => host.settings().baudRate, onEmpty: () => this.checkFinished() },
       alarms,
     );
-    // The bare terminator in front ends any half line that an overflow left in the sketch.
-    this.restRepeats = new StopRepeats(alarms, (commands) =>
-      this.send(terminatorOf(host.settings()) + frameCommands(commands, host.settings())),
-    );
-    this.releaseRepeats = new StopRepeats(alarms, (texts) => {
-      if (this.buttonsHeld === 0) this.send(buttonTerminatorOf(host.settings()) + texts.join(''));
+    this.restRepeats = new StopRepeats(alarms);
+    this.releaseRepeats = new StopRepeats(alarms);
+  }
+
+  sendStop(text: string, onWrite?: () => void): void {
+    this.queue.send({
+      text,
+      onWrite: () => {
+        this.stopInDoubt = this.deviceTalks;
+        onWrite?.();
+      },
     });
   }
 
-  send(text: string): void {
-    this.queue.send({ text });
+  deviceHeard(): void {
+    this.deviceTalks = true;
+    this.stopInDoubt = false;
   }
 
-  hold({ pressMsg, releaseMsg, repeatMs }: PropsOf<'button'>): Grip {
-    const press = frameButton(pressMsg, this.host.settings());
-    const release = frameButton(releaseMsg, this.host.settings());
+  hold(button: PropsOf<'button'>): Grip {
+    const { pressMsg, releaseMsg, repeatMs } = button;
+    const settings = this.host.settings();
+    const press = frameButton(pressMsg, settings);
+    const release = frameButton(releaseMsg, settings);
     const key = Symbol();
-    if (press && release) this.host.onUse(release);
-    this.buttonsHeld += 1;
+    const pressAgain = () =>
+      this.queue.offer(key, { text: press, onWrite: () => this.noteButtonMessage(pressMsg) });
+    const releaseAgain = () => {
+      if (this.held.size === 0) this.queue.send({ text: buttonTerminatorOf(settings) + release });
+    };
+    const repeat = repeatMs ? this.alarms.every(repeatMs, pressAgain) : null;
+    this.held.set(key, repeat);
+    this.host.onUse(buttonStop(button, settings));
     this.releaseRepeats.callOff();
     this.noteButtonMessage(pressMsg);
     this.queue.sendPress(press);
-    const repeat =
-      repeatMs && this.alarms.every(repeatMs, () => this.queue.offer(key, { text: press }));
     return {
       release: () => {
-        if (repeat) repeat.cancel();
+        repeat?.cancel();
         this.queue.withdraw(key);
-        this.buttonsHeld -= 1;
+        this.held.delete(key);
         this.noteButtonMessage(releaseMsg);
-        if (repeat && release) this.releaseRepeats.schedule([release]);
-        this.send(release);
+        if (repeat && release) this.releaseRepeats.schedule([release], releaseAgain);
+        this.sendStop(release);
       },
     };
   }
 
   steer(channel: Channel): Grip {
     const { key, ids, rest, periodMs } = channel;
-    const frame = (values: string[]) =>
-      frameCommands(commandsOf(ids, values), this.host.settings());
+    // Kept for the repeats, which may go out when another interface is open.
+    const settings = this.host.settings();
+    const frame = (values: string[]) => frameCommands(commandsOf(ids, values), settings);
     const drive = (values: string[]) => {
       this.restRepeats.callOff(({ id }) => ids.includes(id));
       return { text: frame(values), onWrite: () => this.host.onValuesWritten(channel, values) };
     };
+    // The bare terminator in front ends any half line that an overflow left in the sketch.
+    const restAgain = (commands: Command[]) =>
+      this.queue.send({ text: terminatorOf(settings) + frameCommands(commands, settings) });
     let latest: string[] | undefined;
     return {
       move: (values) => {
         if (rest && !latest) this.host.onUse(frame(rest));
         latest = values;
-        this.queue.offer(key, drive(values), Math.max(this.host.settings().throttleMs, periodMs));
+        this.queue.offer(key, drive(values), Math.max(settings.throttleMs, periodMs));
       },
       release: () => {
         if (!latest) return;
         this.queue.withdraw(key);
-        const final = drive(rest ?? latest);
-        if (rest) this.restRepeats.schedule(commandsOf(ids, rest));
-        this.queue.send(final);
+        const { text, onWrite } = drive(rest ?? latest);
+        if (rest) this.restRepeats.schedule(commandsOf(ids, rest), restAgain);
+        this.sendStop(text, onWrite);
       },
     };
   }
@@ -118,7 +139,7 @@ export class Transmitter {
     beat();
   }
 
-  /** Resolves to true once every stop and its repeats are written, or to false if it is cut short. */
+  /** Resolves once every stop and its repeats are written: to false if they may not have arrived. */
   finish(): Promise<boolean> {
     return new Promise((resolve) => {
       this.onFinished = resolve;
@@ -131,6 +152,7 @@ export class Transmitter {
   close(): void {
     this.queue.close();
     this.setBeating(false);
+    this.held.forEach((repeat) => repeat?.cancel());
     this.restRepeats.callOff();
     this.releaseRepeats.callOff();
     this.onFinished?.(false);
@@ -145,7 +167,7 @@ export class Transmitter {
 
   private checkFinished(): void {
     if (this.queue.empty && !this.restRepeats.pending && !this.releaseRepeats.pending) {
-      this.onFinished?.(true);
+      this.onFinished?.(!this.stopInDoubt);
     }
   }
 }
