@@ -1,0 +1,82 @@
+import { FakeDisplay } from '../../../../dev/FakeDisplay';
+import { FakeLifecycle } from '../../../../dev/FakeLifecycle';
+import { FakeSerialLink, LOOPBACK } from '../../../../dev/FakeSerialLink';
+import { FakeTiltSensor } from '../../../../dev/FakeTiltSensor';
+import { Session } from '../../../core/connection/Session';
+import { channelOf } from '../../../core/protocol/channels';
+import { panelWith } from './panels';
+
+export const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+/** Lets promises settle, and runs no timer. */
+export async function settle() {
+  for (let turn = 0; turn < 40; turn += 1) await undefined;
+}
+
+/** A Session on the stand-ins, used as the screens use it. Needs fake timers. */
+export class Phone {
+  display = new FakeDisplay();
+  lifecycle = new FakeLifecycle();
+  sensor = new FakeTiltSensor(this.display);
+
+  constructor(link = new FakeSerialLink()) {
+    const { display, lifecycle, sensor } = this;
+    this.link = link;
+    this.session = new Session({ link, display, lifecycle, tilt: sensor });
+    this.connection = this.session.connection;
+    this.stop = this.session.start();
+  }
+
+  get state() {
+    return this.connection.state.get();
+  }
+
+  /** Opens an interface on Run. */
+  open(settings) {
+    this.edit(settings);
+    this.session.setRunInFront(true);
+  }
+
+  edit(settings) {
+    this.panel = panelWith(settings);
+    this.session.configure(this.panel);
+  }
+
+  /** Goes back to the list. */
+  back() {
+    this.session.close();
+    this.session.setRunInFront(false);
+  }
+
+  async connect(device = LOOPBACK) {
+    this.connection.connect(device);
+    await wait(this.link.connectMs);
+    expect(this.state.phase).toBe('connected');
+  }
+
+  /** Opens an interface and connects. */
+  async drive(settings) {
+    this.open(settings);
+    await this.connect();
+  }
+
+  item(name) {
+    return this.panel.items.find(({ id }) => id === name);
+  }
+
+  press(name) {
+    return this.session.sender.hold(this.item(name).props);
+  }
+
+  /** Puts a finger on a slider or joystick and moves it to `values`. */
+  steer(name, ...values) {
+    const grip = this.session.sender.steer(channelOf(this.item(name)));
+    const move = (...to) => grip.move?.(to.map(String));
+    move(...values);
+    return { move, release: grip.release };
+  }
+
+  switchTiltOn() {
+    return this.session.tilt.switchOn(this.panel.items.filter(({ type }) => type === 'tilt'));
+  }
+}
