@@ -26,7 +26,11 @@ export function decimalsOf(value: number): number {
 /** Plain decimals, in full unless rounded to `decimals`: no trailing zeros, exponent or `-0`. */
 export function plainDecimal(value: number, decimals = decimalsOf(value)): string {
   // Past these sizes no device means the digits, and toFixed no longer gives them.
-  if (decimals > 20 || Math.abs(value) >= 1e21) return String(Number(value.toPrecision(15)));
+  if (decimals > 20 || Math.abs(value) >= 1e21) return String(value);
   const rounded = Number(value.toFixed(decimals));
   return rounded === 0 ? '0' : rounded.toFixed(decimalsOf(rounded));
 }
+
+/** `max − min` without the binary noise that makes 0.3 − 0.1 less than 0.2. */
+export const spanOf = ({ min, max }: Range) =>
+  Number(plainDecimal(max - min, Math.max(decimalsOf(min), decimalsOf(max))));

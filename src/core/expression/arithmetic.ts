@@ -4,8 +4,11 @@ export type Formula = (value: number) => number;
 
 type Operators = Record<string, (left: number, right: number) => number>;
 
-const subtract = (left: number, right: number) => left - right;
-const SUMS: Operators = { '+': (left, right) => left + right, '-': subtract, '−': subtract };
+/** Terms that cancel give 0, and not their binary noise to three significant digits. */
+const add = (left: number, right: number) =>
+  Math.abs(left + right) < Math.abs(left) * 1e-14 ? 0 : left + right;
+const subtract = (left: number, right: number) => add(left, -right);
+const SUMS: Operators = { '+': add, '-': subtract, '−': subtract };
 const PRODUCTS: Operators = {
   '*': (left, right) => left * right,
   '/': (left, right) => (right === 0 ? NaN : left / right),

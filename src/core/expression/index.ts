@@ -1,6 +1,13 @@
 import { NO_VALUE, plainDecimal } from '../numbers';
 import { parseArithmetic } from './arithmetic';
-import { ExpressionError, isLiteral, PLACEHOLDER, type Token, tokenize } from './tokens';
+import {
+  ExpressionError,
+  isLiteral,
+  PLACEHOLDER,
+  refuseCall,
+  type Token,
+  tokenize,
+} from './tokens';
 
 export { PLACEHOLDER };
 
@@ -45,9 +52,7 @@ function compileRun(run: Token[], before: Token | undefined): Label {
     const literal = run.map(({ text }) => text).join('');
     return () => literal;
   }
-  if (before?.kind === 'word' && run[0]?.kind === 'open') {
-    throw new ExpressionError(`can’t call “${before.text}”: only + − * / and brackets work`);
-  }
+  if (run[0]?.kind === 'open') refuseCall(before);
   const formula = parseArithmetic(run);
   const show = run.some(({ kind }) => kind === 'operator') ? showComputed : plainDecimal;
   return (value) => (value === null ? NO_VALUE : show(formula(value)));

@@ -23,6 +23,17 @@ const TOKEN = new RegExp(PATTERNS.map(([, { source }]) => `(${source})`).join('|
 
 export const isLiteral = ({ kind }: Token) => kind === 'word' || kind === 'text';
 
+/** Refuses a word that stands right before the bracket of some arithmetic. */
+export function refuseCall(before: Token | undefined): void {
+  if (before?.kind !== 'word') return;
+  throw new ExpressionError(`can’t call “${before.text}”: only + − * / and brackets work`);
+}
+
+/** As in `pow({v}, 2)`, whose comma would otherwise make it text. */
+const areArguments = (tokens: Token[]) =>
+  tokens.some(({ kind }) => kind === 'value') &&
+  tokens.filter(isLiteral).every(({ text }) => text === ',');
+
 /** Splits a template into tokens. A pair of brackets around any text is itself text. */
 export function tokenize(template: string): Token[] {
   const tokens: Token[] = [];
@@ -34,8 +45,10 @@ export function tokenize(template: string): Token[] {
     }
     if (token.kind === 'open') opened.push(tokens.length);
     if (token.kind === 'close') {
-      const [partner, ...inside] = tokens.slice(opened.pop() ?? tokens.length);
+      const start = opened.pop() ?? tokens.length;
+      const [partner, ...inside] = tokens.slice(start);
       if (!partner) throw new ExpressionError('needs a “(” to go with the bracket “)”');
+      if (areArguments(inside)) refuseCall(tokens[start - 1]);
       if (inside.some(isLiteral)) partner.kind = token.kind = 'text';
     }
     tokens.push(token);

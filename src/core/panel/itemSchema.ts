@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { labelError, PLACEHOLDER } from '../expression';
-import { plainDecimal, type Range } from '../numbers';
+import { plainDecimal, type Range, spanOf } from '../numbers';
 import * as field from './fields';
 import { LIMITS } from './limits';
 
@@ -25,9 +25,6 @@ const item = <Type extends string, Props extends z.ZodType>(type: Type, props: P
   });
 
 const range = { min: field.number, max: field.number };
-
-/** `max − min` without the binary noise that makes 0.3 − 0.1 less than 0.2. */
-export const spanOf = ({ min, max }: Range) => Number((max - min).toPrecision(13));
 
 const refuse = (context: z.RefinementCtx, path: PropertyKey[], message: string) =>
   context.addIssue({ code: 'custom', path, message });

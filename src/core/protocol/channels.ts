@@ -1,6 +1,5 @@
-import { plainDecimal } from '../numbers';
 import type { ItemOf } from '../panel/itemSchema';
-import { deflectedValue } from './values';
+import { deflectedValue, wireValue } from './values';
 
 /** How a continuous control uses the link. Its values are lists with one entry for each id. */
 export interface Channel {
@@ -16,7 +15,7 @@ export interface Channel {
 export function channelOf({ id, type, props }: ItemOf<'slider' | 'joystick' | 'tilt'>): Channel {
   const ids = type === 'slider' ? [props.sendId] : [props.sendIdX, props.sendIdY];
   const returns = type === 'slider' ? props.autoReturn : type === 'tilt' || props.autoCenter;
-  const value = type === 'slider' ? plainDecimal(props.value) : deflectedValue(props, 0);
+  const value = type === 'slider' ? wireValue(props.value) : deflectedValue(props, 0);
   const start = ids.map(() => value);
   return {
     key: [id, ...ids].join(' '),

@@ -1,18 +1,22 @@
-import { clamp, decimalsOf, plainDecimal, type Range } from '../numbers';
-import { spanOf } from '../panel/itemSchema';
+import { clamp, decimalsOf, plainDecimal, type Range, spanOf } from '../numbers';
 
 /** The share of each half axis that counts as the centre. */
 const DEAD_ZONE = 0.05;
-/** Keeps binary noise, as in 0.3 / 0.1, from costing a range its last step. */
+/** Keeps binary noise, as in 0.29 × 100, from costing a range its last value. */
 const NOISE = 1e-9;
+/** More than any step needs. Digits beyond these are binary noise, from a file that a script wrote. */
+const MAX_DECIMALS = 12;
+
+export const wireValue = (value: number, decimals = decimalsOf(value)) =>
+  plainDecimal(value, Math.min(decimals, MAX_DECIMALS));
 
 /** What a slider sends at `position`: the nearest `min + n × step` within its range. */
 export function steppedValue(range: Range & { step: number }, position: number): string {
   const { min, max, step } = range;
-  const lastStep = Math.floor(spanOf(range) / step + NOISE);
-  const steps = clamp(Math.round((position - min) / step), 0, lastStep);
+  const steps = Math.round((clamp(position, min, max) - min) / step);
   const decimals = Math.max(decimalsOf(min), decimalsOf(step));
-  return plainDecimal(Math.min(min + steps * step, max), decimals);
+  const nearest = wireValue(min + steps * step, decimals);
+  return Number(nearest) > max ? wireValue(min + (steps - 1) * step, decimals) : nearest;
 }
 
 /** What a joystick or tilt axis sends at `position`: whole numbers, or at least 100 steps. */
