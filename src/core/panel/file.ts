@@ -41,7 +41,7 @@ export function parsePanel(text: string): ParsedPanel {
   } catch {
     const cause = json.startsWith('{')
       ? 'Its JSON is cut short or has a mistake in it'
-      : 'It is not JSON text in UTF-8';
+      : 'It is not JSON';
     return { ok: false, cause };
   }
   const version = fieldOf(data, 'schemaVersion');
@@ -62,13 +62,20 @@ export function parsePanel(text: string): ParsedPanel {
 
 export async function readPanelFile(file: PickedFile): Promise<ParsedPanel> {
   if (file.size > LIMITS.fileBytes) return { ok: false, cause: 'It is larger than 1 MB' };
-  return parsePanel(await file.text());
+  const text = await file.text();
+  // Other encodings arrive as these characters. A label's ° would be lost without a word.
+  if (/[\0\uFFFD]/.test(text)) {
+    const cause = 'It is not UTF-8 text. If it came from a text editor, save it again as UTF-8';
+    return { ok: false, cause };
+  }
+  return parsePanel(text);
 }
 
 export const sharedPanelText = (name: string, text: string): SharedFile => ({
   name: safeFileName(name, '.rrui.json'),
   mimeType: 'application/json',
-  text,
+  // Escaped, a U+FFFD that the user pasted can't be taken for a wrong encoding.
+  text: text.replaceAll('\uFFFD', '\\ufffd'),
 });
 
 export const exportPanel = (panel: Panel) =>

@@ -75,15 +75,20 @@ export class PanelStore {
       ([, a], [, b]) => Number(b === null) - Number(a === null),
     );
     for (const [id, panel] of changes) {
-      try {
-        if (panel) await this.storage.setItem(KEY_PREFIX + id, JSON.stringify(panel));
-        else await this.storage.removeItem(KEY_PREFIX + id);
-        if (this.unsaved.get(id) === panel) this.unsaved.delete(id);
-      } catch (error) {
-        failure = describeFailure(error);
-      }
+      const problem = await this.write(id, panel).catch(describeFailure);
+      if (problem) failure = problem;
+      else if (this.unsaved.get(id) === panel) this.unsaved.delete(id);
     }
     this.failure.set(failure);
     return failure === null;
+  }
+
+  /** Never stores a record that would not open again, and resolves to the reason instead. */
+  private async write(id: string, panel: Panel | null): Promise<string | void> {
+    if (!panel) return this.storage.removeItem(KEY_PREFIX + id);
+    const text = JSON.stringify(panel);
+    const parsed = parsePanel(text);
+    if (!parsed.ok) return `“${panel.name}” would not open again. ${parsed.cause}.`;
+    return this.storage.setItem(KEY_PREFIX + id, text);
   }
 }
