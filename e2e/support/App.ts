@@ -79,6 +79,19 @@ export class App {
     await this.closeWith('Confirm');
   }
 
+  async create(name) {
+    await this.button('New').tap();
+    await this.field('Name').fill(name);
+    await this.closeWith('Create');
+  }
+
+  /** In the Editor, adds an item by its title in the Add menu. */
+  async add(title) {
+    await this.button('Add').tap();
+    await this.dialog.getByText(title, { exact: true }).tap();
+    await this.overlaysGone();
+  }
+
   async open(name) {
     await this.text(name).tap();
     await expect(this.state).toBeVisible();
@@ -117,6 +130,14 @@ export class App {
     );
   }
 
+  get(standIn, field) {
+    return this.page.evaluate(([name, key]) => globalThis.standIns[name][key], [standIn, field]);
+  }
+
+  tilt(pose) {
+    return this.page.evaluate((angles) => globalThis.standIns.tilt.set(angles), pose);
+  }
+
   push(text) {
     return this.page.evaluate((chunk) => globalThis.standIns.link.push(chunk), text);
   }
@@ -128,4 +149,6 @@ export class App {
   /** What has reached the module, write by write. It can be handed to `expect.poll`. */
   readonly writes = () =>
     this.page.evaluate(() => globalThis.standIns.link.writes.map(({ text }) => text));
+
+  readonly lastWrite = async () => (await this.writes()).at(-1);
 }

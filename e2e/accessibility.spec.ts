@@ -1,0 +1,17 @@
+import { expectAccessible, test } from './support/test';
+import { tours } from './support/tours';
+
+/** Long enough for a sheet or a toast to finish fading in. */
+const SETTLE_MS = 400;
+
+for (const [name, walk] of Object.entries(tours)) {
+  test(`axe finds no serious problem on the ${name} tour`, async ({ app, page, fingers }) => {
+    test.slow();
+    await walk({ app, page, fingers }, (stop) =>
+      test.step(stop, async () => {
+        await page.waitForTimeout(SETTLE_MS);
+        await expectAccessible(page);
+      }),
+    );
+  });
+}
