@@ -9,3 +9,6 @@ export const LINE_COLOURS = [
 ] as const;
 
 export const gridColours = { line: colours.divider, zero: colours.outline } as const;
+
+/** In dp. */
+export const LINE_THICKNESS = { usual: 1.75, most: 2.5 } as const;

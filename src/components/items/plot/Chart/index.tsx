@@ -1,6 +1,7 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
+import { LINE_THICKNESS } from '../../../../constants/plot';
 import type { Observable } from '../../../../core/Observable';
 import type { Rect, Size } from '../../../../core/panel/geometry';
 import { AXIS_TEXT } from '../../../../core/plot/cardLayout';
@@ -16,8 +17,6 @@ import { EmptyNote } from './EmptyNote';
 import { Lines } from './Lines';
 import { TimeGrid } from './TimeGrid';
 import { ValueGrid } from './ValueGrid';
-
-const THICKNESS = { usual: 1.75, most: 2.5 };
 
 /** In screen dp. The value axis is inside the rectangle, and the time axis under it. */
 interface Props extends Rect {
@@ -45,7 +44,7 @@ export const Chart = memo(function Chart(props: Props) {
   const dimmed = !useConnected() && subject.live;
   const area = { w: w - gutter, h };
   const place = { left: Math.round(x + gutter), top: Math.round(y), width: area.w, height: h };
-  const thickness = Math.min(THICKNESS.most, THICKNESS.usual * Math.sqrt(scale));
+  const thickness = Math.min(LINE_THICKNESS.most, LINE_THICKNESS.usual * Math.sqrt(scale));
   return (
     <View style={[styles.area, place]}>
       <View aria-hidden style={styles.drawing}>
