@@ -48,7 +48,7 @@ test('a colour comes from a swatch, the wheel or its hex code', async ({ app, fi
   await expect(lamp).toHaveAttribute('fill', '#7048E8');
   await app.button('Colour wheel').tap();
   await app.field('Hex').scrollIntoViewIfNeeded();
-  await fingers.drag(await pointIn(app.testId('colour-wheel'), 0.45, 0.3), 10, -10);
+  await fingers.drag(await pointIn(app.testId('colour-wheel'), 0.7, 0.3), 10, -10);
   await expect(lamp).not.toHaveAttribute('fill', '#7048E8');
   await expect(lamp).toHaveAttribute('fill', await app.field('Hex').inputValue());
   await app.field('Hex').fill('d9480');

@@ -73,7 +73,7 @@ export const tours = {
     await look('ios');
   },
 
-  async run({ app, page, fingers }, look) {
+  async run({ app, fingers }, look) {
     await app.start(everyItem);
     await app.open(everyItem.name);
     await fingers.tap(app.item('button'));
@@ -85,7 +85,7 @@ export const tours = {
     await app.push(READINGS);
     await app.button('Turn tilt on').tap();
     await expect.poll(app.writes).not.toEqual([]);
-    await page.evaluate(() => globalThis.standIns.tilt.set({ pitch: 8, roll: 14 }));
+    await app.tilt({ pitch: 8, roll: 14 });
     await fingers.drag(app.item('slider'), 70, 0);
     await fingers.down(await pointIn(app.item('joystick'), 0.65, 0.4));
     await fingers.down(app.item('button'));

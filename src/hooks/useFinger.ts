@@ -24,6 +24,8 @@ export function useFinger({ begin, end, track }: Handlers) {
   const { display } = useServices();
   /** Where the finger came down, or null while there is none. */
   const origin = useSharedValue<Point | null>(null);
+  /** A Pan counts its translation from its first move. This is how far that move went. */
+  const firstMove = useSharedValue<Point>({ x: 0, y: 0 });
 
   useEffect(() => {
     const unsubscribe = sender.lifted.subscribe(() => {
@@ -50,15 +52,20 @@ export function useFinger({ begin, end, track }: Handlers) {
         scheduleOnRN(press);
         track?.({ x, y }, null);
       })
+      .onStart(({ x, y, translationX, translationY }) => {
+        const from = origin.get();
+        if (from) firstMove.set({ x: x - from.x - translationX, y: y - from.y - translationY });
+      })
       .onUpdate(({ translationX, translationY }) => {
         const from = origin.get();
-        if (from) track?.(from, { x: translationX, y: translationY });
+        const { x, y } = firstMove.get();
+        if (from) track?.(from, { x: x + translationX, y: y + translationY });
       })
       .onFinalize(() => {
         origin.set(null);
         scheduleOnRN(end);
       });
-  }, [begin, end, track, origin, display]);
+  }, [begin, end, track, origin, firstMove, display]);
 
   return { gesture, origin };
 }

@@ -1,8 +1,11 @@
-import type { ReactNode } from 'react';
-import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import { type PropsWithChildren, useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { colours } from '../../constants/colours';
+
+/** A tap would expire at 500 ms, but a finger that lingers on Disconnect still means it. */
+const LONGEST_PRESS_MS = 60_000;
 
 export interface TapProps {
   /** The name that a screen reader gives it. */
@@ -14,7 +17,10 @@ export interface TapProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A button on gesture-handler, so that it answers while other fingers are on controls. */
+/**
+ * A button that answers while other fingers are on controls. Neither React Native's Pressable nor
+ * gesture-handler's does that everywhere.
+ */
 export function Tap({
   label,
   value,
@@ -22,30 +28,35 @@ export function Tap({
   disabled,
   style,
   children,
-}: TapProps & { children: ReactNode }) {
+}: PropsWithChildren<TapProps>) {
+  const [pressed, setPressed] = useState(false);
+  const gesture = Gesture.Tap()
+    .runOnJS(true)
+    .enabled(!disabled)
+    .maxDuration(LONGEST_PRESS_MS)
+    .onBegin(() => setPressed(true))
+    .onEnd((_event, completed) => completed && onPress())
+    .onFinalize(() => setPressed(false));
   return (
-    <Pressable
-      accessibilityRole="button"
-      accessibilityLabel={label}
-      accessibilityValue={{ text: value }}
-      accessibilityState={{ disabled }}
-      aria-disabled={disabled}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={({ pressed }) => [
-        styles.tap,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
-    >
-      {children}
-    </Pressable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View
+        accessible
+        role="button"
+        aria-label={label}
+        aria-disabled={disabled}
+        accessibilityValue={{ text: value }}
+        accessibilityActions={[{ name: 'activate' }]}
+        onAccessibilityAction={() => !disabled && onPress()}
+        style={[styles.tap, style, pressed && styles.pressed, disabled && styles.disabled]}
+      >
+        {children}
+      </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  tap: { alignItems: 'center', justifyContent: 'center' },
+  tap: { alignItems: 'center', justifyContent: 'center', cursor: 'pointer' },
   pressed: { backgroundColor: colours.pressed },
   disabled: { opacity: 0.4 },
 });

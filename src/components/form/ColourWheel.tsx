@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import Picker, { BrightnessSlider, type ColorPickerRef, Panel3 } from 'reanimated-color-picker';
 
@@ -58,7 +58,9 @@ export function ColourWheel({ colour, onChange }: Props) {
       onCompleteJS={({ hex }) => pick(hex, true)}
       style={styles.picker}
     >
-      <Panel3 style={styles.wheel} />
+      <View testID="colour-wheel">
+        <Panel3 style={styles.wheel} />
+      </View>
       <BrightnessSlider vertical reverse adaptSpectrum style={styles.brightness} />
     </Picker>
   );
