@@ -4,7 +4,7 @@ import { Snackbar } from 'react-native-paper';
 
 import { requiredContext } from './required';
 
-const TOAST_MS = 3000;
+const readingTime = (message: string) => 1500 + 50 * message.length;
 
 const [ToastContext, useToast] = requiredContext<(message: string) => void>('Toast');
 
@@ -23,7 +23,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
         <Snackbar
           key={toast.serial}
           visible={toast.visible}
-          duration={TOAST_MS}
+          duration={readingTime(toast.message)}
           onDismiss={() => setToast((shown) => ({ ...shown, visible: false }))}
           wrapperStyle={styles.toast}
         >

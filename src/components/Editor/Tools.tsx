@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { colours } from '../../constants/colours';
 import { space } from '../../constants/layout';
 import { Button } from '../common/Button';
-import { HeaderButton } from '../common/HeaderParts';
 import { IconButton } from '../common/IconButton';
+import { PillButton } from '../common/PillButton';
 import type { EditorModel } from './useEditor';
 
 interface Props {
@@ -49,7 +49,7 @@ export function Tools({ editor, inHeader, onAdd, onItems }: Props) {
         />
       </View>
       {inHeader ? (
-        <HeaderButton label="Add" outlined onPress={onAdd} />
+        <PillButton label="Add" look="outlined" onPress={onAdd} />
       ) : (
         <Button label="Add" icon="plus" onPress={onAdd} />
       )}

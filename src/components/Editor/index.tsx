@@ -8,9 +8,9 @@ import type { Panel } from '../../core/panel/schema';
 import { useOverlay } from '../../hooks/useOverlay';
 import { Canvas } from '../Canvas';
 import { EmptyState } from '../common/EmptyState';
-import { HeaderButton } from '../common/HeaderParts';
 import { IconButton } from '../common/IconButton';
 import { Page } from '../common/Page';
+import { PillButton } from '../common/PillButton';
 import { PropertiesSheet } from '../Properties';
 import { AddSheet } from './AddSheet';
 import { ItemsSheet } from './ItemsSheet';
@@ -68,9 +68,9 @@ export function Editor({ panel: opened, onDone }: Props) {
       onBack={onDone}
       actions={
         <>
-          {wide && tools}
           <IconButton icon="cog-outline" label="Connection settings" onPress={showSettings} />
-          <HeaderButton
+          {wide && tools}
+          <PillButton
             label="Save"
             onPress={() => void flush().then((stored) => stored && onDone())}
           />

@@ -4,8 +4,8 @@ import { TOUCH_TARGET } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { useConnection } from '../../hooks/useConnection';
-import { HeaderButton } from '../common/HeaderParts';
 import { IconButton } from '../common/IconButton';
+import { PillButton } from '../common/PillButton';
 
 /** Below this width, the button's word would squeeze the state chip, so it shows an icon. */
 const ROOM_FOR_WORD = 340;
@@ -33,5 +33,9 @@ export function ConnectButton({ crowded, onPickDevice }: Props) {
     disabled: !bluetooth.supported,
     onPress: idle ? onPickDevice : () => connection.disconnect(),
   };
-  return narrow ? <IconButton {...tap} icon={icon} /> : <HeaderButton {...tap} outlined={!idle} />;
+  return narrow ? (
+    <IconButton {...tap} icon={icon} />
+  ) : (
+    <PillButton {...tap} look={idle ? 'light' : 'outlined'} />
+  );
 }

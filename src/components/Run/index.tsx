@@ -13,6 +13,7 @@ import { ConnectButton } from './ConnectButton';
 import { ConnectionNotice } from './ConnectionNotice';
 import { RunTitle } from './RunTitle';
 import { TiltToggle } from './TiltToggle';
+import { TurnHint } from './TurnHint';
 
 interface Props {
   panel: Panel;
@@ -43,7 +44,10 @@ export function Run({ panel, editing, onBack, onEdit, onPickDevice }: Props) {
     >
       <ConnectionNotice />
       {panel.items.length > 0 ? (
-        <Canvas size={canvasOf(panel)}>{!editing && <Items items={panel.items} />}</Canvas>
+        <>
+          <TurnHint canvas={canvasOf(panel)} />
+          <Canvas size={canvasOf(panel)}>{!editing && <Items items={panel.items} />}</Canvas>
+        </>
       ) : (
         <EmptyState
           icon="view-dashboard-outline"

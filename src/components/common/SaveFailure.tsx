@@ -1,7 +1,7 @@
 import { usePanelActions } from '../../context/PanelsContext';
 import { useObservable } from '../../hooks/useObservable';
-import { Button } from './Button';
 import { Notice } from './Notice';
+import { PillButton } from './PillButton';
 
 /** Stays on every screen for as long as a change exists only in memory. */
 export function SaveFailure() {
@@ -16,7 +16,7 @@ export function SaveFailure() {
       lead="Changes not saved."
       text={cause}
     >
-      <Button kind="quiet" label="Retry" onPress={() => void flush()} />
+      <PillButton look="solid" label="Retry" onPress={() => void flush()} />
     </Notice>
   );
 }

@@ -11,12 +11,20 @@ import { Overlay } from './Overlay';
 
 export interface SheetProps extends OverlayProps {
   title: string;
+  /** A few red words under the title. */
+  warning?: string;
   actions?: ReactNode;
   /** As tall as the screen allows, whatever it holds. */
   tall?: boolean;
 }
 
-export function Sheet({ actions, tall, children, ...overlay }: PropsWithChildren<SheetProps>) {
+export function Sheet({
+  warning,
+  actions,
+  tall,
+  children,
+  ...overlay
+}: PropsWithChildren<SheetProps>) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const insets = {
@@ -30,9 +38,17 @@ export function Sheet({ actions, tall, children, ...overlay }: PropsWithChildren
       <View style={[styles.sheet, tall && styles.tall, insets]}>
         <View style={styles.bar}>
           <IconButton icon="close" label="Close" color={colours.muted} onPress={overlay.onClose} />
-          <Text role="heading" numberOfLines={2} style={styles.title}>
-            {overlay.title}
-          </Text>
+          <View style={styles.titles}>
+            {' '}
+            <Text role="heading" numberOfLines={warning ? 1 : 2} style={typography.name}>
+              {overlay.title}
+            </Text>
+            {warning !== undefined && (
+              <Text numberOfLines={1} style={styles.warning}>
+                {warning}
+              </Text>
+            )}
+          </View>
           {actions}
         </View>
         {children}
@@ -58,7 +74,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingVertical: 6,
     paddingLeft: space.xs,
-    paddingRight: space.md,
+    paddingRight: space.sm,
   },
-  title: { ...typography.name, flex: 1, marginRight: space.xs },
+  titles: { flex: 1 },
+  warning: { ...typography.caption, color: colours.danger },
 });

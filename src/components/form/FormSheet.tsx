@@ -3,9 +3,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { column, space } from '../../constants/layout';
 import { useOverlay } from '../../hooks/useOverlay';
-import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
-import { Notice } from '../common/Notice';
+import { PillButton } from '../common/PillButton';
 import { Sheet, type SheetProps } from '../common/Sheet';
 
 interface Props extends SheetProps {
@@ -52,23 +51,16 @@ export function FormSheet({
     <Sheet
       {...sheet}
       tall
+      warning={problems > 0 ? `Fix ${problems} ${problems === 1 ? 'field' : 'fields'}` : undefined}
       onClose={changed ? askToDiscard : onClose}
       actions={
         <>
           {actions}
-          <Button label="Save" disabled={problems > 0} onPress={save} style={styles.save} />
+          <PillButton look="solid" label="Save" disabled={problems > 0} onPress={save} />
         </>
       }
     >
       {children}
-      {problems > 0 && (
-        <Notice
-          strip
-          tint="error"
-          icon="alert-circle-outline"
-          text={`Fix ${problems === 1 ? 'the field' : `the ${problems} fields`} in red to save.`}
-        />
-      )}
       {question}
     </Sheet>
   );
@@ -87,7 +79,6 @@ export function FormScroll({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  save: { marginLeft: space.xs },
   scroll: { flex: 1 },
   sections: { ...column, gap: space.lg, padding: space.lg, paddingTop: space.sm },
 });
