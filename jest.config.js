@@ -18,6 +18,7 @@ module.exports = {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!(${shippedAsModules.join('|')}))`],
   })),
 };
