@@ -31,12 +31,15 @@ test('a voltage on A0 arrives as a plot sample', async () => {
     labelExpr: '',
   });
   const rig = await Rig.connected(sketch, roverWith([plot]));
+  // To a moment between two reports.
+  await rig.run(70);
   for (const volts of [3.75, 2.5]) {
     rig.uno.analog[0] = volts;
     await rig.run(300);
   }
   // The sketch doubles what it measures, to undo the divider.
-  expect(rig.reading('battery')).toBe(5);
+  const { values, length } = rig.session.readings.past('battery').points();
+  expect([...values.subarray(length - 6, length)]).toEqual([7.5, 7.5, 7.5, 5, 5, 5]);
 });
 
 test('the stick mixes steering and throttle into the two motors', async () => {

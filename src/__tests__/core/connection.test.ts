@@ -1,4 +1,5 @@
 import { DEMO_ROVER, LOOPBACK } from '../../../dev/FakeSerialLink';
+import { item } from './support/panels';
 import { settle, wait } from './support/Phone';
 import { passFrozen, phone } from './support/transcript';
 
@@ -146,6 +147,15 @@ test('a rejected write is one loss', async () => {
   expect(phone.state.lastError).toBe('The message could not be sent.');
 });
 
+test('a stalled write that fails long afterwards spares the next link', async () => {
+  await phone.drive();
+  const late = () => new Promise((_, reject) => setTimeout(reject, 20_000, new Error('Closed.')));
+  jest.spyOn(phone.link, 'write').mockImplementationOnce(late);
+  states = [];
+  phone.steer('speed', 1);
+  await expectStates('3 s error, retry 1', '5 s connecting, retry 1', '6 s connected');
+});
+
 test('a retry that fell due while timers were frozen starts on return, once', async () => {
   await phone.drive();
   phone.lifecycle.set(false);
@@ -157,14 +167,17 @@ test('a retry that fell due while timers were frozen starts on return, once', as
   expect(phone.state.phase).toBe('connected');
 });
 
-test('the link and readings survive the Editor, and end with the interface', async () => {
-  await phone.drive();
-  phone.link.push('t 31\n');
+test('the link and plot history survive the Editor, and end with the interface', async () => {
+  const items = [item('plot', 'plot', { listenIds: ['t', 'u'] })];
+  await phone.drive({ items });
+  phone.link.push('t 30\nt 31\nT 32\n');
   phone.session.setRunInFront(false);
-  phone.open({ throttleMs: 100 });
+  phone.open({ items, throttleMs: 100 });
   await wait(60_000);
   expect(phone.state.phase).toBe('connected');
   expect(phone.session.readings.latest('t').value).toBe(31);
+  expect(phone.session.readings.past('t').points()).toHaveLength(2);
+  expect([...phone.session.traffic.unheardIds]).toEqual(['T']);
 
   phone.back();
   await settle();

@@ -58,6 +58,17 @@ test('it shows what it last sent after the Editor, and its value when opened afr
   expect(mount('speed').shown.get()).toEqual(['10']);
 });
 
+test('a lifted slider ends on its final value, even if that leaves late', async () => {
+  await phone.drive();
+  const slider = mount('speed');
+  phone.link.writeMode = 'stall';
+  slider.drag(20, 30);
+  phone.session.sender.letGo();
+  phone.link.writeMode = 'deliver';
+  await expectSent('sp 20\n', 'sp 30\n');
+  expect(slider.shown.get()).toEqual(['30']);
+});
+
 test('a lifted control shows its rest, and ignores the finger that is still on it', async () => {
   await phone.drive();
   const slider = mount('throttle');

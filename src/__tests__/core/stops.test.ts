@@ -192,6 +192,16 @@ describe('while the socket lingers for the repeats', () => {
     expect(phone.link.connectAttempts).toEqual([0, 1600]);
   });
 
+  test("the old device's readings and loss are not taken for the new one's", async () => {
+    await flickStick({ autoReconnect: false });
+    phone.connection.connect(DEMO_ROVER);
+    phone.link.push('t 5\n');
+    phone.link.drop();
+    await expectOver(100);
+    expect(phone.state).toMatchObject({ phase: 'connected', device: DEMO_ROVER, lastError: null });
+    expect(phone.session.readings.latest('t').value).toBeNull();
+  });
+
   test('a connect that is cancelled neither dials nor cuts them short', async () => {
     await flickStick();
     phone.connection.connect(DEMO_ROVER);
