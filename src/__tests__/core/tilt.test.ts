@@ -88,6 +88,19 @@ describe('the toggle', () => {
     await expectSwitchedOff();
   });
 
+  test("doesn't take the jolt of the tap for flat, which would make the vehicle creep", async () => {
+    await phone.drive();
+    phone.sensor.set({ pitch: 4 });
+    await phone.switchTiltOn();
+    await expectSent(MIDPOINT);
+    phone.sensor.set({ pitch: 0 });
+    expect((await writesOver(1000)).at(-1)).toEqual([1000, MIDPOINT]);
+    phone.sensor.set({ pitch: 4 });
+    expect((await writesOver(1000)).at(-1)[1]).toMatch(/ty 1[123]\n/);
+    phone.session.tilt.switchOff();
+    await expectSwitchedOff();
+  });
+
   test('goes off when the display rotates', async () => {
     await tiltFullyRight();
     phone.display.turn(180);

@@ -9,12 +9,18 @@ import { FLAT, onScreenAxes, poseFrom, tiltValues } from './pose';
 
 /** The weight of each new sample. At 100 Hz it calms a hand's tremor and lags by about 25 ms. */
 const SMOOTHING = 0.3;
+/** The tap on the toggle jolts the phone, so flat is the mean over this long. */
+const CALIBRATION_MS = 100;
+/** A sample further than this from that mean, about 9°, is steering already. */
+const JOLT_G = 0.15;
 
-const blend = (from: Gravity, to: Gravity): Gravity => ({
-  x: from.x + (to.x - from.x) * SMOOTHING,
-  y: from.y + (to.y - from.y) * SMOOTHING,
-  z: from.z + (to.z - from.z) * SMOOTHING,
+const blend = (from: Gravity, to: Gravity, weight: number): Gravity => ({
+  x: from.x + (to.x - from.x) * weight,
+  y: from.y + (to.y - from.y) * weight,
+  z: from.z + (to.z - from.z) * weight,
 });
+
+const distance = (a: Gravity, b: Gravity) => Math.hypot(a.x - b.x, a.y - b.y, a.z - b.z);
 
 /** Run's tilt toggle: while it is on, the accelerometer steers every tilt control. */
 export class TiltDriver {
@@ -39,12 +45,17 @@ export class TiltDriver {
     if (this.cleanups !== cleanups) return;
 
     const steered = items.map((item) => ({ item, grip: this.sender.steer(channelOf(item)) }));
+    const calibratedAt = performance.now() + CALIBRATION_MS;
+    let zeroSamples = 0;
     let zero: Gravity | undefined;
     let smoothed: Gravity | undefined;
     const follow = (sample: Gravity) => {
       const gravity = onScreenAxes(sample, rotation);
       zero ??= gravity;
-      smoothed = blend(smoothed ?? gravity, gravity);
+      if (performance.now() <= calibratedAt && distance(zero, gravity) < JOLT_G) {
+        zero = blend(zero, gravity, 1 / ++zeroSamples);
+      }
+      smoothed = blend(smoothed ?? gravity, gravity, SMOOTHING);
       const pose = poseFrom(zero, smoothed);
       steered.forEach(({ item, grip }) => grip.move?.(tiltValues(item.props, pose)));
       this.pose.set(pose);
