@@ -1,7 +1,6 @@
-/** A little under a thirtieth of a second, so that displays of 60, 90 and 120 Hz all give 30 beats. */
-const BEAT_MS = 28;
-/** However many plots there are, a frame ends soon enough for a touch to be answered. */
-export const TURNS_IN_FRAME = 8;
+const BEAT_MS = 1000 / 30;
+/** However many plots there are, a beat ends soon enough for a touch to be answered. */
+export const TURNS_IN_BEAT = 8;
 
 export interface Task {
   /** It runs at most once in this many beats. */
@@ -10,40 +9,45 @@ export interface Task {
   run(): boolean;
 }
 
-/** Runs plots' work on a shared beat, in turns, and asks for no frames while there is none. */
+/**
+ * Runs plots' work on a shared beat, in turns, and sleeps while there is none. It keeps time by a
+ * timer, because animation frames would wake it up to 120 times a second for its 30 beats.
+ */
 export class Metronome {
   /** The longest waiting first. */
   private readonly awake = new Set<Task>();
   private readonly dueAt = new WeakMap<Task, number>();
   private beat = 0;
-  private beatAt = -Infinity;
-  private frame: number | null = null;
+  private timer: ReturnType<typeof setTimeout> | undefined;
 
   wake(task: Task): void {
     this.awake.add(task);
-    this.frame ??= requestAnimationFrame(this.onFrame);
+    this.awaitBeat();
   }
 
   cancel(task: Task): void {
     this.awake.delete(task);
     if (this.awake.size > 0) return;
-    if (this.frame !== null) cancelAnimationFrame(this.frame);
-    this.frame = null;
-    this.beatAt = -Infinity;
+    clearTimeout(this.timer);
+    this.timer = undefined;
   }
 
-  private readonly onFrame = (now: number) => {
-    this.frame = null;
-    if (now - this.beatAt >= BEAT_MS) {
-      this.beat += 1;
-      this.beatAt = now;
-    }
+  private awaitBeat(): void {
+    if (this.timer !== undefined) return;
+    // Beats keep to a grid, which a timer may miss on either side.
+    const beats = performance.now() / BEAT_MS;
+    this.timer = setTimeout(this.onBeat, (Math.round(beats) + 1 - beats) * BEAT_MS);
+  }
+
+  private readonly onBeat = () => {
+    this.timer = undefined;
+    this.beat += 1;
     const due = [...this.awake].filter((task) => (this.dueAt.get(task) ?? 0) <= this.beat);
-    for (const task of due.slice(0, TURNS_IN_FRAME)) {
+    for (const task of due.slice(0, TURNS_IN_BEAT)) {
       this.awake.delete(task);
       this.dueAt.set(task, this.beat + task.beats);
       if (task.run()) this.awake.add(task);
     }
-    if (this.awake.size > 0) this.frame ??= requestAnimationFrame(this.onFrame);
+    if (this.awake.size > 0) this.awaitBeat();
   };
 }
