@@ -38,6 +38,28 @@ const deviceLibraries = {
   message: 'Only src/services touches the device.',
 };
 
+const modals = ['react-native', 'react-native-paper', 'react-native-modal'].map((name) => ({
+  name,
+  importNames: ['default', 'Modal', 'ReactNativeModal', 'Dialog'],
+  message: 'Use Overlay: on Android, gestures in a modal need a root view of their own.',
+}));
+
+const plainTouchables = ['react-native', 'react-native-paper'].map((name) => ({
+  name,
+  importNames: ['Pressable', 'TouchableOpacity', 'TouchableRipple', 'Button', 'IconButton'],
+  message: 'Use Tap: a finger on a control swallows ordinary touches.',
+}));
+
+const restrictImports = (...paths) => ({
+  'no-restricted-imports': ['error', { patterns: [deviceLibraries], paths }],
+});
+
+const browserOnlyProps = {
+  selector:
+    'JSXAttribute[name.name=/^(className|onClick|dominantBaseline|paintOrder|pathLength|shapeRendering|transformOrigin)$/]',
+  message: 'Only a browser heeds this property.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results', 'playwright-report']),
   expo,
@@ -53,7 +75,12 @@ module.exports = defineConfig([
   {
     files: ['src/**', 'App.tsx'],
     ignores: ['src/services/**', ...tests],
-    rules: { 'no-restricted-imports': ['error', { patterns: [deviceLibraries] }] },
+    rules: { ...restrictImports(...modals), 'no-restricted-syntax': ['error', browserOnlyProps] },
+  },
+  { files: ['src/components/common/Overlay.tsx'], rules: restrictImports() },
+  {
+    files: ['src/components/{Run,Canvas,items}/**'],
+    rules: restrictImports(...modals, ...plainTouchables),
   },
   {
     files: ['src/core/**'],

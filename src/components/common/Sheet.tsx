@@ -39,7 +39,6 @@ export function Sheet({
         <View style={styles.bar}>
           <IconButton icon="close" label="Close" color={colours.muted} onPress={overlay.onClose} />
           <View style={styles.titles}>
-            {' '}
             <Text role="heading" numberOfLines={warning ? 1 : 2} style={typography.name}>
               {overlay.title}
             </Text>

@@ -1,0 +1,31 @@
+import { editorReducer, startEditing } from '../../reducers/editorReducer';
+import { everyItem } from '../support/everyItem';
+
+const [plot] = everyItem.items;
+const UNDO = { type: 'history/undone' };
+const REDO = { type: 'history/redone' };
+const moveTo = (y) => ({ type: 'item/changed', item: { ...plot, y } });
+const after = (...actions) => actions.flat().reduce(editorReducer, startEditing(everyItem));
+const yAfter = (...actions) => after(...actions).panel.items[0].y;
+
+it('undoes the last 20 edits, and redoes them', () => {
+  const edits = Array.from({ length: 25 }, (_, index) => moveTo(101 + index));
+  expect(yAfter(edits, Array(20).fill(UNDO))).toBe(105);
+  expect(yAfter(edits, Array(30).fill(UNDO))).toBe(105);
+  expect(yAfter(edits, Array(30).fill(UNDO), Array(30).fill(REDO))).toBe(125);
+});
+
+it('forgets what was undone once something else is done', () => {
+  expect(yAfter(moveTo(16), UNDO, moveTo(24), REDO)).toBe(24);
+});
+
+it('spends no step on an edit that changes nothing', () => {
+  expect(yAfter(moveTo(16), moveTo(16), UNDO)).toBe(plot.y);
+});
+
+it('brings an item to the front, and keeps the order of the rest', () => {
+  const { items } = after({ type: 'item/putOnTop', item: plot }).panel;
+  expect(items.map(({ type, zIndex }) => `${zIndex} ${type}`).join()).toBe(
+    '1 led,2 level,3 label,4 slider,5 joystick,6 tilt,7 button,8 plot',
+  );
+});
