@@ -1,4 +1,4 @@
-import type { Range } from '../numbers';
+import { clamp, type Range } from '../numbers';
 import type { Past } from '../readings/History';
 import { noExtent, widenToLine } from './measure';
 import { pathOf, UNITS_PER_DP } from './path';
@@ -8,13 +8,13 @@ import { sameItems } from './ValueAxis';
 
 // All in dp.
 export const COLUMN_WIDTH = 2;
-export const STRIP_WIDTH = 32;
+export const STRIP_WIDTH = 48;
 /** How far a stroke or a dot reaches from its point, in whole columns. */
 const BLEED = 4;
 /** A strip's height grows by this much at a time. */
 const HEIGHT_STEP = 16;
 /** Places are counted afresh every so many strips, since a phone lays out in 32-bit floats. */
-const STRIPS_IN_LAP = 512;
+const STRIPS_IN_LAP = 256;
 
 /** A narrow piece of the plot, no taller than what it holds, with a path for each line. */
 export interface Strip {
@@ -46,6 +46,8 @@ export class Ribbon {
   private first = 0;
   private last = 0;
   private staleFrom = Infinity;
+  /** The part of the view that is measured once a strip, so that an update measures only its ends. */
+  private middle = { from: NaN, to: NaN, extent: noExtent() };
 
   constructor(
     readonly msPerDp: number,
@@ -67,13 +69,13 @@ export class Ribbon {
     this.last = Math.floor((to + bleedMs) / stripMs);
     const start = this.first * stripMs - bleedMs;
     const end = (this.last + 1) * stripMs + bleedMs;
-    const extent = noExtent();
+    let changedFrom = Infinity;
     pasts.forEach((past, line) => {
       const trace = (this.traces[line] ??= new Trace(COLUMN_WIDTH * this.msPerDp));
-      this.staleFrom = Math.min(this.staleFrom, trace.follow(past, start, end));
-      widenToLine(extent, trace.points, from, to);
+      changedFrom = Math.min(changedFrom, trace.follow(past, start, end));
     });
-    return extent;
+    this.staleFrom = Math.min(this.staleFrom, changedFrom);
+    return this.extentOf(from, to, changedFrom);
   }
 
   /** The strips in view: the same array for as long as they are the same. */
@@ -94,12 +96,25 @@ export class Ribbon {
     return this.shown;
   }
 
+  private extentOf(from: number, to: number, changedFrom: number): Range {
+    const start = Math.min(to, (this.first + 1) * this.stripMs);
+    const end = clamp(changedFrom, start, to);
+    if (start !== this.middle.from || end < this.middle.to || changedFrom < start) {
+      this.middle = { from: start, to: end, extent: this.widen(noExtent(), start, end) };
+    }
+    return this.widen(this.widen({ ...this.middle.extent }, from, start), this.middle.to, to);
+  }
+
+  private widen(extent: Range, from: number, to: number): Range {
+    this.traces.forEach(({ points }) => widenToLine(extent, points, from, to));
+    return extent;
+  }
+
   private cut(serial: number, { range, limits }: Ruling, old?: Strip | null): Strip | null {
     const leftTime = serial * this.stripMs;
     const from = leftTime - this.bleedMs;
     const to = leftTime + this.stripMs + this.bleedMs;
-    const extent = noExtent();
-    this.traces.forEach(({ points }) => widenToLine(extent, points, from, to));
+    const extent = this.widen(noExtent(), from, to);
     const min = Math.max(extent.min, limits.min);
     const max = Math.min(extent.max, limits.max);
     if (min > max) return null;

@@ -25,6 +25,7 @@ export class Series {
     const { times } = this;
     let low = 0;
     let high = this.length;
+    if (high > 0 && times[high - 1]! < time) return high;
     while (low < high) {
       const middle = (low + high) >> 1;
       if (times[middle]! < time) low = middle + 1;

@@ -7,8 +7,8 @@ import { Metronome } from '../../core/plot/Metronome';
 
 const metronome = new Metronome();
 
-/** Numbers that change faster than this, 7 or 8 times a second, can't be read. */
-export const NUMBER_BEATS = 4;
+/** Numbers that change faster than this, five times a second, can't be read. */
+export const NUMBER_BEATS = 6;
 
 export interface FeedPlan<Value> {
   /** The ids whose samples call for a new value. */

@@ -24,20 +24,13 @@ const StripSvg = memo(function StripSvg(props: Pen & { strip: Strip; left: numbe
       viewBox={[0, top, STRIP_WIDTH, height].map((dp) => dp * UNITS_PER_DP).join(' ')}
       // Layout may round a strip by a pixel, and its paths must still meet its neighbours'.
       preserveAspectRatio="none"
+      fill="none"
+      strokeWidth={thickness * UNITS_PER_DP}
+      strokeLinejoin="bevel"
       style={[styles.strip, { left, top }]}
     >
-      {lines.map(
-        ({ colour }, index) =>
-          paths[index] !== '' && (
-            <Path
-              key={index}
-              d={paths[index]}
-              fill="none"
-              stroke={colour}
-              strokeWidth={thickness * UNITS_PER_DP}
-              strokeLinejoin="bevel"
-            />
-          ),
+      {paths.map(
+        (d, index) => d !== '' && <Path key={index} d={d} stroke={lines[index]!.colour} />,
       )}
     </Svg>
   );
