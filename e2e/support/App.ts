@@ -1,27 +1,33 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
+
+declare global {
+  var standIns: any;
+}
+
+type Stored = { id: string; name: string };
 
 /** The dev entry in a page: the steps that a user takes, and the far end of the link. */
 export class App {
-  constructor(readonly page) {}
+  constructor(readonly page: Page) {}
 
   /** Screens under the top one stay in the page, hidden. */
-  testId(id) {
+  testId(id: string) {
     return this.page.getByTestId(id).filter({ visible: true });
   }
 
-  text(text) {
+  text(text: string) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
-  button(name, within = this.page) {
+  button(name: string, within: Page | Locator = this.page) {
     return within.getByRole('button', { name, exact: true });
   }
 
-  field(name) {
+  field(name: string) {
     return this.page.getByRole('textbox', { name, exact: true });
   }
 
-  item(type) {
+  item(type: string) {
     return this.testId(`item-${type}`);
   }
 
@@ -35,7 +41,7 @@ export class App {
   }
 
   /** Taps a button in the sheet or dialog on top, and waits for all of them to go. */
-  async closeWith(name) {
+  async closeWith(name: string) {
     await this.button(name, this.dialog).tap();
     await this.overlaysGone();
   }
@@ -45,7 +51,7 @@ export class App {
   }
 
   /** Starts the app with these interfaces already stored. */
-  async start(...panels) {
+  async start(...panels: Stored[]) {
     await this.page.goto('/?alone');
     if (panels.length === 0) return;
     await this.page.evaluate((records) => {
@@ -61,38 +67,38 @@ export class App {
     return this.page.evaluate(() => Object.values(localStorage).map((text) => JSON.parse(text)));
   }
 
-  async pickFile(contents, name = 'picked.rrui.json') {
+  async pickFile(contents: string, name = 'picked.rrui.json') {
     const chooser = this.page.waitForEvent('filechooser');
     await this.button('Import').tap();
     const file = { name, mimeType: 'application/octet-stream', buffer: Buffer.from(contents) };
     await (await chooser).setFiles(file);
   }
 
-  async choose(menu, entry) {
+  async choose(menu: string, entry: string) {
     await this.button(menu).tap();
     await this.page.getByRole('menuitem', { name: entry }).tap();
   }
 
-  async addExample(name) {
+  async addExample(name: string) {
     await this.choose('More', 'Add an example');
     await this.dialog.getByText(name, { exact: true }).tap();
     await this.closeWith('Confirm');
   }
 
-  async create(name) {
+  async create(name: string) {
     await this.button('New').tap();
     await this.field('Name').fill(name);
     await this.closeWith('Create');
   }
 
   /** In the Editor, adds an item by its title in the Add menu. */
-  async add(title) {
+  async add(title: string) {
     await this.button('Add').tap();
     await this.dialog.getByText(title, { exact: true }).tap();
     await this.overlaysGone();
   }
 
-  async open(name) {
+  async open(name: string) {
     await this.text(name).tap();
     await expect(this.state).toBeVisible();
   }
@@ -108,14 +114,14 @@ export class App {
   }
 
   /** From a fresh start to Run, connected. */
-  async drive(panel, device = 'Loopback') {
+  async drive(panel: Stored, device = 'Loopback') {
     await this.start(panel);
     await this.open(panel.name);
     await this.connect(device);
   }
 
   /** From a fresh start to the Editor. */
-  async edit(panel) {
+  async edit(panel: Stored) {
     await this.start(panel);
     await this.open(panel.name);
     await this.button('Edit').tap();
@@ -123,22 +129,25 @@ export class App {
   }
 
   /** Sets fields of a stand-in, as in `set('link', { connectMode: 'refuse' })`. */
-  set(standIn, fields) {
+  set(standIn: string, fields: object) {
     return this.page.evaluate(
       ([name, values]) => void Object.assign(globalThis.standIns[name], values),
-      [standIn, fields],
+      [standIn, fields] as const,
     );
   }
 
-  get(standIn, field) {
-    return this.page.evaluate(([name, key]) => globalThis.standIns[name][key], [standIn, field]);
+  get(standIn: string, field: string) {
+    return this.page.evaluate(([name, key]) => globalThis.standIns[name][key], [
+      standIn,
+      field,
+    ] as const);
   }
 
-  tilt(pose) {
+  tilt(pose: object) {
     return this.page.evaluate((angles) => globalThis.standIns.tilt.set(angles), pose);
   }
 
-  push(text) {
+  push(text: string) {
     return this.page.evaluate((chunk) => globalThis.standIns.link.push(chunk), text);
   }
 
@@ -148,7 +157,9 @@ export class App {
 
   /** What has reached the module, write by write. It can be handed to `expect.poll`. */
   readonly writes = () =>
-    this.page.evaluate(() => globalThis.standIns.link.writes.map(({ text }) => text));
+    this.page.evaluate(() =>
+      globalThis.standIns.link.writes.map(({ text }: { text: string }) => text),
+    );
 
   readonly lastWrite = async () => (await this.writes()).at(-1);
 }

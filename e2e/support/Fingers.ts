@@ -1,6 +1,10 @@
+import type { CDPSession, Locator } from '@playwright/test';
+
+import type { Point } from '../../src/core/panel/geometry';
+
 /** A point in an element, as shares of its width and height. */
-export async function pointIn(locator, across = 0.5, down = 0.5) {
-  const { x, y, width, height } = await locator.boundingBox();
+export async function pointIn(locator: Locator, across = 0.5, down = 0.5) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
   return { x: x + width * across, y: y + height * down };
 }
 
@@ -9,15 +13,15 @@ export class Fingers {
   private readonly touching = new Map();
   private nextId = 0;
 
-  constructor(private readonly devtools) {}
+  constructor(private readonly devtools: CDPSession) {}
 
   /** Puts a finger on a point, or on the middle of an element. */
-  async down(target) {
+  async down(target: Locator | Point) {
     const point = { ...('x' in target ? target : await pointIn(target)), id: this.nextId++ };
     this.touching.set(point.id, point);
     await this.dispatch('touchStart', [...this.touching.values()]);
     return {
-      moveBy: async (dx, dy, steps = 4) => {
+      moveBy: async (dx: number, dy: number, steps = 4) => {
         for (let step = 0; step < steps; step += 1) {
           point.x += dx / steps;
           point.y += dy / steps;
@@ -31,13 +35,13 @@ export class Fingers {
     };
   }
 
-  async drag(target, dx, dy) {
+  async drag(target: Locator | Point, dx: number, dy: number) {
     const finger = await this.down(target);
     await finger.moveBy(dx, dy);
     await finger.up();
   }
 
-  async tap(target) {
+  async tap(target: Locator | Point) {
     await (await this.down(target)).up();
   }
 
@@ -47,7 +51,7 @@ export class Fingers {
     await this.dispatch('touchCancel', []);
   }
 
-  private dispatch(type, touchPoints) {
+  private dispatch(type: `touch${'Start' | 'Move' | 'End' | 'Cancel'}`, touchPoints: Point[]) {
     return this.devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
   }
 }

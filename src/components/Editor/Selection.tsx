@@ -29,7 +29,7 @@ export function Selection({ item, drag }: { item: Item; drag: Drag }) {
 
 /** Marks the corner by which any item, selected or not, is resized. */
 export function CornerGrip() {
-  return <View style={styles.grip} />;
+  return <View testID="corner-grip" style={styles.grip} />;
 }
 
 const styles = StyleSheet.create({
