@@ -14,6 +14,8 @@ import { useTimeView } from '../../hooks/plot/useTimeView';
 import { ChartPane } from './ChartPane';
 import { LineCard } from './LineCard';
 
+const TALLEST_LINE = 112;
+
 interface Props {
   props: PropsOf<'plot'>;
   subject: Inspection;
@@ -39,7 +41,10 @@ export function Body({ props, subject, coverage }: Props) {
         <ChartPane subject={subject} travel={travel} cursorAge={cursorAge} setCursor={setCursor} />
       </View>
       <View style={wide ? styles.beside : styles.under}>
-        <ScrollView contentContainerStyle={[styles.lines, wide && styles.linesBeside]}>
+        <ScrollView
+          style={wide && { maxHeight: subject.lines.length * TALLEST_LINE }}
+          contentContainerStyle={[styles.lines, wide && styles.linesBeside]}
+        >
           {subject.lines.map((line) => (
             <LineCard
               key={line.id}
@@ -64,9 +69,9 @@ const styles = StyleSheet.create({
   chartAbove: { paddingBottom: 0 },
   chartBeside: { paddingRight: 0 },
   beside: { width: '30%', minWidth: 220, maxWidth: 320 },
-  under: { maxHeight: '50%' },
+  under: { maxHeight: '52%' },
   lines: { gap: 6, padding: space.sm, paddingBottom: space.xs },
-  linesBeside: { flexGrow: 1, gap: space.sm },
+  linesBeside: { flexGrow: 1 },
   note: {
     ...typography.caption,
     ...typography.figures,

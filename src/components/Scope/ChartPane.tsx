@@ -3,6 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colours } from '../../constants/colours';
 import { card, space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
+import { clamp } from '../../core/numbers';
+import type { Size } from '../../core/panel/geometry';
 import type { FingerTarget } from '../../core/plot/Fingers';
 import type { Subject } from '../../core/plot/subject';
 import type { TimeTravel } from '../../hooks/plot/useTimeView';
@@ -13,8 +15,10 @@ import { Cursor, FLAG_ROOM } from './Cursor';
 import { TimeBar } from './TimeBar';
 import { TouchLayer } from './TouchLayer';
 
-const SCALE = 12 / 11;
-const TIME_AXIS = 20;
+const TIME_AXIS = 22;
+
+/** Text and lines are a little larger than on a card, and more so on a tablet. */
+const scaleFor = ({ w, h }: Size) => clamp(Math.min(w, h) / 440, 1.1, 1.3);
 
 interface Props extends Pick<FingerTarget, 'cursorAge' | 'setCursor'> {
   subject: Subject;
@@ -36,7 +40,7 @@ export function ChartPane({ subject, travel, cursorAge, setCursor }: Props) {
             y={FLAG_ROOM}
             w={size.w - space.sm - space.lg}
             h={Math.max(1, size.h - FLAG_ROOM - TIME_AXIS)}
-            scale={SCALE}
+            scale={scaleFor(size)}
             labelled
             timed
             overlay={(pictures, area) => (

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
-import { card, RADIUS, space } from '../../constants/layout';
+import { card, RADIUS, space, TOUCH_TARGET } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import { type Line, rawLabel, type Subject, toggleName } from '../../core/plot/subject';
 import type { TimeView } from '../../core/plot/timeView';
@@ -62,10 +62,10 @@ const styles = StyleSheet.create({
   card: {
     ...card,
     flexGrow: 1,
-    maxHeight: 104,
+    minHeight: TOUCH_TARGET,
     justifyContent: 'space-evenly',
     paddingHorizontal: space.md,
-    paddingVertical: 6,
+    paddingVertical: 5,
   },
   toggle: { ...StyleSheet.absoluteFill, borderRadius: RADIUS },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

@@ -9,6 +9,8 @@ export const AXIS_TEXT = 11;
 const NARROW_TARGET = 40;
 const GAP = 8;
 const READOUT_SCALE = 1.5;
+const SMALL_TEXT = 10;
+const NARROW_HEADING = 96;
 const TIME_AXIS = 18;
 
 type Plot = ItemOf<'plot'>;
@@ -28,11 +30,14 @@ function layOutHeading({ label, textSize, h }: Plot, area: Omit<Rect, 'h'>, lowe
   const natural = Math.max(...label.split('\n').map((line) => textWidth(line, textSize)));
   const widest = Math.max(area.w / 2, area.w - GAP - textWidth('−000.0 mm', size));
   const beside = fitText(label, textSize, { w: widest, h: tallest });
-  const above = fitText(label, textSize, { w: area.w, h: h * 0.22 });
+  const above = fitText(label, textSize, { w: area.w, h: h * 0.2 });
 
-  if (h >= 144 && above.size > beside.size * 1.2) {
-    const rect = { ...area, h: Math.max(above.height, 18) };
-    const under = { ...area, y: area.y + rect.h, h: Math.min(size * LINE_HEIGHT, h * 0.16) };
+  const wraps = beside.height / beside.size - above.height / above.size > 1;
+  const cramped =
+    wraps || (area.w < NARROW_HEADING && label !== '') || above.size > beside.size * 1.2;
+  if (cramped && (h >= 120 || beside.size < SMALL_TEXT)) {
+    const rect = { ...area, h: above.height };
+    const under = { ...area, y: area.y + rect.h, h: clamp(h * 0.16, 14, size * LINE_HEIGHT) };
     return { label: { rect, size: above.size }, readout: { rect: under, size } };
   }
   const row = { ...area, h: Math.max(lowest, size * LINE_HEIGHT, beside.height) };
@@ -51,11 +56,11 @@ export function layOutCard(item: Plot) {
   const margin = buttons.expand ? 12 : 8;
   const heading = layOutHeading(
     item,
-    { x: margin, y: buttons.expand ? 8 : 4, w: w - margin - Math.max(margin, buttons.width) },
+    { x: margin, y: buttons.expand ? 10 : 4, w: w - margin - Math.max(margin, buttons.width) },
     buttons.expand ? 28 : 18,
   );
   const { rect } = heading.readout;
-  const top = rect.y + rect.h + clamp(h / 32, 3, GAP);
+  const top = rect.y + rect.h + clamp(h / 24, 3, 6);
   const legend = layOutLegend(item, margin, h - top);
   const timed = legend.top - top >= 68 && w >= 152;
   const bottom = legend.top - (timed ? TIME_AXIS : 2);

@@ -1,3 +1,4 @@
+import { clamp } from '../numbers';
 import { textWidth } from '../panel/fitText';
 import type { Rect } from '../panel/geometry';
 import type { ItemOf } from '../panel/itemSchema';
@@ -6,11 +7,13 @@ import type { ItemOf } from '../panel/itemSchema';
 export const LEGEND_TEXT = 12;
 export const TARGET = 48;
 const ROW = 20;
+/** Too low for a second line at any size, so that a long id or value is never wrapped. */
+const LINE = 16;
 const SWATCH = 10;
 const GAP = 4;
 /** What an entry takes besides its id and its value. */
 const TRIM = SWATCH + GAP * 3;
-const VALUE = { least: 26, wanted: 34, most: 64 };
+const VALUE = { least: 26, wanted: 34, ample: 48, most: 64 };
 
 export interface LegendCell {
   /** What takes the tap. It reaches over the time axis and the card's margin. */
@@ -33,13 +36,15 @@ export function layOutLegend({ w, h, props }: ItemOf<'plot'>, margin: number, ro
 
   const top = h - 6 - rows * ROW;
   const withValues = pitch >= Math.min(named + VALUE.least, 112);
+  const valueRoom = withValues ? clamp(pitch / 3, VALUE.least, VALUE.ample) : 0;
   const cells = names.map((natural, index): LegendCell => {
     const row = Math.floor(index / columns);
     const x = margin - GAP + (index % columns) * pitch;
-    const line = { y: top + row * ROW, h: ROW };
-    const bottom = row === rows - 1 ? h : line.y + ROW;
-    const reach = row === 0 ? bottom - TARGET : line.y;
-    const nameWidth = Math.min(natural, pitch - TRIM - (withValues ? VALUE.least : 0));
+    const y = top + row * ROW;
+    const line = { y: y + (ROW - LINE) / 2, h: LINE };
+    const bottom = row === rows - 1 ? h : y + ROW;
+    const reach = row === 0 ? bottom - TARGET : y;
+    const nameWidth = Math.min(natural, pitch - TRIM - valueRoom);
     const valueX = x + TRIM + nameWidth;
     return {
       target: { x, y: reach, w: pitch, h: bottom - reach },

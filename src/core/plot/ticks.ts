@@ -1,6 +1,7 @@
 import { ticks, tickStep } from 'd3-array';
 
-import { decimalsOf, plainDecimal, type Range } from '../numbers';
+import { clamp, decimalsOf, plainDecimal, type Range } from '../numbers';
+import { textWidth } from '../panel/fitText';
 
 /** In label heights: how close the lines of the grid may come, and how far apart they may stay. */
 const TIGHTEST = 1.3;
@@ -8,6 +9,7 @@ const SLACK = 1.9;
 const LONGEST_PLAIN = 7;
 /** In label heights, the room that a label of the time axis is given. */
 const TIME_PITCH = 6.5;
+const MOST_AGES = 7;
 
 export const withMinus = (text: string) => text.replaceAll('-', '−');
 
@@ -42,6 +44,14 @@ export function valueLabels(values: number[]): string[] {
 export const ageLabel = (ageMs: number, decimals = 3) =>
   `${withMinus(plainDecimal(-ageMs / 1000, decimals))} s`;
 
-/** Round ages between two, for a time axis of `width`. */
-export const ageTicks = (newestMs: number, oldestMs: number, width: number, textSize: number) =>
-  ticks(newestMs, oldestMs, Math.min(7, Math.max(1, width / (textSize * TIME_PITCH))));
+/** Round ages between two, as many as have room for their labels on a time axis of `width`. */
+export function ageTicks(newestMs: number, oldestMs: number, width: number, textSize: number) {
+  for (let wanted = clamp(width / (textSize * TIME_PITCH), 1, MOST_AGES); ; wanted /= 1.5) {
+    const ages = ticks(newestMs, oldestMs, wanted);
+    if (ages.length < 2) return ages;
+    const pitch = ((ages[1]! - ages[0]!) / (oldestMs - newestMs)) * width;
+    // A label at either end is moved inward by half its width.
+    if (ages.every((age) => textWidth(ageLabel(age), textSize) * 1.5 + textSize <= pitch))
+      return ages;
+  }
+}

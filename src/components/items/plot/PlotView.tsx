@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
 
 import { useSession } from '../../../context/SessionContext';
@@ -17,6 +17,7 @@ interface Props {
 
 function OnRun({ item }: Props) {
   const navigation = useNavigation<ScreenProps<'Run'>['navigation']>();
+  const { panelId } = useRoute<ScreenProps<'Run'>['route']>().params;
   const { sender } = useSession();
   const inspection = useInspection(item);
   const ids = item.props.listenIds.join();
@@ -24,7 +25,7 @@ function OnRun({ item }: Props) {
   useEffect(() => () => endInspection(item.id), [item.id, ids]);
   const expand = () => {
     sender.letGo();
-    navigation.navigate('Plot', { panelId: item.interfaceId, itemId: item.id });
+    navigation.navigate('Plot', { panelId, itemId: item.id });
   };
   const actions = { ...inspection, expand };
   return <PlotCard item={item} subject={inspection} offline={!useConnected()} actions={actions} />;

@@ -6,16 +6,15 @@ import type { Observable } from '../../../../core/Observable';
 import { UNITS_PER_DP } from '../../../../core/plot/path';
 import type { Picture } from '../../../../core/plot/Plotter';
 import { type Strip, STRIP_WIDTH } from '../../../../core/plot/Ribbon';
-import type { Line } from '../../../../core/plot/subject';
 import { useObservable } from '../../../../hooks/useObservable';
+import type { Pen } from './pens';
 
-interface Pen {
-  lines: Line[];
-  thickness: number;
+interface Pens {
+  pens: Pen[];
 }
 
-const StripSvg = memo(function StripSvg(props: Pen & { strip: Strip; left: number }) {
-  const { strip, left, lines, thickness } = props;
+const StripSvg = memo(function StripSvg(props: Pens & { strip: Strip; left: number }) {
+  const { strip, left, pens } = props;
   const { top, height, paths } = strip;
   return (
     <Svg
@@ -25,44 +24,45 @@ const StripSvg = memo(function StripSvg(props: Pen & { strip: Strip; left: numbe
       // Layout may round a strip by a pixel, and its paths must still meet its neighbours'.
       preserveAspectRatio="none"
       fill="none"
-      strokeWidth={thickness * UNITS_PER_DP}
       strokeLinejoin="bevel"
       style={[styles.strip, { left, top }]}
     >
-      {paths.map(
-        (d, index) => d !== '' && <Path key={index} d={d} stroke={lines[index]!.colour} />,
+      {pens.map(
+        ({ line, colour, width }, index) =>
+          paths[line] !== '' && (
+            <Path key={index} d={paths[line]} stroke={colour} strokeWidth={width * UNITS_PER_DP} />
+          ),
       )}
     </Svg>
   );
 });
 
-const Strips = memo(function Strips(props: Pen & Pick<Picture, 'strips' | 'origin'>) {
-  const { strips, origin, lines, thickness } = props;
+const Strips = memo(function Strips(props: Pens & Pick<Picture, 'strips' | 'origin'>) {
+  const { strips, origin, pens } = props;
   return strips.map((strip) => (
     <StripSvg
       key={strip.serial}
       strip={strip}
       left={(strip.serial - origin) * STRIP_WIDTH}
-      lines={lines}
-      thickness={thickness}
+      pens={pens}
     />
   ));
 });
 
-interface Props extends Pen {
+interface Props extends Pens {
   pictures: Observable<Picture>;
   height: number;
 }
 
 /** The lines, as still strips inside one View that moves. */
-export function Lines({ pictures, height, ...pen }: Props) {
+export function Lines({ pictures, height, pens }: Props) {
   const { strips, origin, stretch, shiftX, shiftY } = useObservable(pictures);
   // A View is stretched about its middle, and a picture from its top.
   const translateY = shiftY + ((stretch - 1) * height) / 2;
   const transform = [{ translateX: shiftX }, { translateY }, { scaleY: stretch }];
   return (
     <View style={{ height, transform }}>
-      <Strips strips={strips} origin={origin} {...pen} />
+      <Strips strips={strips} origin={origin} pens={pens} />
     </View>
   );
 }

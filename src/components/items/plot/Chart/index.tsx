@@ -1,7 +1,6 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { LINE_THICKNESS } from '../../../../constants/plot';
 import type { Observable } from '../../../../core/Observable';
 import type { Rect, Size } from '../../../../core/panel/geometry';
 import { AXIS_TEXT } from '../../../../core/plot/cardLayout';
@@ -15,6 +14,7 @@ import { useConnected } from '../../../../hooks/useConnection';
 import { DIMMED_OPACITY } from '../../parts/Drawing';
 import { EmptyNote } from './EmptyNote';
 import { Lines } from './Lines';
+import { pensFor } from './pens';
 import { TimeGrid } from './TimeGrid';
 import { ValueGrid } from './ValueGrid';
 
@@ -44,14 +44,14 @@ export const Chart = memo(function Chart(props: Props) {
   const dimmed = !useConnected() && subject.live;
   const area = { w: w - gutter, h };
   const place = { left: Math.round(x + gutter), top: Math.round(y), width: area.w, height: h };
-  const thickness = Math.min(LINE_THICKNESS.most, LINE_THICKNESS.usual * Math.sqrt(scale));
+  const pens = useMemo(() => pensFor(subject.drawn, scale), [subject.drawn, scale]);
   return (
     <View style={[styles.area, place]}>
       <View aria-hidden style={styles.drawing}>
         {timed && <TimeGrid {...area} view={view} textSize={textSize} live={subject.live} />}
         <ValueGrid pictures={pictures} textSize={textSize} />
         <View testID="plot-lines" style={[styles.window, dimmed && styles.dimmed]}>
-          <Lines pictures={pictures} height={h} lines={subject.drawn} thickness={thickness} />
+          <Lines pictures={pictures} height={h} pens={pens} />
         </View>
       </View>
       {empty && <EmptyNote {...area} subject={subject} textSize={textSize} />}
