@@ -13,6 +13,7 @@ import { depthOf } from '../../core/plot/range';
 import type { Subject } from '../../core/plot/subject';
 import { ageLabel } from '../../core/plot/ticks';
 import { placeOf, sampleAtCursor, type TimeView } from '../../core/plot/timeView';
+import { endOf } from '../../core/readings/Readings';
 import { useObservable } from '../../hooks/useObservable';
 
 /** The room that the cursor's time takes above the lines. */
@@ -37,8 +38,8 @@ const Hairline = memo(function Hairline({ height }: { height: number }) {
 
 /** A ring on the sample that is read from each line. */
 function Rings({ subject, pictures, view, age, w, h }: Props) {
-  const { range, until } = useObservable(pictures);
-  const end = until + view.ageMs;
+  const { range } = useObservable(pictures);
+  const end = endOf(subject.readings);
   return subject.drawn.map(({ id, colour }) => {
     const sample = sampleAtCursor(subject.readings.past(id), end, view, age);
     if (!sample) return null;

@@ -21,8 +21,6 @@ export interface Picture {
   stretch: number;
   shiftX: number;
   shiftY: number;
-  /** The time at the right edge. */
-  until: number;
   /** No line passes through the window. */
   empty: boolean;
   /** The range has more to do, even if the samples and the window stand still. */
@@ -83,7 +81,6 @@ export class Plotter {
       // Whole pixels keep the strips sharp, and the seams between them unseen.
       shiftX: toPixel(scrolled, surface.density),
       shiftY: depthOf(ruling.range.max, range, surface.h),
-      until,
       empty,
       settling: !sameRange(range, target) || (!resting && !sameRange(range, ruling.range)),
     };

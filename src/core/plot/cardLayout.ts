@@ -41,8 +41,8 @@ function layOutHeading({ label, textSize, h }: Plot, area: Omit<Rect, 'h'>, lowe
     return { label: { rect, size: above.size }, readout: { rect: under, size } };
   }
   const row = { ...area, h: Math.max(lowest, size * LINE_HEIGHT, beside.height) };
-  const width = Math.min(widest, Math.ceil((natural * beside.size) / textSize) + 1);
-  const taken = label === '' ? 0 : width + GAP / 2;
+  const width = natural && Math.min(widest, Math.ceil((natural * beside.size) / textSize) + 1);
+  const taken = width && width + GAP / 2;
   return {
     label: { rect: { ...row, w: width }, size: beside.size },
     readout: { rect: { ...row, x: row.x + taken, w: row.w - taken }, size },
