@@ -1,7 +1,17 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
 
 import { useSession } from '../context/SessionContext';
+import { useFeed, usePart } from './plot/useFeed';
 import { useConnected } from './useConnection';
+
+interface Options {
+  /** The least time between renders, in thirtieths of a second. */
+  beats: number;
+  /** What a preview shows in place of the reading. */
+  sample: number | undefined;
+  /** Makes readings that look alike equal, so that they cause no render. */
+  coarsen?: (value: number) => number;
+}
 
 interface ShownReading {
   value: number | null;
@@ -9,14 +19,18 @@ interface ShownReading {
   dimmed: boolean;
 }
 
-/** The latest reading of `id`, at most once a frame. A preview passes the `sample` to show instead. */
-export function useReading(id: string, sample?: number): ShownReading {
+/** The latest reading of `id`. */
+export function useReading(id: string, { beats, sample, coarsen = Number }: Options): ShownReading {
   const { readings } = useSession();
-  const subscribe = useCallback(
-    (notify: () => void) => readings.subscribe(id, notify),
-    [readings, id],
+  const plan = useMemo(
+    () => ({ ids: [id], beats, read: () => readings.latest(id) }),
+    [readings, id, beats],
   );
-  const { value, failed } = useSyncExternalStore(subscribe, () => readings.latest(id));
+  const feed = useFeed(plan);
+  const value = usePart(feed, (reading) =>
+    reading.value === null ? null : coarsen(reading.value),
+  );
+  const failed = usePart(feed, (reading) => reading.failed);
   const connected = useConnected();
   if (sample !== undefined) return { value: sample, dimmed: false };
   return { value, dimmed: failed || !connected };

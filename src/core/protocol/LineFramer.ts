@@ -1,5 +1,7 @@
 export const MAX_LINE_BYTES = 256;
 
+const TERMINATORS = /[\r\n]+/;
+
 /** Cuts chunks into lines at CR or LF, holding no more than one line's worth. */
 export class LineFramer {
   /** The line so far. */
@@ -7,34 +9,23 @@ export class LineFramer {
   /** An overlong line is being dropped, up to its terminator. */
   dropping = false;
 
-  constructor(
-    private readonly onLine: (line: string) => void,
-    private readonly onOverlong: (start: string) => void,
-  ) {}
-
-  /** Returns whether the chunk held a terminator. */
-  push(chunk: string): boolean {
-    let start = 0;
-    let cr = chunk.indexOf('\r');
-    let lf = chunk.indexOf('\n');
-    while (cr >= 0 || lf >= 0) {
-      const end = cr < 0 || (lf >= 0 && lf < cr) ? lf : cr;
-      const line = this.pending + chunk.slice(start, end);
-      this.pending = '';
-      if (this.dropping) this.dropping = false;
-      else if (line.length > MAX_LINE_BYTES) this.onOverlong(line);
-      else if (line) this.onLine(line);
-      start = lf === end + 1 ? end + 2 : end + 1;
-      if (cr >= 0 && cr < start) cr = chunk.indexOf('\r', start);
-      if (lf >= 0 && lf < start) lf = chunk.indexOf('\n', start);
+  /**
+   * The lines that `chunk` ends, the first of which may be empty. An overlong line is given once, as
+   * soon as it is past the limit.
+   */
+  push(chunk: string): string[] {
+    const lines = (this.pending + chunk).split(TERMINATORS);
+    if (this.dropping) {
+      lines[0] = '';
+      this.dropping = lines.length === 1;
     }
-    if (!this.dropping) this.pending += chunk.slice(start);
+    this.pending = lines.pop()!;
     if (this.pending.length > MAX_LINE_BYTES) {
-      this.onOverlong(this.pending);
+      lines.push(this.pending);
       this.pending = '';
       this.dropping = true;
     }
-    return start > 0;
+    return lines;
   }
 
   reset(): void {

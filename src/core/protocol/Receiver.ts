@@ -1,21 +1,16 @@
 import type { ReadingsStore } from '../readings/ReadingsStore';
-import { LineFramer } from './LineFramer';
-import { BLANK, FAILED_READING, looksLikeText, READING } from './lineSyntax';
-import type { Traffic } from './Traffic';
+import { LineFramer, MAX_LINE_BYTES } from './LineFramer';
+import { BLANK, FAILED_READING, looksLikeText, PLAIN_NUMBER, READING } from './lineSyntax';
+import type { Fault, Traffic } from './Traffic';
 
 /** How long a half line may wait before its line ending is taken to be missing. */
 const ENDING_OVERDUE_MS = 2000;
-/** How much of an overlong line the log shows. */
-const OVERLONG_EXCERPT = 48;
 
 export type WiringHint = 'baud-rate' | 'line-ending';
 
 /** Turns the link's chunks into readings, and accounts for every line that gives none. */
 export class Receiver {
-  private readonly framer = new LineFramer(this.takeLine.bind(this), (start) =>
-    this.traffic.record('overlong', start.slice(0, OVERLONG_EXCERPT), this.now),
-  );
-  private now = 0;
+  private readonly framer = new LineFramer();
   private lineStartedAt = 0;
 
   constructor(
@@ -24,11 +19,24 @@ export class Receiver {
   ) {}
 
   push(chunk: string, now: number): void {
-    const midLine = this.midLine;
-    this.now = now;
-    this.traffic.bytesIn += chunk.length;
-    if (this.framer.push(chunk) || !midLine) this.lineStartedAt = now;
-    this.readings.commit(now);
+    const { readings, traffic, midLine } = this;
+    const lines = this.framer.push(chunk);
+    traffic.bytesIn += chunk.length;
+    if (lines.length > 0 || !midLine) this.lineStartedAt = now;
+    let faults: (Fault | undefined)[] | undefined;
+    for (let index = 0; index < lines.length; index += 1) {
+      const line = lines[index]!;
+      if (line === '') continue;
+      // Nearly every line is a known id, one space and plain digits, and is spared the full syntax.
+      const gap = line.indexOf(' ');
+      const digits = line.slice(gap + 1);
+      const plain = gap > 0 && line.length <= MAX_LINE_BYTES && PLAIN_NUMBER.test(digits);
+      // Adding zero turns -0 into 0.
+      if (plain && readings.add(line.slice(0, gap), +digits + 0)) continue;
+      (faults ??= [])[index] = this.takeLine(line);
+    }
+    traffic.recordLines(lines, faults, now);
+    readings.commit(now);
   }
 
   linkEnded(now: number): void {
@@ -49,18 +57,17 @@ export class Receiver {
     return this.framer.dropping || this.framer.pending !== '';
   }
 
-  private takeLine(line: string): void {
-    const reading = READING.exec(line);
-    const value = reading ? +reading[2]! : NaN;
-    if (reading && Number.isFinite(value)) {
-      // Adding zero turns -0 into 0.
-      const heard = this.readings.add(reading[1]!, value + 0);
-      this.traffic.record(heard ? 'reading' : 'unheard', line, this.now);
-      if (!heard) this.traffic.noteUnheard(reading[1]!);
-    } else if (!BLANK.test(line)) {
-      const failedId = FAILED_READING.exec(line)?.[1];
-      if (failedId) this.readings.add(failedId, NaN);
-      this.traffic.record(failedId ? 'failed' : 'malformed', line, this.now);
+  private takeLine(line: string): Fault | undefined {
+    if (line.length > MAX_LINE_BYTES) return 'overlong';
+    const [, id, number] = READING.exec(line) ?? [];
+    if (id && Number.isFinite(Number(number))) {
+      if (this.readings.add(id, Number(number) + 0)) return undefined;
+      this.traffic.noteUnheard(id);
+      return 'unheard';
     }
+    const failedId = FAILED_READING.exec(line)?.[1];
+    if (!failedId) return BLANK.test(line) ? undefined : 'malformed';
+    this.readings.add(failedId, NaN);
+    return 'failed';
   }
 }

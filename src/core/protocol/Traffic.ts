@@ -1,14 +1,23 @@
 import { MAX_LINE_BYTES } from './LineFramer';
-import { whyIgnored } from './lineSyntax';
+import { BLANK, whyIgnored } from './lineSyntax';
 
 export const LOG_LINES = 200;
 const MAX_UNHEARD_IDS = 12;
+/** How much of an overlong line the log shows. */
+const OVERLONG_EXCERPT = 48;
 
-type Kind = 'sent' | 'reading' | 'unheard' | 'failed' | 'malformed' | 'overlong';
+/** Why a line that came in changed nothing. */
+export type Fault = 'unheard' | 'failed' | 'malformed' | 'overlong';
+type Kind = 'sent' | 'reading' | Fault;
+
+/** The lines of one chunk or write. Those with no kind are readings, or blank. */
+interface Batch {
+  lines: string[];
+  kinds: (Kind | undefined)[] | undefined;
+  at: number;
+}
 
 export interface TrafficLine {
-  /** Its place among all lines, counting from 0. */
-  serial: number;
   kind: Kind;
   text: string;
   /** On the `performance.now()` clock. */
@@ -23,6 +32,15 @@ export function remarkOn({ kind, text }: TrafficLine): string | null {
   return kind === 'malformed' ? `Ignored: ${whyIgnored(text)}` : null;
 }
 
+const isIgnored = (kind?: Kind) => kind === 'failed' || kind === 'malformed' || kind === 'overlong';
+
+const linesOf = ({ lines, kinds, at }: Batch) =>
+  lines.flatMap((line, index): TrafficLine[] => {
+    const kind = kinds?.[index] ?? 'reading';
+    const text = kind === 'overlong' ? line.slice(0, OVERLONG_EXCERPT) : line;
+    return kind === 'reading' && BLANK.test(line) ? [] : [{ kind, text, at }];
+  });
+
 /** Counts and the last lines in both directions. It notifies nobody: the traffic sheet polls it. */
 export class Traffic {
   bytesIn = 0;
@@ -31,23 +49,31 @@ export class Traffic {
   /** The first few ids that arrived with no item listening. */
   readonly unheardIds = new Set<string>();
 
-  private count = 0;
-  // A ring in parallel arrays, so that recording a line allocates nothing.
-  private readonly kinds = new Array<Kind>(LOG_LINES).fill('sent');
-  private readonly texts = new Array<string>(LOG_LINES).fill('');
-  private readonly times = new Float64Array(LOG_LINES);
+  /** Each time `batches` holds a log's worth of lines, it takes the place of `older`. */
+  private older: Batch[] = [];
+  private batches: Batch[] = [];
+  private linesHeld = 0;
 
-  record(kind: Kind, text: string, at: number): void {
-    const slot = this.count++ % LOG_LINES;
-    this.kinds[slot] = kind;
-    this.texts[slot] = text;
-    this.times[slot] = at;
-    if (kind !== 'reading' && kind !== 'unheard' && kind !== 'sent') this.ignored += 1;
+  recordLines(lines: string[], kinds: Batch['kinds'], at: number): void {
+    const count = lines[0] === '' ? lines.length - 1 : lines.length;
+    if (count === 0) return;
+    if (kinds) this.ignored += kinds.filter(isIgnored).length;
+    this.batches.push({ lines, kinds, at });
+    this.linesHeld += count;
+    if (this.linesHeld < LOG_LINES) return;
+    this.older = this.batches;
+    this.batches = [];
+    this.linesHeld = 0;
   }
 
   recordWrite(text: string, bytes: number, at: number): void {
+    const lines: string[] = text.match(/[^\r\n]+/g) ?? [];
     this.bytesOut += bytes;
-    text.match(/[^\r\n]+/g)?.forEach((line) => this.record('sent', line, at));
+    this.recordLines(
+      lines,
+      lines.map(() => 'sent'),
+      at,
+    );
   }
 
   noteUnheard(id: string): void {
@@ -56,17 +82,13 @@ export class Traffic {
 
   /** Oldest first. */
   lines(): TrafficLine[] {
-    const length = Math.min(this.count, LOG_LINES);
-    return Array.from({ length }, (_, index) => {
-      const serial = this.count - length + index;
-      const slot = serial % LOG_LINES;
-      return { serial, kind: this.kinds[slot]!, text: this.texts[slot]!, at: this.times[slot]! };
-    });
+    return [...this.older, ...this.batches].flatMap(linesOf).slice(-LOG_LINES);
   }
 
   reset(): void {
-    this.bytesIn = this.bytesOut = this.ignored = this.count = 0;
+    this.bytesIn = this.bytesOut = this.ignored = this.linesHeld = 0;
     this.unheardIds.clear();
-    this.texts.fill('');
+    this.older = [];
+    this.batches = [];
   }
 }

@@ -5,6 +5,8 @@ const line = (value: string) => `^[ \\t]*(${WIRE_ID_PATTERN})[ \\t]+(${value})[ 
 
 /** `<id> <number>`, capturing both. */
 export const READING = new RegExp(line(NUMBER));
+/** The numbers that `Serial.print` writes. */
+export const PLAIN_NUMBER = /^-?\d+(?:\.\d+)?$/;
 /** How an Arduino prints a reading that failed, capturing the id. */
 export const FAILED_READING = new RegExp(line(String.raw`-?nan|-?inf|-?ovf|\?`), 'i');
 export const BLANK = /^[ \t]*$/;

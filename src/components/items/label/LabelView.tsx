@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { compileLabel, PLACEHOLDER } from '../../../core/expression';
 import { fitText } from '../../../core/panel/fitText';
+import { NUMBER_BEATS } from '../../../hooks/plot/useFeed';
 import { useReading } from '../../../hooks/useReading';
 import type { ItemViewProps } from '../definition';
 import { ItemCard } from '../parts/ItemCard';
@@ -27,7 +28,10 @@ function compileBound(label: string) {
 }
 
 function BoundLabel({ item, mode, listenId }: ItemViewProps<'label'> & { listenId: string }) {
-  const { value, dimmed } = useReading(listenId, mode === 'preview' ? SAMPLE_READING : undefined);
+  const { value, dimmed } = useReading(listenId, {
+    beats: NUMBER_BEATS,
+    sample: mode === 'preview' ? SAMPLE_READING : undefined,
+  });
   const { caption, reading } = useMemo(() => compileBound(item.label), [item.label]);
   const text = reading(value);
   const inner = innerRect(item);

@@ -13,7 +13,11 @@ import { innerRect, squareIn } from '../parts/layout';
 
 export function LedView({ item, mode }: ItemViewProps<'led'>) {
   const { listenId, threshold, onColor, offColor } = item.props;
-  const { value, dimmed } = useReading(listenId, mode === 'preview' ? threshold : undefined);
+  const { value, dimmed } = useReading(listenId, {
+    beats: 1,
+    sample: mode === 'preview' ? threshold : undefined,
+    coarsen: (reading) => (reading >= threshold ? threshold : -Infinity),
+  });
   const on = value !== null && value >= threshold;
   const state = on ? 'on' : 'off';
 

@@ -28,10 +28,10 @@ function overflowOf({ min, max }: Range, value: number | null) {
 export function LevelView({ item, mode }: ItemViewProps<'level'>) {
   const { props } = item;
   const { min, max, vertical } = props;
-  const { value, dimmed } = useReading(
-    props.listenId,
-    mode === 'preview' ? Number(sampleReading(props)) : undefined,
-  );
+  const { value, dimmed } = useReading(props.listenId, {
+    beats: 2,
+    sample: mode === 'preview' ? Number(sampleReading(props)) : undefined,
+  });
   const show = useMemo(() => compileLabel(props.labelExpr), [props.labelExpr]);
   const { label, readout, body } = useMemo(
     () =>
