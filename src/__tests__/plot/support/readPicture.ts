@@ -1,6 +1,9 @@
 import { DOT, UNITS_PER_DP } from '../../../core/plot/path';
 import { STRIP_WIDTH } from '../../../core/plot/Ribbon';
 
+/** Give or take what rounding to a pixel adds. */
+const within = (place, length) => place >= -0.7 && place <= length + 0.7;
+
 /** Reads the first line of a picture back from its SVG paths, as someone would against its axes. */
 export function readPicture(picture, { w, h }, spanMs, until) {
   const { strips, origin, shiftX, shiftY, stretch, range, axis } = picture;
@@ -17,10 +20,11 @@ export function readPicture(picture, { w, h }, spanMs, until) {
           const across = (serial - origin) * STRIP_WIDTH + x + shiftX;
           const down = y * stretch + shiftY;
           const inStrip = x >= 0 && x <= STRIP_WIDTH && y >= top && y <= top + height;
+          const inPlot = within(across, w - axis.gutter) && within(down, h);
           return {
             time: until - spanMs + across * msPerDp,
             value: range.max - down * valuePerDp,
-            seen: inStrip && across >= 0 && across <= w - axis.gutter + 1 && down >= 0 && down <= h,
+            seen: inStrip && inPlot,
           };
         }),
       ),
