@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { tints } from '../../constants/colours';
 import { RADIUS } from '../../constants/layout';
-import type { Rect } from '../../core/panel/geometry';
 import type { Item } from '../../core/panel/itemSchema';
 import { CrashGuard } from '../common/CrashGuard';
 import { Tap } from '../common/Tap';
@@ -42,19 +41,19 @@ const GuardedView = memo(function GuardedView({ item, mode }: Props) {
   );
 });
 
-/** An item in its place, or at `rect`. Moving it that way doesn't render the item again. */
+/** An item in its place. A `ghost` faintly marks where a dragged one came from. */
 export function CanvasItem({
   item,
   mode,
-  rect = item,
-  raised,
+  ghost,
   children,
-}: PropsWithChildren<Props & { rect?: Rect; raised?: boolean }>) {
+}: PropsWithChildren<Props & { ghost?: boolean }>) {
+  const name = mode === 'preview' ? 'preview' : `item-${item.type}`;
   return (
     <Box
-      rect={rect}
-      testID={mode === 'preview' ? 'preview' : `item-${item.type}`}
-      style={[mode !== 'run' && styles.inert, raised && styles.raised]}
+      rect={item}
+      testID={ghost ? 'ghost' : name}
+      style={[mode !== 'run' && styles.inert, ghost && styles.ghost]}
     >
       <GuardedView item={item} mode={mode} />
       {children}
@@ -64,6 +63,6 @@ export function CanvasItem({
 
 const styles = StyleSheet.create({
   inert: { pointerEvents: 'box-only' },
-  raised: { zIndex: 1, opacity: 0.9 },
+  ghost: { opacity: 0.3 },
   crashed: { flex: 1, borderRadius: RADIUS, backgroundColor: tints.error.backgroundColor },
 });

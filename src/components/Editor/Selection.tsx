@@ -1,28 +1,45 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
+import type { Size } from '../../core/panel/geometry';
 import type { Item } from '../../core/panel/itemSchema';
 import { useObservable } from '../../hooks/useObservable';
+import { CanvasItem } from '../Canvas/CanvasItem';
 import { Icon } from '../common/Icon';
 import { Box } from '../items/parts/Box';
 import { useCardCorners } from '../items/parts/ItemCard';
 import type { Drag } from './Drag';
-import { Lines } from './Grid';
+import { Guides } from './Guides';
+import { Shifted } from './Shifted';
 
 const HANDLE_SIZE = 26;
 
-/** The selected item's outline and handle, and the guides while it is dragged. */
+const Outline = memo(function Outline({ w, h }: Size) {
+  return (
+    <Box rect={{ x: 0, y: 0, w, h }} style={[styles.outline, useCardCorners()]}>
+      <View testID="resize-handle" style={styles.handle}>
+        <Icon name="arrow-top-left-bottom-right" size={14} color={colours.onDark} />
+      </View>
+    </Box>
+  );
+});
+
+const Carried = memo(function Carried({ item, w, h }: Size & { item: Item }) {
+  return <CanvasItem item={{ ...item, x: 0, y: 0, w, h }} mode="edit" />;
+});
+
+/** The selected item's outline. During a drag it carries the item too, over all the others. */
 export function Selection({ item, drag }: { item: Item; drag: Drag }) {
   const draft = useObservable(drag.draft);
-  const corners = useCardCorners();
+  const { x, y, w, h } = draft?.rect ?? item;
   return (
     <View style={styles.layer}>
-      {draft && <Lines {...draft.guides} color={colours.guide} testID="guide" />}
-      <Box rect={draft?.rect ?? item} style={[styles.outline, corners]}>
-        <View testID="resize-handle" style={styles.handle}>
-          <Icon name="arrow-top-left-bottom-right" size={14} color={colours.onDark} />
-        </View>
-      </Box>
+      {draft && <Guides {...draft.guides} />}
+      <Shifted x={x} y={y}>
+        {draft && <Carried item={item} w={w} h={h} />}
+        <Outline w={w} h={h} />
+      </Shifted>
     </View>
   );
 }
@@ -33,7 +50,7 @@ export function CornerGrip() {
 }
 
 const styles = StyleSheet.create({
-  layer: { ...StyleSheet.absoluteFill, zIndex: 2, pointerEvents: 'none' },
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   outline: { borderWidth: 2, borderColor: colours.action },
   handle: {
     position: 'absolute',

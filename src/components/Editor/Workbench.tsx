@@ -1,4 +1,4 @@
-import { memo, use, useMemo, useState, useSyncExternalStore } from 'react';
+import { memo, use, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 
@@ -11,16 +11,9 @@ import { Drag, type Scene } from './Drag';
 import { Grid } from './Grid';
 import { CornerGrip, Selection } from './Selection';
 
-/** During a drag, only the item under the finger renders, and its contents only on a resize. */
-const MovableItem = memo(function MovableItem({ item, drag }: { item: Item; drag: Drag }) {
-  const rect = useSyncExternalStore(drag.draft.subscribe, () => {
-    const draft = drag.draft.get();
-    return draft?.id === item.id ? draft.rect : item;
-  });
-  const { w, h } = rect;
-  const sized = useMemo(() => ({ ...item, w, h }), [item, w, h]);
+const PlacedItem = memo(function PlacedItem({ item, carried }: { item: Item; carried: boolean }) {
   return (
-    <CanvasItem item={sized} mode="edit" rect={rect} raised={rect !== item}>
+    <CanvasItem item={item} mode="edit" ghost={carried}>
       <CornerGrip />
     </CanvasItem>
   );
@@ -31,6 +24,7 @@ export function Workbench({ editor, onOpen }: Omit<Scene, 'scale'>) {
   const { panel, selectedId } = editor;
   const scene = { editor, onOpen, scale: use(CanvasScaleContext) };
   const [drag] = useState(() => new Drag());
+  const carriedId = useSyncExternalStore(drag.draft.subscribe, () => drag.draft.get()?.id);
   const selected = panel.items.find(({ id }) => id === selectedId);
   const gesture = Gesture.Pan()
     .runOnJS(true)
@@ -45,7 +39,7 @@ export function Workbench({ editor, onOpen }: Omit<Scene, 'scale'>) {
       <View collapsable={false} style={styles.bench}>
         <Grid w={panel.canvasWidth} h={panel.canvasHeight} />
         {backToFront(panel.items).map((item) => (
-          <MovableItem key={item.id} item={item} drag={drag} />
+          <PlacedItem key={item.id} item={item} carried={item.id === carriedId} />
         ))}
         {selected && <Selection item={selected} drag={drag} />}
       </View>

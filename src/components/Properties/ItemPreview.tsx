@@ -23,7 +23,7 @@ export function ItemPreview({ item, fill }: Props) {
     <View style={[styles.stage, fill && styles.fill]}>
       <View aria-hidden style={fill ? styles.fill : { height: clamp(item.h, 64, 168) }}>
         <Canvas size={item} maxScale={1}>
-          <CanvasItem item={item} mode="preview" rect={{ ...item, x: 0, y: 0 }} />
+          <CanvasItem item={{ ...item, x: 0, y: 0 }} mode="preview" />
         </Canvas>
       </View>
       <View testID="wire-example" style={styles.wire}>
