@@ -61,10 +61,14 @@ export function Lines({ pictures, height, pens }: Props) {
   const translateY = shiftY + ((stretch - 1) * height) / 2;
   const transform = [{ translateX: shiftX }, { translateY }, { scaleY: stretch }];
   return (
-    <View style={{ height, transform }}>
+    <View style={[styles.mover, { height, transform }]}>
       <Strips strips={strips} origin={origin} pens={pens} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ strip: { position: 'absolute' } });
+const styles = StyleSheet.create({
+  // With this a browser moves the painted strips as they are, as a phone does anyway.
+  mover: { backfaceVisibility: 'hidden' },
+  strip: { position: 'absolute' },
+});
