@@ -1,0 +1,56 @@
+import { pointIn, test } from '../../e2e/support/test';
+
+const EXAMPLES = ['One-letter car', 'Greenhouse', 'Rover'];
+
+async function shoot(page, name) {
+  await page.waitForTimeout(500);
+  await page.screenshot({ path: `docs/screenshots/${name}.png` });
+}
+
+test.use({ deviceScaleFactor: 2 });
+
+test('the manual’s landscape pictures', async ({ app, page, fingers }) => {
+  await page.setViewportSize({ width: 800, height: 360 });
+  await app.start();
+  await app.addExample('Rover');
+  await app.open('Rover');
+  await app.connect('Demo rover');
+  await fingers.drag(app.item('slider'), 0, -60);
+  const stick = await fingers.down(app.item('joystick').getByTestId('touch-area'));
+  const route = [
+    [10, -36],
+    [26, 22],
+    [-22, 44],
+    [-46, -10],
+    [6, -42],
+    [44, -14],
+  ];
+  for (const [dx, dy] of route) await stick.moveBy(dx, dy, 100);
+  await shoot(page, 'run');
+  await stick.up();
+  await page.getByRole('button', { name: /full screen/i }).tap();
+  await app.button('Pause').tap();
+  await fingers.tap({ x: 330, y: 200 });
+  await shoot(page, 'plot');
+});
+
+test('the manual’s portrait pictures', async ({ app, page, fingers }) => {
+  await page.setViewportSize({ width: 384, height: 780 });
+  await app.start();
+  for (const name of EXAMPLES) await app.addExample(name);
+  await shoot(page, 'list');
+  await app.open('Greenhouse');
+  await app.connect('Demo rover');
+  await page.waitForTimeout(14_000);
+  await fingers.drag(await pointIn(app.item('slider'), 0.1), 200, 0);
+  await page.waitForTimeout(16_000);
+  await shoot(page, 'greenhouse');
+  await app.button('Edit').tap();
+  await app.item('plot').first().tap();
+  await app.button('Line 1 colour').tap();
+  await shoot(page, 'properties');
+  await app.closeWith('Close');
+  const finger = await fingers.down(await pointIn(app.item('slider'), 0.99, 0.95));
+  await finger.moveBy(-86, 0);
+  await shoot(page, 'editor');
+});
