@@ -17,7 +17,7 @@ export function statisticsLabel(statistics: Statistics | null): string {
   return `min ${min} · max ${max} · mean ${mean}`;
 }
 
-export const durationLabel = (ms: number) => `${plainDecimal(ms / 1000, ms < 1000 ? 2 : 1)} s`;
+const durationLabel = (ms: number) => `${plainDecimal(ms / 1000, ms < 1000 ? 2 : 1)} s`;
 
 export function coverageLabel({ samples, spanMs, shortestMs }: Coverage): string {
   if (samples === 0) return 'No samples to export yet';

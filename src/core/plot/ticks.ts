@@ -11,7 +11,7 @@ const LONGEST_PLAIN = 7;
 const TIME_PITCH = 6.5;
 const MOST_AGES = 7;
 
-export const withMinus = (text: string) => text.replaceAll('-', '−');
+const withMinus = (text: string) => text.replaceAll('-', '−');
 
 export const longest = (labels: string[]) => Math.max(0, ...labels.map(({ length }) => length));
 

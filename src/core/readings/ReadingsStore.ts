@@ -3,8 +3,6 @@ import { History, type Past } from './History';
 import { NO_READING, type Reading, type Readings } from './Readings';
 import { Topics } from './Topics';
 
-export type { Reading };
-
 class Channel {
   /** The last good value, and the last of any kind. */
   good: number | null = null;
