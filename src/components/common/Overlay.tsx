@@ -1,8 +1,15 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReactNativeModal } from 'react-native-modal';
 
+import { colours } from '../../constants/colours';
 import type { OverlayProps } from '../../hooks/useOverlay';
 
 const OPEN_MS = 200;
@@ -40,6 +47,8 @@ export function Overlay({
       backdropTransitionInTiming={OPEN_MS}
       backdropTransitionOutTiming={CLOSE_MS}
       backdropOpacity={0.5}
+      // The library's own backdrop reads `element.ref`, which React 19 reports as an error.
+      customBackdrop={<View style={styles.backdrop} />}
       deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
@@ -62,6 +71,7 @@ export function Overlay({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colours.shade },
   fill: { flex: 1 },
   // A second tap during the closing animation must not act twice.
   closing: { pointerEvents: 'none' },

@@ -10,7 +10,7 @@ export const button: ItemDefinition<'button'> = {
   title: 'Button',
   summary: 'Sends one message when pressed, another when let go',
   icon: 'gesture-tap-button',
-  size: { w: 112, h: 72 },
+  size: { w: 112, h: 80 },
   minSize: { w: 48, h: 48 },
   defaults: (serial) => ({
     labelColor: itemColours.white,

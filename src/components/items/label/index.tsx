@@ -7,7 +7,7 @@ export const label: ItemDefinition<'label'> = {
   title: 'Label',
   summary: 'Shows fixed text, or a reading in words',
   icon: 'format-text',
-  size: { w: 128, h: 64 },
+  size: { w: 128, h: 80 },
   minSize: { w: 48, h: 32 },
   defaults: () => ({ textSize: 20, props: { listenId: null } }),
   wire: ({ listenId }) => ({

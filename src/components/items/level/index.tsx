@@ -8,7 +8,7 @@ export const level: ItemDefinition<'level'> = {
   title: 'Level indicator',
   summary: 'Shows a reading as a bar, such as a battery’s charge',
   icon: 'battery-70',
-  size: { w: 200, h: 72 },
+  size: { w: 200, h: 80 },
   minSize: { w: 80, h: 48 },
   defaults: (serial) => ({
     label: 'Level',

@@ -1,10 +1,8 @@
 import { use, useCallback, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { Circle } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { colours } from '../../../constants/colours';
 import { CanvasScaleContext } from '../../../context/CanvasScaleContext';
 import { compileLabel } from '../../../core/expression';
 import { clamp, shareOf, valueAt } from '../../../core/numbers';
@@ -13,11 +11,11 @@ import { steppedValue } from '../../../core/protocol/values';
 import { useFinger } from '../../../hooks/useFinger';
 import { SETTLE, useSteering } from '../../../hooks/useSteering';
 import type { ItemViewProps } from '../definition';
-import { Box } from '../parts/Box';
-import { barIn, centred, layOutCard, widest } from '../parts/layout';
+import { barIn, layOutCard, widest } from '../parts/layout';
 import { SteeredCard } from '../parts/SteeredCard';
 import { Thumb } from '../parts/Thumb';
 import { TouchArea } from '../parts/TouchArea';
+import { Rail } from './Rail';
 
 /** A finger that wanders less than this, in dp, has only tapped. */
 const TAP_SLOP = 4;
@@ -72,23 +70,9 @@ export function SliderView({ item, mode }: ItemViewProps<'slider'>) {
   }, [move, props, vertical, length, position, dragStart]);
   const { gesture, origin } = useFinger({ begin, end, track });
 
-  const filled = useAnimatedStyle(() => {
-    const { x, y } = position.get();
-    return {
-      transform: vertical ? [{ translateY: (1 - y) * length }] : [{ translateX: (x - 1) * length }],
-    };
-  });
-
   const stride = Math.max(props.step, (props.max - props.min) / 20);
   const stepBy = (change: number) => () =>
     nudge([steppedValue(props, Number(shown.get()[0]) + change)]);
-  // The rail's round ends lie under the thumb when that is at min or max.
-  const girth = side * 0.3;
-  const rail = centred(
-    body,
-    vertical ? { w: girth, h: travel + 2 * girth } : { w: travel + 2 * girth, h: girth },
-  );
-  const fill = { ...rail, x: vertical ? 0 : -girth, y: vertical ? girth : 0 };
 
   return (
     <SteeredCard
@@ -103,11 +87,7 @@ export function SliderView({ item, mode }: ItemViewProps<'slider'>) {
       }}
     >
       <TouchArea rect={{ x: 0, y: 0, w, h }} mode={mode} gesture={gesture}>
-        <Box rect={rail} style={styles.rail}>
-          <Animated.View style={[StyleSheet.absoluteFill, filled]}>
-            <Box rect={fill} style={{ backgroundColor: trackColor }} />
-          </Animated.View>
-        </Box>
+        <Rail props={props} within={body} travel={travel} girth={side * 0.3} position={position} />
         <Thumb
           rect={{ x: lane.x, y: lane.y + lane.h - side, w: side, h: side }}
           position={position}
@@ -120,7 +100,3 @@ export function SliderView({ item, mode }: ItemViewProps<'slider'>) {
     </SteeredCard>
   );
 }
-
-const styles = StyleSheet.create({
-  rail: { overflow: 'hidden', borderRadius: 999, backgroundColor: colours.divider },
-});
