@@ -1,5 +1,3 @@
-import { afterEach, expect, jest, test } from '@jest/globals';
-
 import greenhouse from '../../examples/greenhouse/greenhouse.rrui.json';
 import car from '../../examples/one_letter_car/one_letter_car.rrui.json';
 import roverPanel from '../../examples/rover/rover.rrui.json';

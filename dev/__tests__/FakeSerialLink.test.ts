@@ -1,5 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
-
 import { FakeBluetooth } from '../FakeBluetooth';
 import { FakeSerialLink, LOOPBACK } from '../FakeSerialLink';
 

@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import greenhouse from '../../examples/greenhouse/greenhouse.rrui.json';
 import { panelSchema } from '../../src/core/panel/schema';
 import { compile } from './support/compile';

@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import car from '../../examples/one_letter_car/one_letter_car.rrui.json';
 import { panelSchema } from '../../src/core/panel/schema';
 import { compile } from './support/compile';

@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { compile } from './support/compile';
 import { motorPower } from './support/motors';
 import { button, item, roverWith } from './support/panels';

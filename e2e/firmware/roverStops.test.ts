@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { compile } from './support/compile';
 import { motorPower, SPEED_PINS } from './support/motors';
 import { item, joystick, roverWith } from './support/panels';

@@ -1,5 +1,3 @@
-import { expect, test } from '@jest/globals';
-
 import { seededRandom } from '../../dev/random';
 import { compile } from './support/compile';
 import { button, joystick, roverWith } from './support/panels';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useSession } from '../context/SessionContext';
-import { useFeed, usePart } from './plot/useFeed';
+import { useFeed, usePart } from './useFeed';
 import { useConnected } from './useConnection';
 
 interface Options {

@@ -1,7 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { expect, jest } from '@jest/globals';
-
 import { FakeDisplay } from '../../../dev/FakeDisplay';
 import { FakeLifecycle } from '../../../dev/FakeLifecycle';
 import { DEMO_ROVER, FakeSerialLink } from '../../../dev/FakeSerialLink';

@@ -1,6 +1,6 @@
 import { extent } from 'd3-array';
 
-import { Metronome, TURNS_IN_BEAT } from '../../core/plot/Metronome';
+import { Metronome, TURNS_IN_BEAT } from '../../core/readings/Metronome';
 
 beforeEach(() => jest.useFakeTimers());
 

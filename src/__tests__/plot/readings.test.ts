@@ -24,17 +24,17 @@ test('a failed reading marks the last good one until the next', () => {
   expect(recording.chunk(50, { a: [8] }).store.latest('a')).toEqual({ value: 8, failed: false });
 });
 
-test('a listener hears of its own id, once a frame, and only of a change', () => {
+test('a listener hears of its own id, once a frame, and a repeated value is the same reading', () => {
   const recording = new Recording();
-  const [a, b, samples] = [jest.fn(), jest.fn(), jest.fn()];
+  const [a, b] = [jest.fn(() => recording.store.latest('a')), jest.fn()];
   recording.store.subscribe('a', a);
   recording.store.subscribe('b', b);
-  recording.store.onSamples('a', samples);
   for (const values of [[1, 2, 3], [3]]) {
     recording.chunk(1, { a: values }).chunk(1, { a: values });
     jest.runAllTimers();
   }
-  expect([a, b, samples].map(({ mock }) => mock.calls.length)).toEqual([1, 0, 2]);
+  expect([a, b].map(({ mock }) => mock.calls.length)).toEqual([2, 0]);
+  expect(a.mock.results[1].value).toBe(a.mock.results[0].value);
 });
 
 test('an id is let go with its last listener', () => {

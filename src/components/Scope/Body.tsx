@@ -9,7 +9,7 @@ import type { PropsOf } from '../../core/panel/itemSchema';
 import type { Coverage } from '../../core/plot/csv';
 import { coverageLabel } from '../../core/plot/figures';
 import { ageAt } from '../../core/plot/timeView';
-import { usePart } from '../../hooks/plot/useFeed';
+import { usePart } from '../../hooks/useFeed';
 import type { Inspection } from '../../hooks/plot/useInspection';
 import { useTimeView } from '../../hooks/plot/useTimeView';
 import { ChartPane } from './ChartPane';

@@ -4,7 +4,7 @@ import { safeFileName } from '../../core/fileName';
 import type { ItemOf } from '../../core/panel/itemSchema';
 import { csvOf } from '../../core/plot/csv';
 import { useCoverage } from '../../hooks/plot/useCoverage';
-import { usePart } from '../../hooks/plot/useFeed';
+import { usePart } from '../../hooks/useFeed';
 import { useInspection } from '../../hooks/plot/useInspection';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useShare } from '../../hooks/useShare';

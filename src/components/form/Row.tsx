@@ -19,7 +19,7 @@ export interface Binding<Value> {
   set: (value: Value) => void;
 }
 
-export function FieldError({ error }: { error: string | undefined }) {
+function FieldError({ error }: { error: string | undefined }) {
   if (error === undefined) return null;
   return (
     <Text role="alert" style={styles.error}>

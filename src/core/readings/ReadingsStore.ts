@@ -9,7 +9,6 @@ class Channel {
   newest = 0;
   history: History | undefined = undefined;
   hasNews = false;
-  announced = NO_READING;
   private built = NO_READING;
 
   /** Built when asked for, so that taking a sample allocates nothing. */
@@ -25,7 +24,6 @@ class Channel {
 /** What the device has reported, for the ids that some item listens for. */
 export class ReadingsStore implements Readings {
   private channels = new Map<string, Channel>();
-  private readonly changes = new Topics();
   private readonly samples = new Topics();
   private readonly inChunk: History[] = [];
   private inChunkCount = 0;
@@ -94,13 +92,8 @@ export class ReadingsStore implements Readings {
     };
   }
 
-  /** Calls `listener` at most once a frame, when the latest reading of `id` has changed. */
+  /** Calls `listener` at most once a frame, when `id` has new samples or its past is cleared. */
   subscribe(id: string, listener: () => void): Unsubscribe {
-    return this.changes.subscribe(id, listener);
-  }
-
-  /** Like `subscribe`, but also when a value is repeated or the past is cleared. */
-  onSamples(id: string, listener: () => void): Unsubscribe {
     return this.samples.subscribe(id, listener);
   }
 
@@ -117,9 +110,6 @@ export class ReadingsStore implements Readings {
       if (!channel.hasNews) return;
       channel.hasNews = false;
       this.samples.emit(id);
-      if (channel.reading === channel.announced) return;
-      channel.announced = channel.reading;
-      this.changes.emit(id);
     });
   };
 }

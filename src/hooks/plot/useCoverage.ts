@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { coverageOf } from '../../core/plot/csv';
 import type { Subject } from '../../core/plot/subject';
-import { useFeed } from './useFeed';
+import { useFeed } from '../useFeed';
 
 const TWICE_A_SECOND = 15;
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Observable } from '../../core/Observable';
 import type { Subject } from '../../core/plot/subject';
 import type { Reading } from '../../core/readings/Readings';
-import { NUMBER_BEATS, useFeed } from './useFeed';
+import { NUMBER_BEATS, useFeed } from '../useFeed';
 
 export type Latest = Observable<Map<string, Reading>>;
 

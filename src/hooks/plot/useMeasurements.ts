@@ -6,7 +6,7 @@ import type { Subject } from '../../core/plot/subject';
 import { ageAt, sampleAtCursor, type TimeView } from '../../core/plot/timeView';
 import { endOf, type Reading } from '../../core/readings/Readings';
 import { useObservable } from '../useObservable';
-import { NUMBER_BEATS, useFeed } from './useFeed';
+import { NUMBER_BEATS, useFeed } from '../useFeed';
 
 /** What `read` gives, kept fresh for as long as samples of `id` are passing through the view. */
 function useFigure<Value>(

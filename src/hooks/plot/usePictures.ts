@@ -6,7 +6,7 @@ import type { Subject } from '../../core/plot/subject';
 import type { TimeView } from '../../core/plot/timeView';
 import type { Surface } from '../../core/plot/ValueAxis';
 import { endOf } from '../../core/readings/Readings';
-import { type FeedPlan, useFeed } from './useFeed';
+import { type FeedPlan, useFeed } from '../useFeed';
 
 /** Pictures of `subject`, up to 30 times a second. Both it and `surface` have to be memoised. */
 export function usePictures(

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { compileLabel, PLACEHOLDER } from '../../../core/expression';
 import { fitText } from '../../../core/panel/fitText';
-import { NUMBER_BEATS } from '../../../hooks/plot/useFeed';
+import { NUMBER_BEATS } from '../../../hooks/useFeed';
 import { useReading } from '../../../hooks/useReading';
 import type { ItemViewProps } from '../definition';
 import { ItemCard } from '../parts/ItemCard';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Label } from '../../../core/expression';
 import { fitText } from '../../../core/panel/fitText';
 import type { Line } from '../../../core/plot/subject';
-import { usePart } from '../../../hooks/plot/useFeed';
+import { usePart } from '../../../hooks/useFeed';
 import type { Latest } from '../../../hooks/plot/useLatest';
 import { ItemText, type TextSlot } from '../parts/ItemText';
 import { useInk } from './Swatch';

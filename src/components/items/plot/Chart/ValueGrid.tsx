@@ -5,7 +5,7 @@ import { gridColours } from '../../../../constants/plot';
 import type { Observable } from '../../../../core/Observable';
 import type { Picture } from '../../../../core/plot/Plotter';
 import type { Tick } from '../../../../core/plot/ValueAxis';
-import { usePart } from '../../../../hooks/plot/useFeed';
+import { usePart } from '../../../../hooks/useFeed';
 import { AxisText } from './AxisText';
 
 const Rule = memo(function Rule({ tick, textSize }: { tick: Tick; textSize: number }) {

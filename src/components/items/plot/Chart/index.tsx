@@ -8,7 +8,7 @@ import type { Picture } from '../../../../core/plot/Plotter';
 import { COLUMN_WIDTH } from '../../../../core/plot/Ribbon';
 import type { Subject } from '../../../../core/plot/subject';
 import type { TimeView } from '../../../../core/plot/timeView';
-import { usePart } from '../../../../hooks/plot/useFeed';
+import { usePart } from '../../../../hooks/useFeed';
 import { usePictures } from '../../../../hooks/plot/usePictures';
 import { useConnected } from '../../../../hooks/useConnection';
 import { DIMMED_OPACITY } from '../../parts/Drawing';

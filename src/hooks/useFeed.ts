@@ -1,9 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
-import { useSession } from '../../context/SessionContext';
-import { Observable } from '../../core/Observable';
-import { Metronome } from '../../core/plot/Metronome';
+import { useSession } from '../context/SessionContext';
+import { Observable } from '../core/Observable';
+import { Metronome } from '../core/readings/Metronome';
 
 const metronome = new Metronome();
 
@@ -36,7 +36,7 @@ export function useFeed<Value>(plan: FeedPlan<Value>): Observable<Value> {
       },
     };
     const wake = () => metronome.wake(task);
-    const subscriptions = plan.ids.map((id) => readings.onSamples(id, wake));
+    const subscriptions = plan.ids.map((id) => readings.subscribe(id, wake));
     wake();
     return () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());

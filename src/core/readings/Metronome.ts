@@ -1,5 +1,5 @@
 const BEAT_MS = 1000 / 30;
-/** However many plots there are, a beat ends soon enough for a touch to be answered. */
+/** However many items are live, a beat ends soon enough for a touch to be answered. */
 export const TURNS_IN_BEAT = 8;
 
 export interface Task {
@@ -10,7 +10,7 @@ export interface Task {
 }
 
 /**
- * Runs plots' work on a shared beat, in turns, and sleeps while there is none. It keeps time by a
+ * Redraws items on a shared beat, in turns, and sleeps while there is none. It keeps time by a
  * timer, because animation frames would wake it up to 120 times a second for its 30 beats.
  */
 export class Metronome {
