@@ -18,6 +18,7 @@ export const colours = {
   onDark: '#FFFFFF',
   onDarkOutline: 'rgba(255, 255, 255, 0.6)',
   pressed: 'rgba(128, 150, 155, 0.28)',
+  scrim: 'rgba(0, 0, 0, 0.06)',
   shade: '#000000',
 } as const;
 

@@ -7,6 +7,10 @@ import type { Size } from '../core/panel/geometry';
 import { LIMITS } from '../core/panel/limits';
 import type { Orientation } from '../core/panel/schema';
 
+/** A bottom inset this tall is Android's three buttons, and not a gesture bar. */
+const BUTTON_BAR = 40;
+const STATUS_BAR = 24;
+
 const asSide = (length: number) =>
   clamp(Math.floor(length), LIMITS.canvasSide.min, LIMITS.canvasSide.max);
 
@@ -15,8 +19,14 @@ export function useRunArea(): (orientation: Orientation) => Size {
   const { width, height } = useWindowDimensions();
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (orientation) => {
-    const turned = width > height !== (orientation === 'landscape');
-    const [w, h] = turned ? [height, width] : [width - left - right, height];
-    return { w: asSide(w), h: asSide(h - top - bottom - HEADER_HEIGHT) };
+    const area = (w: number, h: number) => ({ w: asSide(w), h: asSide(h - HEADER_HEIGHT) });
+    if (orientation === (width > height ? 'landscape' : 'portrait')) {
+      return area(width - left - right, height - top - bottom);
+    }
+    // An estimate: a phone's button bar and cutout stay on its short edges when it is turned.
+    if (orientation === 'portrait')
+      return area(height, width - top - bottom - Math.max(left, right));
+    const buttonBar = bottom >= BUTTON_BAR ? bottom : 0;
+    return area(height - buttonBar, width - Math.min(top, STATUS_BAR) - bottom + buttonBar);
   };
 }

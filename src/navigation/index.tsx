@@ -13,7 +13,7 @@ import { ScreenGuard } from './ScreenGuard';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** On screens where fingers drag things, a swipe must not mean Back. */
+/** On screens where fingers drag things, a swipe must not mean Back. Only iOS heeds this. */
 const NO_SWIPE = { gestureEnabled: false };
 
 export function Navigation() {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { drive, pass } from '../support/app';
 import { itemLike, panelWith } from '../support/everyItem';
-import { tap, touchItem } from '../support/touches';
+import { gestureOver, tap, touchItem } from '../support/touches';
 
 async function drag(type) {
   const finger = await touchItem(type);
@@ -72,4 +72,13 @@ describe.each(CONTROLS)('with timers frozen, %s', (_name, item, engage, stop) =>
     await pass(2000);
     expect(app.wire().slice(driven.length).join('').replaceAll(stop, '').trim()).toBe('');
   });
+});
+
+it('ignores a press that arrives from the UI thread after Run has gone', async () => {
+  const { wire } = await drive(panelWith([itemLike('button')]));
+  const { handlers } = gestureOver(screen.getByTestId('touch-area'));
+  await tap('Edit');
+  await act(async () => handlers.onBegin({ x: 0, y: 0 }));
+  await pass(1000);
+  expect(wire()).toEqual([]);
 });

@@ -12,6 +12,15 @@ test('the patch is applied: listening to a dropped link returns, and does not th
   expect(addListener).not.toContain('IllegalStateException');
 });
 
+test('the patch is applied: a database that fails to open is not deleted', () => {
+  const java = installed(
+    '@react-native-async-storage/async-storage/android/src/main/java/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java',
+  );
+  const [ensureDatabase] = java.match(/boolean ensureDatabase\(.*?\n {2}}/s);
+  expect(ensureDatabase).toContain('getWritableDatabase()');
+  expect(ensureDatabase).not.toContain('deleteDatabase');
+});
+
 test('React Native still emits the undocumented event that onRotate listens for', () => {
   const java = installed(
     'react-native/ReactAndroid/src/main/java/com/facebook/react/ReactRootView.java',

@@ -4,7 +4,8 @@ import { State } from 'react-native-gesture-handler';
 
 const { UNDETERMINED, BEGAN, ACTIVE, END, CANCELLED } = State;
 
-const gestureOver = (element) => element && (element.props.gesture ?? gestureOver(element.parent));
+export const gestureOver = (element) =>
+  element && (element.props.gesture ?? gestureOver(element.parent));
 
 /** Puts a finger on `element`, with the events that gesture-handler's native side would send. */
 export async function touch(element, { x = 0, y = 0 } = {}) {

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type PropsWithChildren, useRef, useState } from 'react';
+import { type TextInput, useWindowDimensions } from 'react-native';
 
 import { nameSchema, type Orientation } from '../../core/panel/schema';
 import { useDraft } from '../../hooks/useDraft';
@@ -26,20 +26,23 @@ export function NameDialog({
   const { root, lastValid, problems, changed } = useDraft(nameSchema, name);
   const error = changed ? root.error : undefined;
   const action = { label: confirmLabel, disabled: problems > 0, run: () => onConfirm(lastValid) };
+  const input = useRef<TextInput>(null);
+  // Android shows no keyboard for a field that takes focus before its dialog has it.
+  const focus = () => input.current?.focus();
   const submit = () => {
     if (action.disabled || !dialog.visible) return;
     dialog.onClose();
     action.run();
   };
   return (
-    <Dialog {...dialog} action={action} keepOpen={changed}>
+    <Dialog {...dialog} action={action} keepOpen={changed} onShown={focus}>
       <Row label="Name" stacked error={error}>
         <Input
           label="Name"
           invalid={error !== undefined}
           wide
           prose
-          autoFocus
+          ref={input}
           selectTextOnFocus
           value={root.value}
           onChangeText={root.set}

@@ -14,6 +14,7 @@ interface Props extends OverlayProps {
   message?: string;
   dismissLabel?: string;
   keepOpen?: boolean;
+  onShown?: () => void;
   /** The dialog closes as it runs. */
   action?: { label: string; run: () => void; destructive?: boolean; disabled?: boolean };
 }

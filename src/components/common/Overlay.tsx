@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useEffect, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Pressable,
@@ -20,6 +20,7 @@ interface Props extends OverlayProps {
   from: 'bottom' | 'centre';
   /** A stray tap on the backdrop doesn't close it. */
   keepOpen?: boolean;
+  onShown?: () => void;
 }
 
 /** What sheets and dialogs share: the backdrop, the motion, and staying above the keyboard. */
@@ -27,6 +28,7 @@ export function Overlay({
   title,
   from,
   keepOpen,
+  onShown,
   visible,
   onClose,
   onHidden,
@@ -34,11 +36,18 @@ export function Overlay({
 }: PropsWithChildren<Props>) {
   const { width, height } = useWindowDimensions();
   const dismiss = () => visible && onClose();
+  // A second tap can close it before its first render, and then the library reports no hiding.
+  const [neverShown] = useState(!visible);
+  useEffect(() => {
+    if (neverShown) onHidden();
+  }, [neverShown, onHidden]);
+
   return (
     <ReactNativeModal
       aria-label={title}
       isVisible={visible}
       onBackButtonPress={dismiss}
+      onModalShow={onShown}
       onModalHide={onHidden}
       animationIn={from === 'bottom' ? 'slideInUp' : 'fadeIn'}
       animationOut={from === 'bottom' ? 'slideOutDown' : 'fadeOut'}
@@ -54,14 +63,17 @@ export function Overlay({
       statusBarTranslucent
       style={styles.modal}
     >
-      <GestureHandlerRootView style={[styles.fill, !visible && styles.closing]}>
+      <GestureHandlerRootView style={styles.fill}>
         <Pressable
           aria-hidden
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
           onPress={keepOpen ? undefined : dismiss}
         />
-        <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles[from]]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, styles[from], !visible && styles.closing]}
+        >
           {children}
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

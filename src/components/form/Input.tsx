@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
 import { StyleSheet, Text, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
@@ -9,6 +9,7 @@ interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
   invalid: boolean;
   unit?: string;
+  ref?: Ref<TextInput>;
   /** Full width, in place of the end of a row. */
   wide?: boolean;
   /** Words for people. Anything else is exact, and is never capitalised or corrected. */

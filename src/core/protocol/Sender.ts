@@ -45,7 +45,7 @@ export class Sender {
     this.endTouches();
   }
 
-  /** Whether Run is in front of the user. Only then is the heartbeat sent. */
+  /** Whether Run is in front of the user. Only then are touches and the heartbeat sent. */
   setAttended(attended: boolean): void {
     if (!attended) this.letGo();
     if (attended === this.attended) return;
@@ -118,6 +118,8 @@ export class Sender {
   }
 
   private take(begin: (transmitter: Transmitter) => Grip): Grip {
+    // A press can come from the UI thread after Run has gone, and then no release follows it.
+    if (!this.attended) return DEAD_GRIP;
     if (!this.transmitter || !this.accepting) {
       this.touchedOffline.emit();
       return DEAD_GRIP;

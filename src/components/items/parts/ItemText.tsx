@@ -1,5 +1,5 @@
 import { use } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { PixelRatio, StyleSheet, Text } from 'react-native';
 
 import { colours } from '../../../constants/colours';
 import { typography } from '../../../constants/typography';
@@ -26,7 +26,8 @@ export function ItemText({ rect, size, align, text, color = colours.text, dimmed
   const scale = use(CanvasScaleContext);
   if (text === '') return null;
   const fit = fitText(text, size, rect);
-  const fontSize = fit.size * scale;
+  // Android would round the size up to whole pixels, and the text might then not fit.
+  const fontSize = Math.max(1, Math.floor(fit.size * scale * PixelRatio.get())) / PixelRatio.get();
   const look = { color, fontSize, lineHeight: fontSize * LINE_HEIGHT, textAlign: align };
   return (
     <Box rect={rect} style={styles.box}>
