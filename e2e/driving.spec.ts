@@ -152,3 +152,12 @@ test('a mouse drives as a finger does', async ({ app, page }) => {
   await page.mouse.up();
   await expect.poll(lastLine(app, 'jy')).toBe('jy 0');
 });
+
+test('a toast takes no touch from a button under it', async ({ app, fingers }) => {
+  const button = itemLike('button', { x: 0, y: 0, w: 412, h: 859 });
+  await app.start(panelWith([button], { canvasWidth: 412, canvasHeight: 859 }));
+  await app.open('Car');
+  await fingers.tap(app.item('button'));
+  await fingers.tap(app.text('Not connected'));
+  await expect.poll(() => app.get('display', 'ticks')).toBe(2);
+});

@@ -77,6 +77,22 @@ test('dismissing the sheet asks before it drops changes', async ({ app, page }) 
   expect(await storedProps(app)).toMatchObject({ pressMsg: 'F' });
 });
 
+test('half-typed text in an empty field counts as a change', async ({ app }) => {
+  await openProperties(app, 'plot');
+  await app.field('Y max').fill('1,000');
+  await app.button('Close').tap();
+  await expect(app.text('Discard changes?')).toBeVisible();
+});
+
+test('a slider turned upright on a full canvas stays in reach', async ({ app }) => {
+  await app.edit(everyItem);
+  await app.item('slider').tap();
+  await app.dialog.getByRole('switch', { name: 'Vertical' }).tap();
+  await app.closeWith('Save');
+  await app.item('slider').tap();
+  await expect(app.dialog.getByRole('switch', { name: 'Vertical' })).toBeChecked();
+});
+
 test('Duplicate and Delete item can both be undone', async ({ app }) => {
   await openProperties(app, 'led');
   await app.closeWith('Duplicate');

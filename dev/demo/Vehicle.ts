@@ -36,7 +36,7 @@ export class Vehicle implements Machine {
   private throttle = 0;
   private restingVolts = 7.9;
   private sagVolts = 0;
-  /** The speed sensors' error, which wanders. */
+  /** The speed sensors' relative error, which wanders. */
   private readonly drift = { left: 0, right: 0 };
   private readonly noise = seededNoise(2);
 
@@ -77,7 +77,7 @@ export class Vehicle implements Machine {
       const share = clamp(power[side] / 100, -1, 1);
       const target = share * TOP_RPM * (blocked ? 0.55 : 1);
       this.rpm[side] = settle(this.rpm[side], target, seconds, 0.22);
-      this.drift[side] = settle(this.drift[side], 0, seconds, 1) + this.noise(0.2);
+      this.drift[side] = settle(this.drift[side], 0, seconds, 1) + this.noise(0.005);
       // A motor draws most while it is slower than its voltage asks for.
       if (share !== 0) amps += Math.abs(share - (0.7 * this.rpm[side]) / TOP_RPM);
     }
@@ -87,8 +87,8 @@ export class Vehicle implements Machine {
 
   readings(): Record<string, string> {
     return {
-      left: (this.rpm.left + this.drift.left).toFixed(1),
-      right: (this.rpm.right + this.drift.right).toFixed(1),
+      left: (this.rpm.left * (1 + this.drift.left)).toFixed(1),
+      right: (this.rpm.right * (1 + this.drift.right)).toFixed(1),
       battery: (this.restingVolts - this.sagVolts + this.noise(0.012)).toFixed(2),
       range: (this.rangeCm + this.noise(0.6)).toFixed(0),
       obstacle: this.obstacle ? '1' : '0',

@@ -18,8 +18,6 @@ export const paperTheme: MD3Theme = {
     surfaceVariant: colours.field,
     onSurface: colours.text,
     onSurfaceVariant: colours.muted,
-    inverseSurface: colours.text,
-    inverseOnSurface: colours.onDark,
     outline: colours.outline,
     outlineVariant: colours.divider,
     error: colours.danger,

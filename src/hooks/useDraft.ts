@@ -37,7 +37,8 @@ function fieldOf<Value>(
 
 /** A form's values, checked against the same schema as files and stored records on every change. */
 export function useDraft<Value>(schema: z.ZodType<Value>, initial: Value) {
-  const [{ draft, lastValid }, setState] = useState({ draft: initial, lastValid: initial });
+  const [start] = useState(initial);
+  const [{ draft, lastValid }, setState] = useState({ draft: start, lastValid: start });
   const result = useMemo(() => schema.safeParse(draft), [schema, draft]);
   const update: Update<Value> = (change) =>
     setState((state) => {
@@ -49,6 +50,8 @@ export function useDraft<Value>(schema: z.ZodType<Value>, initial: Value) {
     /** What Save stores while `problems` is 0, and what a preview shows at any time. */
     lastValid,
     problems: new Set(result.error?.issues.map(({ path }) => path.join())).size,
-    changed: JSON.stringify(draft) !== JSON.stringify(initial),
+    // A half-typed number is NaN, which JSON can't tell from null.
+    changed:
+      draft !== start && (!result.success || JSON.stringify(draft) !== JSON.stringify(start)),
   };
 }

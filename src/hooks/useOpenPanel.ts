@@ -39,10 +39,15 @@ export function useOpenPanel(panel: Panel): void {
 
   useEffect(() => {
     let shownAt = -Infinity;
-    return session.sender.touchedOffline.subscribe(() => {
-      if (performance.now() - shownAt < OFFLINE_TOAST_GAP_MS) return;
-      shownAt = performance.now();
-      toast('Not connected');
-    });
+    let hide: (() => void) | undefined;
+    const subscriptions = [
+      session.sender.touchedOffline.subscribe(() => {
+        if (performance.now() - shownAt < OFFLINE_TOAST_GAP_MS) return;
+        shownAt = performance.now();
+        hide = toast('Not connected');
+      }),
+      session.connection.state.subscribe((state) => state.phase === 'connected' && hide?.()),
+    ];
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
   }, [session, toast]);
 }

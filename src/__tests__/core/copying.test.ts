@@ -32,7 +32,7 @@ test.each([
   ['Car', ['Car', 'Car (2)'], 'Car (3)'],
   ['Car (2)', ['Car', 'Car (2)'], 'Car (3)'],
   [`${LONG}abcde`, [`${LONG}abcde`], `${LONG}a (2)`],
-  [`${LONG}🚗🚗`, [`${LONG}🚗🚗`], `${LONG} (2)`],
+  [`${LONG}🚗🚗`, [`${LONG}🚗🚗`], `${LONG}🚗 (2)`],
 ])('%j among %j is named %j', (name, taken, unused) => {
   expect(unusedName(name, taken)).toBe(unused);
 });

@@ -92,3 +92,16 @@ test('any text is refused with a cause, or shows something readable for any valu
     else expect(compileLabel(template)(value)).not.toMatch(/NaN|Infinity|undefined|[{}]/);
   });
 });
+
+test.each([
+  ['{v}÷10 °C', '25.3 °C'],
+  ['{v} × 2', '506'],
+  ['{v}× zoom', '253× zoom'],
+  ['{v} m^2', '253 m^2'],
+])('%s, as a phone’s keyboard offers it, shows %s', (template, shown) => {
+  expect(compileLabel(template)(253)).toBe(shown);
+});
+
+test.each(['{v}/10^3', '2^{v}'])('%s is refused, and not shown half worked out', (template) => {
+  expect(labelError(template)).toContain('“^”');
+});

@@ -83,6 +83,30 @@ describe('after an edit', () => {
     await expectOver(3000, [BACK_MS, 'x 0\ry 0\r']);
   });
 
+  test.each([
+    ['that was undone', [{ autoCenter: false }, {}]],
+    ['of its id', [{ sendIdY: 'arm' }]],
+  ])('%s, what was driven is still stopped', async (_, edits) => {
+    await phone.drive();
+    const { props } = phone.item('stick');
+    await loseLinkDuring(() => phone.steer('stick', 0, 100));
+    for (const edit of edits)
+      phone.edit({ items: [item('joystick', 'stick', { ...props, ...edit })] });
+    await expectOver(3000, [BACK_MS, CENTRED]);
+  });
+
+  test('another interface sends only stops of its own, and the rest wait', async () => {
+    const first = { items: [bytes, item('button', 'up', { pressMsg: 'U', releaseMsg: 'F' })] };
+    await phone.drive(first);
+    await loseLinkDuring(() => [phone.steer('stick', 128, 255), phone.press('up')]);
+    phone.back();
+    await phone.drive({ id: 'other' });
+    await expectSent(CENTRED);
+    phone.back();
+    await phone.drive(first);
+    await expectSent('F\n');
+  });
+
   test('a release message that was corrected is not sent as it was', async () => {
     await phone.drive({ items: [item('button', 'forward', { releaseMsg: 'B' })] });
     await loseLinkDuring(() => phone.press('forward'));

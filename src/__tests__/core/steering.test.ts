@@ -1,5 +1,6 @@
 import { channelOf } from '../../core/protocol/channels';
 import { Steering } from '../../core/protocol/Steering';
+import { item } from './support/panels';
 import { expectRepeats, expectSent, phone } from './support/transcript';
 
 /** A control as it is mounted on Run. */
@@ -20,10 +21,32 @@ test('a slider starts at its value, and a touch that does not move it sends noth
   ]) {
     const slider = mount(name);
     expect(slider.shown.get()).toEqual([value]);
-    slider.drag(value);
+    slider.drag();
     slider.end();
   }
   await expectSent();
+});
+
+test('a drag against the end that it shows is sent, since the device may be elsewhere', async () => {
+  await phone.drive();
+  const slider = mount('speed');
+  slider.drag(10, 10);
+  await expectSent('sp 10\n');
+});
+
+test('a slider that is made to return shows where it left the device, until it is dragged', async () => {
+  await phone.drive();
+  phone.steer('speed', 255).release();
+  await expectSent('sp 255\n', 'sp 255\n');
+  phone.edit({ items: [item('slider', 'speed', { autoReturn: true })] });
+  const slider = mount('speed');
+  phone.session.sender.letGo();
+  expect(slider.shown.get()).toEqual(['255']);
+  slider.drag(200);
+  slider.end();
+  await expectSent('sp 0\n');
+  await expectRepeats('\nsp 0\n');
+  expect(slider.shown.get()).toEqual(['0']);
 });
 
 test('it moves while offline, and on connecting shows what it last sent, or its value', async () => {

@@ -52,6 +52,15 @@ test('every finger is lifted before the socket closes, and a lifted one drives n
   expect(phone.link.connected).toBe(false);
 });
 
+test('a Stop button ends the repeats of a held button that it stops, and a horn does not', async () => {
+  await phone.drive({ items: [item('button', 'halt', { pressMsg: 'w', releaseMsg: '' })] });
+  phone.press('winch');
+  phone.press('horn');
+  await expectOver(150, [0, 'W\n'], [0, 'horn 1\n'], [100, 'W\n']);
+  phone.press('halt').release();
+  await expectOver(1000, [0, 'w\n']);
+});
+
 test('a returning slider sends exactly its start value, unsnapped', async () => {
   const servo = { sendId: 's', min: 0, max: 180, step: 20, value: 92.5, autoReturn: true };
   await phone.drive({ terminator: 'CRLF', items: [item('slider', 'servo', servo)] });

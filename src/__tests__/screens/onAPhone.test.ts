@@ -86,6 +86,7 @@ it('renders every screen and form with sound worklets, no bare text and no warni
   await visit('Connection settings', 'Terminator', 'Close');
   for (const { type, x, y } of everyItem.items) {
     await (await touch(screen.getByTestId(`item-${type}`), { x: x + 24, y: y + 24 })).lift();
+    await pass(500);
     await tap('Text colour');
     await tap('Colour wheel');
     await check('Hex');

@@ -34,6 +34,15 @@ it('says "Not connected" at most once in 5 s', async () => {
   expect(await toastAfterTouch()).toBeOnTheScreen();
 });
 
+it('takes "Not connected" down on connecting', async () => {
+  await openRun(everyItem);
+  await (await touchItem('button')).lift();
+  await tap('Connect');
+  await tap(/Loopback/);
+  await pass(600);
+  expect(screen.queryByText('Not connected')).toBeNull();
+});
+
 it('lets a screen reader drive every control, and each action ends by itself', async () => {
   const { wire } = await drive(everyItem);
   await perform('Speed', 'increment');

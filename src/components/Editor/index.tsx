@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colours } from '../../constants/colours';
 import { usePanelActions } from '../../context/PanelsContext';
 import { canvasOf } from '../../core/panel/geometry';
-import type { Item } from '../../core/panel/itemSchema';
+import { isVertical, type Item } from '../../core/panel/itemSchema';
 import type { Panel } from '../../core/panel/schema';
 import { useOverlay } from '../../hooks/useOverlay';
 import { Canvas } from '../Canvas';
@@ -41,7 +41,12 @@ export function Editor({ panel: opened, onDone }: Props) {
         {...overlay}
         panel={panel}
         item={item}
-        onSave={editor.change}
+        // One that was turned round may have found no free space, and must not be buried.
+        onSave={(edited) =>
+          isVertical(edited) === isVertical(item)
+            ? editor.change(edited)
+            : editor.bringToFront(edited)
+        }
         onDuplicate={editor.duplicate}
         onDelete={editor.remove}
       />

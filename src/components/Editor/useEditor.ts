@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 
 import { usePanelActions } from '../../context/PanelsContext';
 import { useServices } from '../../context/ServicesContext';
@@ -23,9 +23,17 @@ export function useEditor(opened: Panel) {
   const canvas = canvasOf(panel);
 
   const touched = past.length + future.length > 0;
+  // The link can come up while the Editor is open, so the last device is no part of its history.
+  const store = useEffectEvent((edited: Panel) =>
+    save({
+      ...edited,
+      lastDeviceAddress: opened.lastDeviceAddress,
+      updatedAt: new Date().toISOString(),
+    }),
+  );
   useEffect(() => {
-    if (touched) save({ ...panel, updatedAt: new Date().toISOString() });
-  }, [panel, touched, save]);
+    if (touched) store(panel);
+  }, [panel, touched]);
 
   /** Says so if there is none. */
   const checkRoom = () => {

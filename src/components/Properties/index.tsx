@@ -3,16 +3,17 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
 import { space } from '../../constants/layout';
-import { canvasOf, keepInside } from '../../core/panel/geometry';
+import { canvasOf, keepInside, overlaps } from '../../core/panel/geometry';
 import { idsUsedBy } from '../../core/panel/ids';
 import { isVertical, type Item, itemSchema } from '../../core/panel/itemSchema';
+import { findPlace } from '../../core/panel/placement';
 import type { Panel } from '../../core/panel/schema';
 import { useDraft } from '../../hooks/useDraft';
 import type { OverlayProps } from '../../hooks/useOverlay';
 import { useSize } from '../../hooks/useSize';
 import { IconButton } from '../common/IconButton';
 import { ColourField, FormScroll, FormSheet, NumberField, Section, TextField } from '../form';
-import { definitionOf } from '../items/registry';
+import { definitionOf, minSizeOf } from '../items/registry';
 import { ItemPreview } from './ItemPreview';
 
 /** The preview stays in sight beside the form from this width, or above it from this height. */
@@ -26,16 +27,20 @@ interface Props extends OverlayProps {
   onDelete: (item: Item) => void;
 }
 
+/** An item that changes direction takes its box round with it, to free space if it needs that. */
+function turnedRound(item: Item, panel: Panel): Item {
+  const turned = keepInside({ ...item, w: item.h, h: item.w }, canvasOf(panel));
+  const others = panel.items.filter(({ id }) => id !== item.id);
+  if (!others.some((other) => overlaps(turned, other))) return turned;
+  return { ...turned, ...findPlace(turned, minSizeOf(turned), others, canvasOf(panel)) };
+}
+
 export function PropertiesSheet({ panel, item, onSave, onDuplicate, onDelete, ...overlay }: Props) {
   const { title, Form } = definitionOf(item.type);
   const draft = useDraft(itemSchema, item);
   const { root, lastValid } = draft;
-  // An item that changes direction takes its box round with it.
   const edited = useMemo(
-    () =>
-      isVertical(lastValid) === isVertical(item)
-        ? lastValid
-        : keepInside({ ...lastValid, w: item.h, h: item.w }, canvasOf(panel)),
+    () => (isVertical(lastValid) === isVertical(item) ? lastValid : turnedRound(lastValid, panel)),
     [lastValid, item, panel],
   );
 

@@ -35,6 +35,7 @@ export function Overlay({
   children,
 }: PropsWithChildren<Props>) {
   const { width, height } = useWindowDimensions();
+  const [arrived, setArrived] = useState(false);
   const dismiss = () => visible && onClose();
   // A second tap can close it before its first render, and then the library reports no hiding.
   const [neverShown] = useState(!visible);
@@ -47,7 +48,10 @@ export function Overlay({
       aria-label={title}
       isVisible={visible}
       onBackButtonPress={dismiss}
-      onModalShow={onShown}
+      onModalShow={() => {
+        setArrived(true);
+        onShown?.();
+      }}
       onModalHide={onHidden}
       animationIn={from === 'bottom' ? 'slideInUp' : 'fadeIn'}
       animationOut={from === 'bottom' ? 'slideOutDown' : 'fadeOut'}
@@ -68,11 +72,11 @@ export function Overlay({
           aria-hidden
           tabIndex={-1}
           style={StyleSheet.absoluteFill}
-          onPress={keepOpen ? undefined : dismiss}
+          onPress={keepOpen || !arrived ? undefined : dismiss}
         />
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.fill, styles[from], !visible && styles.closing]}
+          style={[styles.fill, styles[from], !(visible && arrived) && styles.moving]}
         >
           {children}
         </KeyboardAvoidingView>
@@ -85,8 +89,8 @@ const styles = StyleSheet.create({
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: colours.shade },
   fill: { flex: 1 },
-  // A second tap during the closing animation must not act twice.
-  closing: { pointerEvents: 'none' },
+  // The second half of a double tap must not act on what is sliding in or out.
+  moving: { pointerEvents: 'none' },
   bottom: { pointerEvents: 'box-none', justifyContent: 'flex-end' },
   centre: { pointerEvents: 'box-none', justifyContent: 'center' },
 });

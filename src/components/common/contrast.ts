@@ -13,6 +13,10 @@ export function readableOnCard(colour: string): string {
   return shade;
 }
 
+/** The empty part of a bar, darker where the usual grey would be taken for a pale `fill`. */
+export const trackUnder = (fill: string) =>
+  colorKit.contrastRatio(fill, colours.card) < 1.35 ? colours.faint : colours.divider;
+
 /** White or ink, whichever stands out on `background`. */
 export const inkOn = (background: string) =>
   colorKit.contrastRatio(background, colours.onDark) >= 3 ? colours.onDark : colours.text;

@@ -9,10 +9,9 @@ const add = (left: number, right: number) =>
   Math.abs(left + right) < Math.abs(left) * 1e-14 ? 0 : left + right;
 const subtract = (left: number, right: number) => add(left, -right);
 const SUMS: Operators = { '+': add, '-': subtract, '−': subtract };
-const PRODUCTS: Operators = {
-  '*': (left, right) => left * right,
-  '/': (left, right) => (right === 0 ? NaN : left / right),
-};
+const multiply = (left: number, right: number) => left * right;
+const divide = (left: number, right: number) => (right === 0 ? NaN : left / right);
+const PRODUCTS: Operators = { '*': multiply, '×': multiply, '/': divide, '÷': divide };
 
 /** Parses one run of numbers, operators, paired brackets and placeholders. */
 export function parseArithmetic(run: Token[]): Formula {

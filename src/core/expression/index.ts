@@ -47,12 +47,15 @@ export function showComputed(result: number): string {
   return decimals > 3 ? plainDecimal(Number(result.toPrecision(3))) : plainDecimal(result, 3);
 }
 
-function compileRun(run: Token[], before: Token | undefined): Label {
+function compileRun(run: Token[], before?: Token, after?: Token): Label {
   if (!run.some(({ kind }) => kind === 'value')) {
     const literal = run.map(({ text }) => text).join('');
     return () => literal;
   }
   if (run[0]?.kind === 'open') refuseCall(before);
+  if (before?.text === '^' || after?.text === '^') {
+    throw new ExpressionError('can’t use “^”: only + − * / and brackets work');
+  }
   const formula = parseArithmetic(run);
   const show = run.some(({ kind }) => kind === 'operator') ? showComputed : plainDecimal;
   return (value) => (value === null ? NO_VALUE : show(formula(value)));
@@ -61,7 +64,9 @@ function compileRun(run: Token[], before: Token | undefined): Label {
 /** Compiles a template such as `{v}/10 °C`. Throws unless `labelError` gives null for it. */
 export function compileLabel(template: string): Label {
   const runs = splitRuns(tokenize(template.trim() || PLACEHOLDER));
-  const parts = runs.map((run, index) => compileRun(run, runs[index - 1]?.[0]));
+  const parts = runs.map((run, index) =>
+    compileRun(run, runs[index - 1]?.[0], runs[index + 1]?.[0]),
+  );
   return (value) => parts.map((part) => part(value)).join('');
 }
 

@@ -11,7 +11,8 @@ export class ExpressionError extends Error {}
 const PATTERNS: [Token['kind'], RegExp][] = [
   ['value', /\{[^{}]*\}?|\}/],
   ['number', /(?:\d+(?:[.,]\d+)*|\.\d+)(?:[eE][+-]?\d+)?/],
-  ['operator', /[-+−*/]/],
+  // With no operand after it, × is a unit, as in a zoom of {v}×.
+  ['operator', /[-+−*/÷]|×(?= *[-\d.({])/],
   ['open', /\(/],
   ['close', /\)/],
   ['space', /[^\S\r\n]+/],

@@ -9,8 +9,7 @@ export function unusedName(name: string, taken: string[]): string {
   let candidate = name;
   for (let serial = 2; names.has(candidate); serial += 1) {
     const suffix = ` (${serial})`;
-    // The cut may fall inside an emoji, whose first half then has to go too.
-    const start = stem.slice(0, LIMITS.nameLength - suffix.length).replace(/[\uD800-\uDBFF]$/, '');
+    const start = [...stem].slice(0, LIMITS.nameLength - suffix.length).join('');
     candidate = start.trimEnd() + suffix;
   }
   return candidate;

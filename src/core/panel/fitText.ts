@@ -2,6 +2,8 @@ import type { Size } from './geometry';
 
 export const LINE_HEIGHT = 1.2;
 const SMALLEST_SIZE = 8;
+/** With the spaces before it. Chinese and Japanese can break after any character. */
+const WORD = / *(?:[\u2E80-\u9FFF]|[^ \u2E80-\u9FFF]+)/g;
 
 /** In ems, erring wide for the system fonts in bold. */
 function widthOf(character: string): number {
@@ -21,14 +23,13 @@ export function textWidth(text: string, size: number): number {
 
 /** How many lines `text` wraps to, or Infinity if a word would have to be broken. */
 function countLines(text: string, size: number, width: number): number {
-  const space = textWidth(' ', size);
   let lines = 0;
   for (const paragraph of text.split('\n')) {
     let used = Infinity;
-    for (const word of paragraph.split(' ')) {
-      const length = textWidth(word, size);
+    for (const word of paragraph.match(WORD) ?? ['']) {
+      const length = textWidth(word.trimStart(), size);
       if (length > width) return Infinity;
-      used += space + length;
+      used += textWidth(word, size);
       if (used > width) [lines, used] = [lines + 1, length];
     }
   }

@@ -1,8 +1,10 @@
-import { keepInside, overlaps, type Rect, type Size } from './geometry';
+import { keepInside, overlaps, type Rect, scaleToFit, type Size } from './geometry';
 import { GRID, snap } from './grid';
 
 /** The sizes that an item is tried at, as shares of its own, when space is short. */
 const SHARES = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.35, 0];
+
+const MILD_SQUEEZE = 0.6;
 
 const shrunk = ({ w, h }: Size, share: number, least: Size): Size => ({
   w: Math.max(Math.min(least.w, w), share < 1 ? snap(w * share, Math.floor) : w),
@@ -81,8 +83,8 @@ const countOverlaps = (rects: Rect[]) =>
   rects.reduce((count, a) => count + rects.filter((b) => overlaps(a, b)).length, 0);
 
 /**
- * Fits items to a canvas of another shape. They stay put if they can, else keep their arrangement,
- * and are packed afresh only where that would pile them up.
+ * Fits items to a canvas of another shape. They stay put if they can, else keep their arrangement if
+ * a mild squeeze is enough, and else are packed afresh.
  */
 export function refit<Shape extends Rect>(
   shapes: Shape[],
@@ -91,11 +93,17 @@ export function refit<Shape extends Rect>(
   least: LeastSize<Shape>,
 ): Shape[] {
   if (shapes.every(({ x, y, w, h }) => x + w <= to.w && y + h <= to.h)) return shapes;
-  const stretched = stretch(shapes, from, to, least);
-  if (countOverlaps(stretched) <= countOverlaps(shapes)) return stretched;
+  const used = {
+    w: Math.max(to.w, ...shapes.map(({ x, w }) => x + w + GRID)),
+    h: Math.max(to.h, ...shapes.map(({ y, h }) => y + h + GRID)),
+  };
+  const squeezed = stretch(shapes, used, to, least);
+  if (scaleToFit(used, to) >= MILD_SQUEEZE && countOverlaps(squeezed) <= countOverlaps(shapes)) {
+    return squeezed;
+  }
   for (const share of SHARES) {
     const packed = pack(shapes, share, to, least);
     if (packed) return packed;
   }
-  return stretched;
+  return stretch(shapes, from, to, least);
 }

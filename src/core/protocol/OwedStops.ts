@@ -1,46 +1,73 @@
-import type { Item } from '../panel/itemSchema';
+import type { Item, PropsOf } from '../panel/itemSchema';
 import type { LinkSettings, Panel } from '../panel/schema';
-import { channelOf } from './channels';
-import { buttonStop, commandsOf, frameCommands } from './framing';
+import { type Channel, channelOf } from './channels';
+import { commandsOf, frameButton, frameCommands } from './framing';
 
-/** What stops whatever the item has started, or nothing. */
-function stopOf(item: Item, settings: LinkSettings): string {
-  if (item.type === 'button') return buttonStop(item.props, settings);
-  if (item.type !== 'slider' && item.type !== 'joystick' && item.type !== 'tilt') return '';
-  const { ids, rest } = channelOf(item);
-  return rest ? frameCommands(commandsOf(ids, rest), settings) : '';
+export interface Stop {
+  /** What it stops: an id that was driven, or a message that was pressed. */
+  cause: string;
+  text: string;
+}
+
+/** Only a button with both messages starts something that its release stops. */
+export const buttonStops = (
+  { pressMsg, releaseMsg }: PropsOf<'button'>,
+  settings: LinkSettings,
+): Stop[] =>
+  pressMsg && releaseMsg
+    ? [{ cause: `press ${pressMsg}`, text: frameButton(releaseMsg, settings) }]
+    : [];
+
+export const channelStops = ({ ids, start }: Channel, settings: LinkSettings): Stop[] =>
+  commandsOf(ids, start).map((rest) => ({ cause: rest.id, text: frameCommands([rest], settings) }));
+
+function stopsOf(item: Item, panel: Panel): Stop[] {
+  if (item.type === 'button') return buttonStops(item.props, panel);
+  const rests =
+    item.type === 'joystick' ||
+    item.type === 'tilt' ||
+    (item.type === 'slider' && item.props.autoReturn);
+  return rests ? channelStops(channelOf(item), panel) : [];
+}
+
+/** The stops of one control that was used. */
+interface Debt {
+  address: string;
+  panelId: string;
+  stops: Stop[];
+}
+
+/**
+ * Words a debt as `panel` would now, since the midpoint of an old range may be full speed in a new
+ * one. What it has no word for goes as it was, unless it is another interface's: the firmware may
+ * be another too.
+ */
+function wordingOf(panel: Panel): (debt: Debt) => string {
+  const known = panel.items.flatMap((item) => stopsOf(item, panel));
+  const heirOf = (stop: Stop) =>
+    known.find(({ text }) => text === stop.text) ?? known.find(({ cause }) => cause === stop.cause);
+  return ({ panelId, stops }) =>
+    stops.map((stop) => heirOf(stop)?.text ?? (panelId === panel.id ? stop.text : '')).join('');
 }
 
 /** For each device, the stops of every control used since a link to it last closed cleanly. */
 export class OwedStops {
-  private readonly byAddress = new Map<string, string[]>();
-  private byItem = new Map<string, string>();
+  private readonly debts = new Map<string, Debt>();
 
-  to(address: string): string[] {
-    return this.byAddress.get(address) ?? [];
+  add(debt: Debt): void {
+    this.debts.set(JSON.stringify(debt), debt);
   }
 
-  add(address: string, stop: string): void {
-    this.set(address, [...this.to(address), stop]);
+  to(address: string, panel: Panel): string[] {
+    const owed = [...this.debts.values()].filter((debt) => debt.address === address);
+    return [...new Set(owed.map(wordingOf(panel)))].filter(Boolean);
   }
 
-  clear(address: string): void {
-    this.byAddress.delete(address);
-  }
-
-  /** Follows an edit, since the midpoint of a control's old range may be full speed in its new one. */
-  revise(panel: Panel): void {
-    const before = this.byItem;
-    const after = panel.items.map((item) => [item.id, stopOf(item, panel)] as const);
-    const revised = (stop: string) => {
-      const heirs = after.filter(([id]) => before.get(id) === stop);
-      return heirs.length > 0 ? heirs.map(([, heir]) => heir) : stop;
-    };
-    this.byAddress.forEach((stops, address) => this.set(address, stops.flatMap(revised)));
-    this.byItem = new Map(after);
-  }
-
-  private set(address: string, stops: string[]): void {
-    this.byAddress.set(address, [...new Set(stops)].filter(Boolean));
+  /** Forgets those that `to` gives. */
+  settle(address: string, panel: Panel): void {
+    const word = wordingOf(panel);
+    this.debts.forEach(
+      (debt, key) => debt.address === address && word(debt) && this.debts.delete(key),
+    );
   }
 }

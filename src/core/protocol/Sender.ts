@@ -1,7 +1,7 @@
 import type { Alarms } from '../Alarms';
 import { Emitter } from '../Emitter';
 import type { PropsOf } from '../panel/itemSchema';
-import { DEFAULT_LINK_SETTINGS, type Panel } from '../panel/schema';
+import type { Panel } from '../panel/schema';
 import type { Channel } from './channels';
 import { OwedStops } from './OwedStops';
 import { type Grip, Transmitter, type TransmitterHost } from './Transmitter';
@@ -17,14 +17,15 @@ export class Sender {
   /** The channel with this key has a new `lastWritten`. */
   readonly wrote = new Emitter<string>();
 
-  private settings = DEFAULT_LINK_SETTINGS;
+  private panel?: Panel;
+  /** The device of the latest link, and the interface that drove it, which may have closed since. */
+  private target?: { address: string; panel: Panel };
   private attended = false;
   private transmitter: Transmitter | null = null;
   private accepting = false;
   private readonly grips = new Set<Grip>();
   private readonly written = new Map<string, string[]>();
   private readonly owed = new OwedStops();
-  private address = '';
 
   constructor(
     private readonly wire: Pick<TransmitterHost, 'write' | 'onFailure'>,
@@ -54,14 +55,15 @@ export class Sender {
   }
 
   configure(panel: Panel): void {
-    this.settings = panel;
-    this.owed.revise(panel);
+    this.panel = panel;
+    if (this.accepting && this.target) this.target.panel = panel;
   }
 
   deviceHeard(): void {
     this.transmitter?.deviceHeard();
   }
 
+  /** Where the control last left the device, if it is one that stays there. */
   lastWritten(channel: Channel): string[] | undefined {
     return this.written.get(channel.key);
   }
@@ -72,16 +74,19 @@ export class Sender {
 
   /** Loss is noticed late, so a stop that seemed sent may not have arrived: those go first. */
   linkOpened(address: string): void {
-    this.address = address;
+    if (!this.panel) return;
+    const target = { address, panel: this.panel };
+    this.target = target;
     this.endTouches();
     const transmitter = new Transmitter(
       {
         ...this.wire,
-        settings: () => this.settings,
-        allStops: () => this.owed.to(address).join(''),
-        onUse: (stop) => this.owed.add(address, stop),
-        onValuesWritten: ({ key }, values) => {
-          this.written.set(key, values);
+        settings: () => target.panel,
+        allStops: () => this.owed.to(address, target.panel).join(''),
+        onUse: (stops) => this.owed.add({ address, panelId: target.panel.id, stops }),
+        onValuesWritten: ({ key, rest }, values) => {
+          if (rest) this.written.delete(key);
+          else this.written.set(key, values);
           this.wrote.emit(key);
         },
       },
@@ -89,7 +94,7 @@ export class Sender {
     );
     this.transmitter = transmitter;
     this.accepting = true;
-    this.owed.to(address).forEach((stop) => transmitter.sendStop(stop));
+    this.owed.to(address, target.panel).forEach((stop) => transmitter.sendStop(stop));
     transmitter.setBeating(this.attended);
   }
 
@@ -97,7 +102,9 @@ export class Sender {
   async finish(): Promise<void> {
     this.letGo();
     this.accepting = false;
-    if (await this.transmitter?.finish()) this.owed.clear(this.address);
+    const { target } = this;
+    if ((await this.transmitter?.finish()) && target)
+      this.owed.settle(target.address, target.panel);
     this.dropTransmitter();
   }
 

@@ -25,7 +25,7 @@ export class Steering {
     const { sender, channel } = this;
     const showSent = () => {
       this.end();
-      this.settle(channel.rest ?? sender.lastWritten(channel) ?? channel.start);
+      this.settle(sender.lastWritten(channel) ?? channel.start);
     };
     showSent();
     const subscriptions = [
@@ -39,9 +39,9 @@ export class Steering {
     this.touching = true;
   };
 
-  /** A touch sends nothing until it changes the values. */
+  /** A touch's first values go even if they are on show already, since the device may have others. */
   readonly move = (values: string[]): void => {
-    if (!this.touching || values.join() === this.shown.get().join()) return;
+    if (!this.touching || (this.grip && values.join() === this.shown.get().join())) return;
     this.grip ??= this.sender.steer(this.channel);
     this.grip.move?.(values);
     this.shown.set(values);
@@ -52,7 +52,7 @@ export class Steering {
     this.touching = false;
     this.grip = null;
     grip?.release();
-    this.settle(this.channel.rest ?? this.shown.get());
+    this.settle((grip && this.channel.rest) ?? this.shown.get());
   };
 
   private settle(values: string[]): void {

@@ -3,7 +3,6 @@ import type { PropsOf } from '../panel/itemSchema';
 import type { LinkSettings } from '../panel/schema';
 import type { Channel } from './channels';
 import {
-  buttonStop,
   buttonTerminatorOf,
   type Command,
   commandLine,
@@ -12,6 +11,7 @@ import {
   frameCommands,
   terminatorOf,
 } from './framing';
+import { buttonStops, channelStops, type Stop } from './OwedStops';
 import { SendQueue, type Wire } from './SendQueue';
 import { StopRepeats } from './StopRepeats';
 
@@ -24,8 +24,8 @@ export interface Grip {
 
 export interface TransmitterHost extends Pick<Wire, 'write' | 'allStops' | 'onFailure'> {
   settings(): LinkSettings;
-  /** A control has been used, and `text` stops what it started. */
-  onUse(text: string): void;
+  /** A control has been used, and these stop what it started. */
+  onUse(stops: Stop[]): void;
   onValuesWritten(channel: Channel, values: string[]): void;
 }
 
@@ -35,7 +35,7 @@ export class Transmitter {
   private readonly restRepeats: StopRepeats<Command>;
   private readonly releaseRepeats: StopRepeats<string>;
   /** The buttons that are held, each with its repeat if it has one. */
-  private readonly held = new Map<symbol, Alarm | null>();
+  private readonly held = new Map<symbol, { release: string; repeat: Alarm | null }>();
   private heartbeat?: Alarm;
   private deviceTalks = false;
   /** A device that talks has said nothing since the last stop, so it may be out of range. */
@@ -81,15 +81,18 @@ export class Transmitter {
       if (this.held.size === 0) this.queue.send({ text: buttonTerminatorOf(settings) + release });
     };
     const repeat = repeatMs ? this.alarms.every(repeatMs, pressAgain) : null;
-    this.held.set(key, repeat);
-    this.host.onUse(buttonStop(button, settings));
+    // A Stop button must not be overruled by the next repeat of a button that is still held.
+    this.held.forEach(
+      (other, otherKey) => press && other.release === press && this.endRepeat(otherKey),
+    );
+    this.held.set(key, { release, repeat });
+    this.host.onUse(buttonStops(button, settings));
     this.releaseRepeats.callOff();
     this.noteButtonMessage(pressMsg);
     this.queue.sendPress(press);
     return {
       release: () => {
-        repeat?.cancel();
-        this.queue.withdraw(key);
+        this.endRepeat(key);
         this.held.delete(key);
         this.noteButtonMessage(releaseMsg);
         if (repeat && release) this.releaseRepeats.schedule([release], releaseAgain);
@@ -100,7 +103,6 @@ export class Transmitter {
 
   steer(channel: Channel): Grip {
     const { key, ids, rest, periodMs } = channel;
-    // Kept for the repeats, which may go out when another interface is open.
     const settings = this.host.settings();
     const frame = (values: string[]) => frameCommands(commandsOf(ids, values), settings);
     const drive = (values: string[]) => {
@@ -113,7 +115,7 @@ export class Transmitter {
     let latest: string[] | undefined;
     return {
       move: (values) => {
-        if (rest && !latest) this.host.onUse(frame(rest));
+        if (rest && !latest) this.host.onUse(channelStops(channel, settings));
         latest = values;
         this.queue.offer(key, drive(values), Math.max(settings.throttleMs, periodMs));
       },
@@ -152,10 +154,15 @@ export class Transmitter {
   close(): void {
     this.queue.close();
     this.setBeating(false);
-    this.held.forEach((repeat) => repeat?.cancel());
+    this.held.forEach(({ repeat }) => repeat?.cancel());
     this.restRepeats.callOff();
     this.releaseRepeats.callOff();
     this.onFinished?.(false);
+  }
+
+  private endRepeat(key: symbol): void {
+    this.held.get(key)?.repeat?.cancel();
+    this.queue.withdraw(key);
   }
 
   /** A button that sends `sp 200` drives `sp` as much as a slider does. */

@@ -1,4 +1,3 @@
-import type { PropsOf } from '../panel/itemSchema';
 import type { LinkSettings } from '../panel/schema';
 
 export interface Command {
@@ -24,7 +23,3 @@ export const frameCommands = (commands: Command[], settings: LinkSettings) =>
 /** An empty message sends nothing, not even the terminator. */
 export const frameButton = (message: string, settings: LinkSettings) =>
   message && message + buttonTerminatorOf(settings);
-
-/** Only a button with both messages starts something that its release stops. */
-export const buttonStop = ({ pressMsg, releaseMsg }: PropsOf<'button'>, settings: LinkSettings) =>
-  pressMsg && frameButton(releaseMsg, settings);

@@ -7,6 +7,7 @@ import { compileLabel } from '../../../core/expression';
 import { clamp, type Range, shareOf, valueAt } from '../../../core/numbers';
 import { axisValue } from '../../../core/protocol/values';
 import { useReading } from '../../../hooks/useReading';
+import { trackUnder } from '../../common/contrast';
 import type { ItemViewProps } from '../definition';
 import { Box } from '../parts/Box';
 import { Drawing } from '../parts/Drawing';
@@ -43,6 +44,7 @@ export function LevelView({ item, mode }: ItemViewProps<'level'>) {
     [item, min, max, show],
   );
 
+  const track = useMemo(() => trackUnder(props.barColor), [props.barColor]);
   const text = show(value === null ? null : clamp(value, min, max));
   const overflow = overflowOf(props, value);
   const share = value === null ? 0 : shareOf(props, value);
@@ -65,9 +67,15 @@ export function LevelView({ item, mode }: ItemViewProps<'level'>) {
         color={overflow ? tints.error.color : colours.text}
         dimmed={dimmed}
       />
-      <Box rect={bar} style={styles.track}>
+      <Box rect={bar} style={[styles.track, { backgroundColor: track }]}>
         <Drawing rect={{ x: 0, y: 0, w, h }} dimmed={dimmed}>
-          <Rect testID="bar" {...fill} fill={props.barColor} />
+          <Rect
+            testID="bar"
+            {...fill}
+            fill={props.barColor}
+            stroke={track === colours.divider ? 'none' : track}
+            strokeWidth={2}
+          />
         </Drawing>
       </Box>
     </ItemCard>
@@ -75,5 +83,5 @@ export function LevelView({ item, mode }: ItemViewProps<'level'>) {
 }
 
 const styles = StyleSheet.create({
-  track: { overflow: 'hidden', borderRadius: 8, backgroundColor: colours.divider },
+  track: { overflow: 'hidden', borderRadius: 8 },
 });

@@ -9,7 +9,7 @@ export const level: ItemDefinition<'level'> = {
   summary: 'Shows a reading as a bar, such as a battery’s charge',
   icon: 'battery-70',
   size: { w: 200, h: 80 },
-  minSize: { w: 80, h: 48 },
+  minSize: { w: 104, h: 48 },
   defaults: (serial) => ({
     label: 'Level',
     props: {

@@ -2,11 +2,11 @@ import { use } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { colours } from '../../../constants/colours';
 import { CanvasScaleContext } from '../../../context/CanvasScaleContext';
 import { shareOf } from '../../../core/numbers';
 import type { Point, Rect } from '../../../core/panel/geometry';
 import type { PropsOf } from '../../../core/panel/itemSchema';
+import { trackUnder } from '../../common/contrast';
 import { Box } from '../parts/Box';
 import { centred } from '../parts/layout';
 
@@ -40,7 +40,7 @@ export function Rail({ props, within, travel, girth, position }: Props) {
   return (
     <Box
       rect={centred(within, vertical ? { w: girth, h: length } : { w: length, h: girth })}
-      style={styles.rail}
+      style={[styles.rail, { backgroundColor: trackUnder(props.trackColor) }]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: props.trackColor }, filled]} />
     </Box>
@@ -48,6 +48,6 @@ export function Rail({ props, within, travel, girth, position }: Props) {
 }
 
 const styles = StyleSheet.create({
-  rail: { overflow: 'hidden', borderRadius: 999, backgroundColor: colours.divider },
+  rail: { overflow: 'hidden', borderRadius: 999 },
   fill: { flex: 1 },
 });

@@ -3,6 +3,7 @@ import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { Circle } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { colours } from '../../../constants/colours';
 import { CanvasScaleContext } from '../../../context/CanvasScaleContext';
 import { compileLabel } from '../../../core/expression';
 import { clamp, shareOf, valueAt } from '../../../core/numbers';
@@ -94,6 +95,7 @@ export function SliderView({ item, mode }: ItemViewProps<'slider'>) {
           travel={travel}
           finger={origin}
         >
+          <Circle r={44.5} fill={colours.shade} fillOpacity={0.16} />
           <Circle r={38} fill={thumbColor} stroke={trackColor} strokeWidth={8} />
         </Thumb>
       </TouchArea>
