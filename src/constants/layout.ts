@@ -15,3 +15,6 @@ export const card = {
 
 /** Keeps lists and text to a readable width on a tablet. */
 export const column = { width: '100%', maxWidth: 680, alignSelf: 'center' } as const;
+
+/** For a view that keeps moving: a browser then moves it without painting it, as a phone does anyway. */
+export const ownLayer = { backfaceVisibility: 'hidden' } as const;

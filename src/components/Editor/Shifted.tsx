@@ -1,10 +1,11 @@
 import { type ComponentProps, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ownLayer } from '../../constants/layout';
 import { CanvasScaleContext } from '../../context/CanvasScaleContext';
 import type { Point } from '../../core/panel/geometry';
 
-/** A view that follows a drag. It is a layer of its own, so moving it lays out and paints nothing. */
+/** A view that follows a drag. Moving it lays out and paints nothing. */
 export function Shifted({ x, y, style, ...view }: ComponentProps<typeof View> & Point) {
   const scale = use(CanvasScaleContext);
   const transform = [{ translateX: x * scale }, { translateY: y * scale }];
@@ -12,5 +13,5 @@ export function Shifted({ x, y, style, ...view }: ComponentProps<typeof View> & 
 }
 
 const styles = StyleSheet.create({
-  shifted: { position: 'absolute', backfaceVisibility: 'hidden' },
+  shifted: { position: 'absolute', ...ownLayer },
 });

@@ -1,6 +1,9 @@
+import { clamp } from '../numbers';
+
 const BEAT_MS = 1000 / 30;
-/** However many items are live, a beat ends soon enough for a touch to be answered. */
-export const TURNS_IN_BEAT = 8;
+/** However many items are live, and however slow the phone, a touch waits about this long at most. */
+const BUDGET_MS = 8;
+export const TURNS_IN_BEAT = { fewest: 2, most: 8 };
 
 export interface Task {
   /** It runs at most once in this many beats. */
@@ -18,6 +21,8 @@ export class Metronome {
   private readonly awake = new Set<Task>();
   private readonly dueAt = new WeakMap<Task, number>();
   private beat = 0;
+  /** What a turn has cost of late, its render included. */
+  private turnMs = 0;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   wake(task: Task): void {
@@ -43,11 +48,21 @@ export class Metronome {
     this.timer = undefined;
     this.beat += 1;
     const due = [...this.awake].filter((task) => (this.dueAt.get(task) ?? 0) <= this.beat);
-    for (const task of due.slice(0, TURNS_IN_BEAT)) {
+    const turns = due.slice(
+      0,
+      clamp(BUDGET_MS / this.turnMs, TURNS_IN_BEAT.fewest, TURNS_IN_BEAT.most),
+    );
+    const start = performance.now();
+    for (const task of turns) {
       this.awake.delete(task);
       this.dueAt.set(task, this.beat + task.beats);
       if (task.run()) this.awake.add(task);
     }
     if (this.awake.size > 0) this.awaitBeat();
+    if (turns.length === 0) return;
+    // React renders what the turns changed in a microtask, ahead of this one.
+    void Promise.resolve().then(() => {
+      this.turnMs += ((performance.now() - start) / turns.length - this.turnMs) / 4;
+    });
   };
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { ownLayer } from '../../../../constants/layout';
 import type { Observable } from '../../../../core/Observable';
 import { UNITS_PER_DP } from '../../../../core/plot/path';
 import type { Picture } from '../../../../core/plot/Plotter';
@@ -57,6 +58,7 @@ interface Props extends Pens {
 /** The lines, as still strips inside one View that moves. */
 export function Lines({ pictures, height, pens }: Props) {
   const { strips, origin, stretch, shiftX, shiftY } = useObservable(pictures);
+  if (strips.length === 0) return null;
   // A View is stretched about its middle, and a picture from its top.
   const translateY = shiftY + ((stretch - 1) * height) / 2;
   const transform = [{ translateX: shiftX }, { translateY }, { scaleY: stretch }];
@@ -68,7 +70,6 @@ export function Lines({ pictures, height, pens }: Props) {
 }
 
 const styles = StyleSheet.create({
-  // With this a browser moves the painted strips as they are, as a phone does anyway.
-  mover: { backfaceVisibility: 'hidden' },
+  mover: ownLayer,
   strip: { position: 'absolute' },
 });
