@@ -13,9 +13,11 @@ export function readableOnCard(colour: string): string {
   return shade;
 }
 
-/** The empty part of a bar, darker where the usual grey would be taken for a pale `fill`. */
+/** The style of a bar's track, darker and rimmed where a pale `fill` would be lost. */
 export const trackUnder = (fill: string) =>
-  colorKit.contrastRatio(fill, colours.card) < 1.35 ? colours.faint : colours.divider;
+  colorKit.contrastRatio(fill, colours.card) < 1.35
+    ? { backgroundColor: colours.faint, borderColor: colours.faint, borderWidth: 1 }
+    : { backgroundColor: colours.divider };
 
 /** White or ink, whichever stands out on `background`. */
 export const inkOn = (background: string) =>

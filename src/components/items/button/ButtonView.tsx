@@ -9,9 +9,8 @@ import type { Grip } from '../../../core/protocol/Transmitter';
 import { ACTION_HOLD_MS, useFinger } from '../../../hooks/useFinger';
 import { inkOn } from '../../common/contrast';
 import type { ItemViewProps } from '../definition';
+import { CentredLabel } from '../parts/CentredLabel';
 import { ItemCard, useCardCorners } from '../parts/ItemCard';
-import { ItemText } from '../parts/ItemText';
-import { innerRect } from '../parts/layout';
 import { TouchArea } from '../parts/TouchArea';
 
 function holding(sender: Sender, props: PropsOf<'button'>) {
@@ -60,13 +59,7 @@ export function ButtonView({ item, mode }: ItemViewProps<'button'>) {
         ]}
       />
       <TouchArea rect={{ x: 0, y: 0, w, h }} mode={mode} gesture={gesture}>
-        <ItemText
-          rect={innerRect(item)}
-          size={item.textSize}
-          align="center"
-          text={item.label}
-          color={item.labelColor}
-        />
+        <CentredLabel item={item} />
       </TouchArea>
     </ItemCard>
   );

@@ -5,6 +5,7 @@ import { fitText } from '../../../core/panel/fitText';
 import { NUMBER_BEATS } from '../../../hooks/useFeed';
 import { useReading } from '../../../hooks/useReading';
 import type { ItemViewProps } from '../definition';
+import { CentredLabel } from '../parts/CentredLabel';
 import { ItemCard } from '../parts/ItemCard';
 import { ItemText } from '../parts/ItemText';
 import { centred, innerRect } from '../parts/layout';
@@ -68,13 +69,7 @@ export function LabelView({ item, mode }: ItemViewProps<'label'>) {
   if (listenId !== null) return <BoundLabel item={item} mode={mode} listenId={listenId} />;
   return (
     <ItemCard accessible>
-      <ItemText
-        rect={innerRect(item)}
-        size={item.textSize}
-        align="center"
-        text={item.label}
-        color={item.labelColor}
-      />
+      <CentredLabel item={item} />
     </ItemCard>
   );
 }

@@ -67,15 +67,9 @@ export function LevelView({ item, mode }: ItemViewProps<'level'>) {
         color={overflow ? tints.error.color : colours.text}
         dimmed={dimmed}
       />
-      <Box rect={bar} style={[styles.track, { backgroundColor: track }]}>
+      <Box rect={bar} style={[styles.track, track]}>
         <Drawing rect={{ x: 0, y: 0, w, h }} dimmed={dimmed}>
-          <Rect
-            testID="bar"
-            {...fill}
-            fill={props.barColor}
-            stroke={track === colours.divider ? 'none' : track}
-            strokeWidth={2}
-          />
+          <Rect testID="bar" {...fill} fill={props.barColor} />
         </Drawing>
       </Box>
     </ItemCard>

@@ -40,7 +40,7 @@ export function Rail({ props, within, travel, girth, position }: Props) {
   return (
     <Box
       rect={centred(within, vertical ? { w: girth, h: length } : { w: length, h: girth })}
-      style={[styles.rail, { backgroundColor: trackUnder(props.trackColor) }]}
+      style={[styles.rail, trackUnder(props.trackColor)]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: props.trackColor }, filled]} />
     </Box>
