@@ -19,6 +19,10 @@ export const trackUnder = (fill: string) =>
     ? { backgroundColor: colours.faint, borderColor: colours.faint, borderWidth: 1 }
     : { backgroundColor: colours.divider };
 
+/** What a press tints `fill` with: black, unless it is too dark for that to show. */
+export const pressTintOn = (fill: string) =>
+  colorKit.contrastRatio(fill, colours.shade) < 2 ? colours.onDark : colours.shade;
+
 /** White or ink, whichever stands out on `background`. */
 export const inkOn = (background: string) =>
   colorKit.contrastRatio(background, colours.onDark) >= 3 ? colours.onDark : colours.text;

@@ -7,7 +7,7 @@ import type { PropsOf } from '../../../core/panel/itemSchema';
 import type { Sender } from '../../../core/protocol/Sender';
 import type { Grip } from '../../../core/protocol/Transmitter';
 import { ACTION_HOLD_MS, useFinger } from '../../../hooks/useFinger';
-import { inkOn } from '../../common/contrast';
+import { pressTintOn } from '../../common/contrast';
 import type { ItemViewProps } from '../definition';
 import { CentredLabel } from '../parts/CentredLabel';
 import { ItemCard, useCardCorners } from '../parts/ItemCard';
@@ -31,7 +31,7 @@ export function ButtonView({ item, mode }: ItemViewProps<'button'>) {
   const { sender } = useSession();
   const handlers = useMemo(() => holding(sender, props), [sender, props]);
   const { gesture, origin } = useFinger(handlers);
-  const pressed = useAnimatedStyle(() => ({ opacity: origin.get() ? 0.3 : 0 }));
+  const pressed = useAnimatedStyle(() => ({ opacity: origin.get() ? 0.25 : 0 }));
   const corners = useCardCorners();
 
   const activate = () => {
@@ -54,7 +54,7 @@ export function ButtonView({ item, mode }: ItemViewProps<'button'>) {
         style={[
           StyleSheet.absoluteFill,
           corners,
-          { backgroundColor: inkOn(props.fillColor) },
+          { backgroundColor: pressTintOn(props.fillColor) },
           pressed,
         ]}
       />
