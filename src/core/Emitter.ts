@@ -1,5 +1,10 @@
 export type Unsubscribe = () => void;
 
+/** Ends several subscriptions as one. */
+export function together(subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
 /** One event and its listeners. */
 export class Emitter<Event = void> {
   private readonly listeners = new Set<(event: Event) => void>();

@@ -5,6 +5,7 @@ import { usePanelActions } from '../context/PanelsContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
+import { together } from '../core/Emitter';
 import type { Panel } from '../core/panel/schema';
 import { useConnection } from './useConnection';
 
@@ -40,14 +41,13 @@ export function useOpenPanel(panel: Panel): void {
   useEffect(() => {
     let shownAt = -Infinity;
     let hide: (() => void) | undefined;
-    const subscriptions = [
+    return together([
       session.sender.touchedOffline.subscribe(() => {
         if (performance.now() - shownAt < OFFLINE_TOAST_GAP_MS) return;
         shownAt = performance.now();
         hide = toast('Not connected');
       }),
       session.connection.state.subscribe((state) => state.phase === 'connected' && hide?.()),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }, [session, toast]);
 }

@@ -17,7 +17,6 @@ export function TouchLayer(target: FingerTarget) {
   const gesture = useMemo(() => {
     const move = ({ changedTouches }: GestureTouchEvent) => fingers.move(changedTouches);
     return Gesture.Pan()
-      .withTestId('scope')
       .runOnJS(true)
       .minDistance(0)
       .onTouchesDown(move)

@@ -1,6 +1,6 @@
 import { Alarms } from '../Alarms';
 import type { Services } from '../device/Services';
-import type { Unsubscribe } from '../Emitter';
+import { together, type Unsubscribe } from '../Emitter';
 import { listenIdsOf } from '../panel/ids';
 import type { Panel } from '../panel/schema';
 import { Receiver } from '../protocol/Receiver';
@@ -64,7 +64,7 @@ export class Session {
   /** Listens to the device until the result is called. */
   start(): Unsubscribe {
     const { link, lifecycle } = this.services;
-    const subscriptions = [
+    return together([
       link.onData((chunk) => {
         const now = performance.now();
         this.sender.deviceHeard();
@@ -77,8 +77,7 @@ export class Session {
         this.setRunInFront(this.runInFront);
         this.alarms.ringDue();
       }),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }
 
   /** Takes on the interface that is open: at first, and after each edit. */

@@ -1,4 +1,4 @@
-import { Emitter, type Unsubscribe } from '../Emitter';
+import { Emitter, together, type Unsubscribe } from '../Emitter';
 import { Observable } from '../Observable';
 import type { Channel } from './channels';
 import type { Sender } from './Sender';
@@ -28,11 +28,10 @@ export class Steering {
       this.settle(sender.lastWritten(channel) ?? channel.start);
     };
     showSent();
-    const subscriptions = [
+    return together([
       sender.lifted.subscribe(showSent),
       sender.wrote.subscribe((key) => key === channel.key && !this.touching && showSent()),
-    ];
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    ]);
   }
 
   readonly begin = (): void => {
