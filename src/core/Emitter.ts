@@ -1,7 +1,7 @@
 export type Unsubscribe = () => void;
 
 /** Ends several subscriptions as one. */
-export function together(subscriptions: Unsubscribe[]): Unsubscribe {
+export function unsubscribeAll(subscriptions: Unsubscribe[]): Unsubscribe {
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 

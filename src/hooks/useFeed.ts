@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 
 import { useSession } from '../context/SessionContext';
-import { together } from '../core/Emitter';
+import { unsubscribeAll } from '../core/Emitter';
 import { Observable } from '../core/Observable';
 import { Metronome } from '../core/readings/Metronome';
 
@@ -39,7 +39,7 @@ export function useFeed<Value>(plan: FeedPlan<Value>): Observable<Value> {
     const wake = () => metronome.wake(task);
     const subscriptions = plan.ids.map((id) => readings.subscribe(id, wake));
     wake();
-    return together([...subscriptions, () => metronome.cancel(task)]);
+    return unsubscribeAll([...subscriptions, () => metronome.cancel(task)]);
   }, [plan, feed, inFront, readings]);
 
   return feed;

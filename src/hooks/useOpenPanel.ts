@@ -5,7 +5,7 @@ import { usePanelActions } from '../context/PanelsContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
-import { together } from '../core/Emitter';
+import { unsubscribeAll } from '../core/Emitter';
 import type { Panel } from '../core/panel/schema';
 import { useConnection } from './useConnection';
 
@@ -41,7 +41,7 @@ export function useOpenPanel(panel: Panel): void {
   useEffect(() => {
     let shownAt = -Infinity;
     let hide: (() => void) | undefined;
-    return together([
+    return unsubscribeAll([
       session.sender.touchedOffline.subscribe(() => {
         if (performance.now() - shownAt < OFFLINE_TOAST_GAP_MS) return;
         shownAt = performance.now();

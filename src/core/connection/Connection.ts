@@ -1,4 +1,4 @@
-import type { Alarm, Alarms } from '../Alarms';
+import type { Timer, Timers } from '../Timers';
 import type { PairedDevice, SerialLink } from '../device/SerialLink';
 import { messageOf } from '../errors';
 import { Observable } from '../Observable';
@@ -43,12 +43,12 @@ export class Connection {
   /** True also while the socket lingers after Disconnect, for the last stops. */
   private socketOpen = false;
   private closing: Promise<void> | null = null;
-  private retryAlarm?: Alarm;
+  private retryTimer?: Timer;
 
   constructor(
     private readonly link: SerialLink,
     private readonly host: ConnectionHost,
-    private readonly alarms: Alarms,
+    private readonly timers: Timers,
   ) {}
 
   /** Whether data that arrives now belongs to the connection that the user wants. */
@@ -58,20 +58,20 @@ export class Connection {
   }
 
   connect(device: PairedDevice): void {
-    this.hangUp();
+    this.closeSocket();
     this.update({ device, reason: null, retry: null, phase: 'connecting' });
-    void this.dial(device);
+    void this.open(device);
   }
 
   /** Responds at once, though the socket stays open for the last stops. Never retried. */
   disconnect(): void {
-    this.hangUp();
+    this.closeSocket();
     this.update({ phase: 'disconnected', reason: null, retry: null });
   }
 
   /** Disconnects, and forgets the device and its errors. */
   reset(): void {
-    this.hangUp();
+    this.closeSocket();
     this.state.set(IDLE);
   }
 
@@ -86,7 +86,7 @@ export class Connection {
     this.fail(reason);
   }
 
-  private async dial({ address }: PairedDevice): Promise<void> {
+  private async open({ address }: PairedDevice): Promise<void> {
     const attempt = ++this.attempt;
     try {
       if (this.closing) await this.closing;
@@ -109,24 +109,24 @@ export class Connection {
     if (!device || !this.host.autoReconnect()) this.update({ ...failure, phase: 'error' });
     else if (delay === undefined) this.update({ ...failure, phase: 'disconnected' });
     else {
-      this.retryAlarm = this.alarms.after(delay, () => {
+      this.retryTimer = this.timers.after(delay, () => {
         this.update({ phase: 'connecting' });
-        void this.dial(device);
+        void this.open(device);
       });
       this.update({ ...failure, phase: 'error', retry });
     }
   }
 
-  private hangUp(): void {
+  private closeSocket(): void {
     this.attempt += 1;
-    this.retryAlarm?.cancel();
+    this.retryTimer?.cancel();
     if (!this.receiving) return;
-    const closeSocket = () => {
+    const disconnect = () => {
       this.socketOpen = false;
       return this.link.disconnect();
     };
     const lastWrites = this.host.beforeClose();
-    this.close(this.socketOpen ? lastWrites.then(closeSocket) : closeSocket());
+    this.close(this.socketOpen ? lastWrites.then(disconnect) : disconnect());
   }
 
   /** Holds the next attempt back until `closed` resolves. */

@@ -1,6 +1,6 @@
-import { Alarms } from '../Alarms';
+import { Timers } from '../Timers';
 import type { Services } from '../device/Services';
-import { together, type Unsubscribe } from '../Emitter';
+import { unsubscribeAll, type Unsubscribe } from '../Emitter';
 import { listenIdsOf } from '../panel/ids';
 import type { Panel } from '../panel/schema';
 import { Receiver } from '../protocol/Receiver';
@@ -24,7 +24,7 @@ export class Session {
   readonly connection: Connection;
   readonly tilt: TiltDriver;
 
-  private readonly alarms = new Alarms();
+  private readonly timers = new Timers();
   private autoReconnect = false;
   private appInFront = true;
   private runInFront = false;
@@ -39,7 +39,7 @@ export class Session {
         },
         onFailure: (reason) => this.connection.lose(reason),
       },
-      this.alarms,
+      this.timers,
     );
     this.connection = new Connection(
       link,
@@ -56,7 +56,7 @@ export class Session {
           return finished;
         },
       },
-      this.alarms,
+      this.timers,
     );
     this.tilt = new TiltDriver(services, this.sender);
   }
@@ -64,18 +64,18 @@ export class Session {
   /** Listens to the device until the result is called. */
   start(): Unsubscribe {
     const { link, lifecycle } = this.services;
-    return together([
+    return unsubscribeAll([
       link.onData((chunk) => {
         const now = performance.now();
         this.sender.deviceHeard();
-        this.alarms.ringDue(now);
+        this.timers.runOverdue(now);
         if (this.connection.receiving) this.receiver.push(chunk, now);
       }),
       link.onDisconnect((reason) => this.connection.lose(reason)),
       lifecycle.onFrontChange((inFront) => {
         this.appInFront = inFront;
         this.setRunInFront(this.runInFront);
-        this.alarms.ringDue();
+        this.timers.runOverdue();
       }),
     ]);
   }
@@ -92,7 +92,7 @@ export class Session {
 
   setRunInFront(inFront: boolean): void {
     this.runInFront = inFront;
-    this.sender.setAttended(inFront && this.appInFront);
+    this.sender.setForeground(inFront && this.appInFront);
   }
 
   /** Leaves the interface: disconnects, and forgets its readings and traffic. */

@@ -1,4 +1,4 @@
-import type { Alarm, Alarms } from '../Alarms';
+import type { Timer, Timers } from '../Timers';
 import { messageOf } from '../errors';
 
 const STALL_MS = 2000;
@@ -41,11 +41,11 @@ export class SendQueue {
   private inFlight = false;
   private closed = false;
   /** The stall limit of the write in flight, or else the wait for the next turn. */
-  private alarm?: Alarm;
+  private timer?: Timer;
 
   constructor(
     private readonly wire: Wire,
-    private readonly alarms: Alarms,
+    private readonly timers: Timers,
   ) {}
 
   get empty(): boolean {
@@ -75,12 +75,12 @@ export class SendQueue {
 
   close(): void {
     this.closed = true;
-    this.alarm?.cancel();
+    this.timer?.cancel();
   }
 
   private pump(): void {
     if (this.inFlight || this.closed) return;
-    this.alarm?.cancel();
+    this.timer?.cancel();
     const now = performance.now();
     this.urgent = this.urgent.filter(({ expiresAt }) => expiresAt >= now);
     const next = this.urgent.shift() ?? this.takeTurn(now);
@@ -88,7 +88,7 @@ export class SendQueue {
     else if (this.empty) this.wire.onEmpty();
   }
 
-  /** The paced value whose turn has come. If there is none yet, sets the alarm for the first. */
+  /** The paced value whose turn has come. If there is none yet, sets the timer for the first. */
   private takeTurn(now: number): Outgoing | undefined {
     let firstDue = Infinity;
     for (const [key, outgoing] of this.paced) {
@@ -100,7 +100,7 @@ export class SendQueue {
       }
       firstDue = Math.min(firstDue, due);
     }
-    if (firstDue < Infinity) this.alarm = this.alarms.after(firstDue - now, () => this.pump());
+    if (firstDue < Infinity) this.timer = this.timers.after(firstDue - now, () => this.pump());
     return undefined;
   }
 
@@ -109,7 +109,7 @@ export class SendQueue {
     const costMs = (bytes * BITS_PER_BYTE * 1000) / (this.wire.baudRate() * BUDGET);
     this.budgetFreeAt = Math.max(this.budgetFreeAt, now) + costMs;
     this.inFlight = true;
-    this.alarm = this.alarms.after(STALL_MS, () => this.giveUp());
+    this.timer = this.timers.after(STALL_MS, () => this.giveUp());
     onWrite?.();
     this.wire.write(text, bytes).then(
       () => {

@@ -1,12 +1,12 @@
-import type { Alarms } from '../Alarms';
+import type { Timers } from '../Timers';
 import { Emitter } from '../Emitter';
 import type { PropsOf } from '../panel/itemSchema';
 import type { Panel } from '../panel/schema';
 import type { Channel } from './channels';
-import { OwedStops } from './OwedStops';
-import { type Grip, Transmitter, type TransmitterHost } from './Transmitter';
+import { PendingStops } from './PendingStops';
+import { type Touch, LinkWriter, type LinkWriterHost } from './LinkWriter';
 
-const DEAD_GRIP: Grip = { release: () => {} };
+const IGNORED_TOUCH: Touch = { release: () => {} };
 
 /** What controls talk to, link or no link. It knows every finger that is down, and can lift them. */
 export class Sender {
@@ -20,38 +20,38 @@ export class Sender {
   private panel?: Panel;
   /** The device of the latest link, and the interface that drove it, which may have closed since. */
   private target?: { address: string; panel: Panel };
-  private attended = false;
-  private transmitter: Transmitter | null = null;
+  private foreground = false;
+  private writer: LinkWriter | null = null;
   private accepting = false;
-  private readonly grips = new Set<Grip>();
+  private readonly touches = new Set<Touch>();
   private readonly written = new Map<string, string[]>();
-  private readonly owed = new OwedStops();
+  private readonly owed = new PendingStops();
 
   constructor(
-    private readonly wire: Pick<TransmitterHost, 'write' | 'onFailure'>,
-    private readonly alarms: Alarms,
+    private readonly wire: Pick<LinkWriterHost, 'write' | 'onFailure'>,
+    private readonly timers: Timers,
   ) {}
 
-  hold(button: PropsOf<'button'>): Grip {
-    return this.take((transmitter) => transmitter.hold(button));
+  hold(button: PropsOf<'button'>): Touch {
+    return this.take((writer) => writer.hold(button));
   }
 
-  steer(channel: Channel): Grip {
-    return this.take((transmitter) => transmitter.steer(channel));
+  steer(channel: Channel): Touch {
+    return this.take((writer) => writer.steer(channel));
   }
 
   /** Acts as lifting every finger. The stops are on their way when it returns. */
   letGo(): void {
-    this.grips.forEach((grip) => grip.release());
+    this.touches.forEach((touch) => touch.release());
     this.endTouches();
   }
 
   /** Whether Run is in front of the user. Only then are touches and the heartbeat sent. */
-  setAttended(attended: boolean): void {
-    if (!attended) this.letGo();
-    if (attended === this.attended) return;
-    this.attended = attended;
-    if (this.accepting) this.transmitter?.setBeating(attended);
+  setForeground(foreground: boolean): void {
+    if (!foreground) this.letGo();
+    if (foreground === this.foreground) return;
+    this.foreground = foreground;
+    if (this.accepting) this.writer?.setHeartbeat(foreground);
   }
 
   configure(panel: Panel): void {
@@ -60,7 +60,7 @@ export class Sender {
   }
 
   deviceHeard(): void {
-    this.transmitter?.deviceHeard();
+    this.writer?.deviceHeard();
   }
 
   /** Where the control last left the device, if it is one that stays there. */
@@ -78,7 +78,7 @@ export class Sender {
     const target = { address, panel: this.panel };
     this.target = target;
     this.endTouches();
-    const transmitter = new Transmitter(
+    const writer = new LinkWriter(
       {
         ...this.wire,
         settings: () => target.panel,
@@ -90,12 +90,12 @@ export class Sender {
           this.wrote.emit(key);
         },
       },
-      this.alarms,
+      this.timers,
     );
-    this.transmitter = transmitter;
+    this.writer = writer;
     this.accepting = true;
-    this.owed.to(address, target.panel).forEach((stop) => transmitter.sendStop(stop));
-    transmitter.setBeating(this.attended);
+    this.owed.to(address, target.panel).forEach((stop) => writer.sendStop(stop));
+    writer.setHeartbeat(this.foreground);
   }
 
   /** Lets go, and resolves once the socket has nothing more to carry. */
@@ -103,39 +103,38 @@ export class Sender {
     this.letGo();
     this.accepting = false;
     const { target } = this;
-    if ((await this.transmitter?.finish()) && target)
-      this.owed.settle(target.address, target.panel);
-    this.dropTransmitter();
+    if ((await this.writer?.finish()) && target) this.owed.settle(target.address, target.panel);
+    this.dropLinkWriter();
   }
 
   linkLost(): void {
     this.accepting = false;
-    this.dropTransmitter();
+    this.dropLinkWriter();
     this.endTouches();
   }
 
-  private dropTransmitter(): void {
-    this.transmitter?.close();
-    this.transmitter = null;
+  private dropLinkWriter(): void {
+    this.writer?.close();
+    this.writer = null;
   }
 
   private endTouches(): void {
-    this.grips.clear();
+    this.touches.clear();
     this.lifted.emit();
   }
 
-  private take(begin: (transmitter: Transmitter) => Grip): Grip {
+  private take(begin: (writer: LinkWriter) => Touch): Touch {
     // A press can come from the UI thread after Run has gone, and then no release follows it.
-    if (!this.attended) return DEAD_GRIP;
-    if (!this.transmitter || !this.accepting) {
+    if (!this.foreground) return IGNORED_TOUCH;
+    if (!this.writer || !this.accepting) {
       this.touchedOffline.emit();
-      return DEAD_GRIP;
+      return IGNORED_TOUCH;
     }
-    const grip = begin(this.transmitter);
-    this.grips.add(grip);
+    const touch = begin(this.writer);
+    this.touches.add(touch);
     return {
-      move: (values) => this.grips.has(grip) && grip.move?.(values),
-      release: () => this.grips.delete(grip) && grip.release(),
+      move: (values) => this.touches.has(touch) && touch.move?.(values),
+      release: () => this.touches.delete(touch) && touch.release(),
     };
   }
 }

@@ -1,8 +1,8 @@
-import { Emitter, together, type Unsubscribe } from '../Emitter';
+import { Emitter, unsubscribeAll, type Unsubscribe } from '../Emitter';
 import { Observable } from '../Observable';
 import type { Channel } from './channels';
 import type { Sender } from './Sender';
-import type { Grip } from './Transmitter';
+import type { Touch } from './LinkWriter';
 
 /** A slider or joystick on screen: what it shows, under a finger and after it. */
 export class Steering {
@@ -11,7 +11,7 @@ export class Steering {
   readonly settled = new Emitter<string[]>();
 
   private touching = false;
-  private grip: Grip | null = null;
+  private touch: Touch | null = null;
 
   constructor(
     private readonly sender: Sender,
@@ -28,7 +28,7 @@ export class Steering {
       this.settle(sender.lastWritten(channel) ?? channel.start);
     };
     showSent();
-    return together([
+    return unsubscribeAll([
       sender.lifted.subscribe(showSent),
       sender.wrote.subscribe((key) => key === channel.key && !this.touching && showSent()),
     ]);
@@ -40,18 +40,18 @@ export class Steering {
 
   /** A touch's first values go even if they are on show already, since the device may have others. */
   readonly move = (values: string[]): void => {
-    if (!this.touching || (this.grip && values.join() === this.shown.get().join())) return;
-    this.grip ??= this.sender.steer(this.channel);
-    this.grip.move?.(values);
+    if (!this.touching || (this.touch && values.join() === this.shown.get().join())) return;
+    this.touch ??= this.sender.steer(this.channel);
+    this.touch.move?.(values);
     this.shown.set(values);
   };
 
   readonly end = (): void => {
-    const { grip } = this;
+    const { touch } = this;
     this.touching = false;
-    this.grip = null;
-    grip?.release();
-    this.settle((grip && this.channel.rest) ?? this.shown.get());
+    this.touch = null;
+    touch?.release();
+    this.settle((touch && this.channel.rest) ?? this.shown.get());
   };
 
   private settle(values: string[]): void {

@@ -1,4 +1,4 @@
-import type { Alarm, Alarms } from '../Alarms';
+import type { Timer, Timers } from '../Timers';
 
 /**
  * A sketch that reads slowly overflows its 64-byte buffer while it is driven, and loses the first
@@ -8,22 +8,22 @@ const DELAYS_MS = [250, 1500];
 
 /** Stops that are still to be sent again. Each is a list of parts that can be called off singly. */
 export class StopRepeats<Part> {
-  private readonly stops = new Set<{ parts: Part[]; alarms: Alarm[] }>();
+  private readonly stops = new Set<{ parts: Part[]; timers: Timer[] }>();
 
-  constructor(private readonly alarms: Alarms) {}
+  constructor(private readonly timers: Timers) {}
 
   get pending(): boolean {
     return this.stops.size > 0;
   }
 
   schedule(parts: Part[], send: (parts: Part[]) => void): void {
-    const alarms = DELAYS_MS.map((delay) =>
-      this.alarms.after(delay, () => {
+    const timers = DELAYS_MS.map((delay) =>
+      this.timers.after(delay, () => {
         if (delay === DELAYS_MS.at(-1)) this.stops.delete(stop);
         send(stop.parts);
       }),
     );
-    const stop = { parts, alarms };
+    const stop = { parts, timers };
     this.stops.add(stop);
   }
 
@@ -31,7 +31,7 @@ export class StopRepeats<Part> {
     for (const stop of this.stops) {
       stop.parts = stop.parts.filter((part) => !matches(part));
       if (stop.parts.length > 0) continue;
-      stop.alarms.forEach((alarm) => alarm.cancel());
+      stop.timers.forEach((timer) => timer.cancel());
       this.stops.delete(stop);
     }
   }

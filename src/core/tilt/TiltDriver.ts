@@ -44,7 +44,7 @@ export class TiltDriver {
     const rotation = await display.rotation();
     if (this.cleanups !== cleanups) return;
 
-    const steered = items.map((item) => ({ item, grip: this.sender.steer(channelOf(item)) }));
+    const steered = items.map((item) => ({ item, touch: this.sender.steer(channelOf(item)) }));
     const calibratedAt = performance.now() + CALIBRATION_MS;
     let zeroSamples = 0;
     let zero: Gravity | undefined;
@@ -57,10 +57,10 @@ export class TiltDriver {
       }
       smoothed = blend(smoothed ?? gravity, gravity, SMOOTHING);
       const pose = poseFrom(zero, smoothed);
-      steered.forEach(({ item, grip }) => grip.move?.(tiltValues(item.props, pose)));
+      steered.forEach(({ item, touch }) => touch.move?.(tiltValues(item.props, pose)));
       this.pose.set(pose);
     };
-    cleanups.push(...steered.map(({ grip }) => grip.release), tilt.subscribe(follow));
+    cleanups.push(...steered.map(({ touch }) => touch.release), tilt.subscribe(follow));
     this.on.set(true);
   }
 

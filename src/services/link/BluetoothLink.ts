@@ -11,16 +11,16 @@ import { Emitter } from '../../core/Emitter';
 import { messageOf } from '../../core/errors';
 import { orFailWith } from '../failures';
 import { OBSTACLES, reasonFor, REASONS } from './reasons';
-import { hangUp, Socket } from './Socket';
+import { closeNativeSocket, Socket } from './Socket';
 
 /**
- * Every byte as it comes, one character each. The default strips line feeds and withholds the
- * rest, and the 'binary' type drops the link past 1,024 unread bytes.
+ * These options deliver each byte as one character. The default strips line feeds and withholds
+ * the rest, and the 'binary' type drops the link past 1,024 unread bytes.
  */
 const RAW_BYTES = { connectionType: 'delimited', delimiter: '', charset: 'ISO-8859-1' };
 
-/** What one `connect` asked for. It lasts until it fails, is lost or is disconnected. */
-interface Call {
+/** One call of `connect`. It lasts until it fails, or until its socket is lost or closed. */
+interface Attempt {
   readonly address: string;
   readonly timeout: ReturnType<typeof setTimeout>;
   readonly resolve: () => void;
@@ -31,9 +31,9 @@ interface Call {
 export class BluetoothLink implements SerialLink {
   private readonly data = new Emitter<string>();
   private readonly loss = new Emitter<string>();
-  private call: Call | null = null;
-  /** Addresses with a native attempt under way. One can't be cancelled, and can outlive its call. */
-  private readonly dialling = new Set<string>();
+  private attempt: Attempt | null = null;
+  /** The addresses that the library is connecting to. It can't cancel that when an attempt ends. */
+  private readonly opening = new Set<string>();
 
   readonly onData = this.data.subscribe;
   readonly onDisconnect = this.loss.subscribe;
@@ -55,19 +55,19 @@ export class BluetoothLink implements SerialLink {
   connect(address: string): Promise<void> {
     this.end(REASONS.cancelled);
     return new Promise((resolve, reject) => {
-      // This timer freezes in the background, where the native attempt's own result ends the wait.
+      // This timer freezes in the background, where the native connect's own result ends the wait.
       const timeout = setTimeout(() => this.end(REASONS.timedOut), CONNECT_TIMEOUT_MS);
-      const call = (this.call = { address, timeout, resolve, reject });
+      const attempt = (this.attempt = { address, timeout, resolve, reject });
       this.requireReady().then(
-        () => this.call === call && this.dial(address),
-        (error) => this.call === call && this.end(messageOf(error)),
+        () => this.attempt === attempt && this.open(address),
+        (error) => this.attempt === attempt && this.end(messageOf(error)),
       );
     });
   }
 
   /** Reaches the library before it returns, so that a stop leaves inside the event that caused it. */
   write(text: string): Promise<void> {
-    const socket = this.call?.socket;
+    const socket = this.attempt?.socket;
     return socket?.isOpen ? socket.write(text) : Promise.reject(new Error(REASONS.notConnected));
   }
 
@@ -82,47 +82,47 @@ export class BluetoothLink implements SerialLink {
   }
 
   /**
-   * Starts a native attempt, unless one is under way or has just succeeded: the library refuses a
-   * second. The result goes to whichever call wants that address by then.
+   * Starts a native connect, unless one is under way or has just succeeded: the library refuses a
+   * second. The result goes to whichever attempt wants that address by then.
    */
-  private dial(address: string): void {
-    if (this.dialling.has(address) || this.call?.socket) return;
-    this.dialling.add(address);
+  private open(address: string): void {
+    if (this.opening.has(address) || this.attempt?.socket) return;
+    this.opening.add(address);
     Classic.connectToDevice(address, RAW_BYTES).then(
       () => {
-        this.dialling.delete(address);
-        if (this.call?.address === address) this.answer(this.call);
-        else hangUp(address);
+        this.opening.delete(address);
+        if (this.attempt?.address === address) this.onOpened(this.attempt);
+        else closeNativeSocket(address);
       },
       (error) => {
-        this.dialling.delete(address);
-        if (this.call?.address === address) this.end(reasonFor(error, REASONS.refused));
+        this.opening.delete(address);
+        if (this.attempt?.address === address) this.end(reasonFor(error, REASONS.refused));
       },
     );
   }
 
-  private answer(call: Call): void {
-    call.socket = new Socket(call.address, this.lifecycle, {
+  private onOpened(attempt: Attempt): void {
+    attempt.socket = new Socket(attempt.address, this.lifecycle, {
       onOpen: () => {
-        clearTimeout(call.timeout);
-        call.resolve();
+        clearTimeout(attempt.timeout);
+        attempt.resolve();
       },
       onData: (chunk) => this.data.emit(chunk),
       onLoss: (reason) => {
-        const wasOpen = call.socket?.isOpen;
+        const wasOpen = attempt.socket?.isOpen;
         this.end(reason);
         if (wasOpen) this.loss.emit(reason);
       },
     });
   }
 
-  /** Ends the call, if there is one. Its `connect`, if still pending, rejects with `reason`. */
+  /** Ends the attempt, if there is one. Its `connect`, if still pending, rejects with `reason`. */
   private end(reason: string): void {
-    const { call } = this;
-    if (!call) return;
-    this.call = null;
-    clearTimeout(call.timeout);
-    call.socket?.close();
-    call.reject(new Error(reason));
+    const { attempt } = this;
+    if (!attempt) return;
+    this.attempt = null;
+    clearTimeout(attempt.timeout);
+    attempt.socket?.close();
+    attempt.reject(new Error(reason));
   }
 }

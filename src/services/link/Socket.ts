@@ -16,7 +16,7 @@ interface SocketEvents {
  * follows every earlier write and precedes any later connect, but a hung write would hold it up.
  * It fails only if the socket is gone already.
  */
-export function hangUp(address: string): void {
+export function closeNativeSocket(address: string): void {
   ignoreFailure(Classic.disconnectFromDevice(address));
 }
 
@@ -24,7 +24,7 @@ export function hangUp(address: string): void {
 export class Socket {
   private state: 'opening' | 'open' | 'closed' = 'opening';
   /** What arrives while the backlog is being fetched. */
-  private held = '';
+  private buffered = '';
   private readonly subscriptions: BluetoothEventSubscription[];
 
   constructor(
@@ -35,13 +35,13 @@ export class Socket {
     this.subscriptions = [
       Classic.onDeviceRead(address, ({ data }) => this.receive(data)),
       // The socket failed. The library emits this, but has no method that listens for it.
-      DeviceEventEmitter.addListener(`DEVICE_DISCONNECTED@${address}`, () => this.hearOfLoss()),
-      // The radio lost a device, which may as well be the headphones.
+      DeviceEventEmitter.addListener(`DEVICE_DISCONNECTED@${address}`, () => this.onLossEvent()),
+      // This fires for any Bluetooth device, headphones included.
       Classic.onDeviceDisconnected(({ device }) => {
-        if (device.address === address) this.hearOfLoss();
+        if (device.address === address) this.onLossEvent();
       }),
       Classic.onBluetoothDisabled(() => this.lose(OBSTACLES.off)),
-      // The last two aren't sent in the background.
+      // Android doesn't send those two events in the background, so the socket is checked on return.
       { remove: lifecycle.onFrontChange((inFront) => inFront && this.verify()) },
     ];
     // Bytes that came before the subscription would otherwise wait for the next byte.
@@ -68,7 +68,7 @@ export class Socket {
   close(): void {
     this.state = 'closed';
     // In this order: removing the data listener of a socket just as it fails throws in Java.
-    hangUp(this.address);
+    closeNativeSocket(this.address);
     this.subscriptions.forEach((subscription) => subscription.remove());
   }
 
@@ -76,17 +76,17 @@ export class Socket {
     if (this.state !== 'opening') return;
     this.state = 'open';
     this.events.onOpen();
-    // An event empties the library's buffer, so a backlog is older than anything held.
-    this.receive(backlog + this.held);
+    // An event empties the library's buffer, so a backlog is older than anything buffered.
+    this.receive(backlog + this.buffered);
   }
 
   private receive(chunk: string): void {
-    if (this.state === 'opening') this.held += chunk;
+    if (this.state === 'opening') this.buffered += chunk;
     else if (this.isOpen && chunk) this.events.onData(chunk);
   }
 
-  /** Events name an address, not a socket: one that comes this early may be about the last one. */
-  private hearOfLoss(): void {
+  /** Events name only an address, so an event during opening may be about the previous socket. */
+  private onLossEvent(): void {
     if (this.state === 'opening') this.verify();
     else this.lose(REASONS.lost);
   }

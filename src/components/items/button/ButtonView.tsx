@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSession } from '../../../context/SessionContext';
 import type { PropsOf } from '../../../core/panel/itemSchema';
 import type { Sender } from '../../../core/protocol/Sender';
-import type { Grip } from '../../../core/protocol/Transmitter';
+import type { Touch } from '../../../core/protocol/LinkWriter';
 import { ACTION_HOLD_MS, useFinger } from '../../../hooks/useFinger';
 import { pressTintOn } from '../../common/contrast';
 import type { ItemViewProps } from '../definition';
@@ -14,14 +14,14 @@ import { ItemCard, useCardCorners } from '../parts/ItemCard';
 import { TouchArea } from '../parts/TouchArea';
 
 function holding(sender: Sender, props: PropsOf<'button'>) {
-  let grip: Grip | null = null;
+  let touch: Touch | null = null;
   return {
     begin: () => {
-      grip ??= sender.hold(props);
+      touch ??= sender.hold(props);
     },
     end: () => {
-      grip?.release();
-      grip = null;
+      touch?.release();
+      touch = null;
     },
   };
 }

@@ -31,7 +31,7 @@ function stopsOf(item: Item, panel: Panel): Stop[] {
 }
 
 /** The stops of one control that was used. */
-interface Debt {
+interface PendingStop {
   address: string;
   panelId: string;
   stops: Stop[];
@@ -42,19 +42,21 @@ interface Debt {
  * one. What it has no word for goes as it was, unless it is another interface's: the firmware may
  * be another too.
  */
-function wordingOf(panel: Panel): (debt: Debt) => string {
+function wordingOf(panel: Panel): (debt: PendingStop) => string {
   const known = panel.items.flatMap((item) => stopsOf(item, panel));
-  const heirOf = (stop: Stop) =>
+  const replacement = (stop: Stop) =>
     known.find(({ text }) => text === stop.text) ?? known.find(({ cause }) => cause === stop.cause);
   return ({ panelId, stops }) =>
-    stops.map((stop) => heirOf(stop)?.text ?? (panelId === panel.id ? stop.text : '')).join('');
+    stops
+      .map((stop) => replacement(stop)?.text ?? (panelId === panel.id ? stop.text : ''))
+      .join('');
 }
 
 /** For each device, the stops of every control used since a link to it last closed cleanly. */
-export class OwedStops {
-  private readonly debts = new Map<string, Debt>();
+export class PendingStops {
+  private readonly debts = new Map<string, PendingStop>();
 
-  add(debt: Debt): void {
+  add(debt: PendingStop): void {
     this.debts.set(JSON.stringify(debt), debt);
   }
 

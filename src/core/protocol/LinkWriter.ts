@@ -1,4 +1,4 @@
-import type { Alarm, Alarms } from '../Alarms';
+import type { Timer, Timers } from '../Timers';
 import type { PropsOf } from '../panel/itemSchema';
 import type { LinkSettings } from '../panel/schema';
 import type { Channel } from './channels';
@@ -11,18 +11,18 @@ import {
   frameCommands,
   terminatorOf,
 } from './framing';
-import { buttonStops, channelStops, type Stop } from './OwedStops';
+import { buttonStops, channelStops, type Stop } from './PendingStops';
 import { SendQueue, type Wire } from './SendQueue';
 import { StopRepeats } from './StopRepeats';
 
 /** One touch of a control, from finger down to finger up. */
-export interface Grip {
+export interface Touch {
   /** Only continuous controls move. */
   move?: (values: string[]) => void;
   release: () => void;
 }
 
-export interface TransmitterHost extends Pick<Wire, 'write' | 'allStops' | 'onFailure'> {
+export interface LinkWriterHost extends Pick<Wire, 'write' | 'allStops' | 'onFailure'> {
   settings(): LinkSettings;
   /** A control has been used, and these stop what it started. */
   onUse(stops: Stop[]): void;
@@ -30,28 +30,28 @@ export interface TransmitterHost extends Pick<Wire, 'write' | 'allStops' | 'onFa
 }
 
 /** Turns touches into writes for the life of one open link. */
-export class Transmitter {
+export class LinkWriter {
   private readonly queue: SendQueue;
   private readonly restRepeats: StopRepeats<Command>;
   private readonly releaseRepeats: StopRepeats<string>;
   /** The buttons that are held, each with its repeat if it has one. */
-  private readonly held = new Map<symbol, { release: string; repeat: Alarm | null }>();
-  private heartbeat?: Alarm;
+  private readonly held = new Map<symbol, { release: string; repeat: Timer | null }>();
+  private heartbeat?: Timer;
   private deviceTalks = false;
   /** A device that talks has said nothing since the last stop, so it may be out of range. */
   private stopInDoubt = false;
   private onFinished?: (delivered: boolean) => void;
 
   constructor(
-    private readonly host: TransmitterHost,
-    private readonly alarms: Alarms,
+    private readonly host: LinkWriterHost,
+    private readonly timers: Timers,
   ) {
     this.queue = new SendQueue(
       { ...host, baudRate: () => host.settings().baudRate, onEmpty: () => this.checkFinished() },
-      alarms,
+      timers,
     );
-    this.restRepeats = new StopRepeats(alarms);
-    this.releaseRepeats = new StopRepeats(alarms);
+    this.restRepeats = new StopRepeats(timers);
+    this.releaseRepeats = new StopRepeats(timers);
   }
 
   sendStop(text: string, onWrite?: () => void): void {
@@ -69,7 +69,7 @@ export class Transmitter {
     this.stopInDoubt = false;
   }
 
-  hold(button: PropsOf<'button'>): Grip {
+  hold(button: PropsOf<'button'>): Touch {
     const { pressMsg, releaseMsg, repeatMs } = button;
     const settings = this.host.settings();
     const press = frameButton(pressMsg, settings);
@@ -80,7 +80,7 @@ export class Transmitter {
     const releaseAgain = () => {
       if (this.held.size === 0) this.queue.send({ text: buttonTerminatorOf(settings) + release });
     };
-    const repeat = repeatMs ? this.alarms.every(repeatMs, pressAgain) : null;
+    const repeat = repeatMs ? this.timers.every(repeatMs, pressAgain) : null;
     // A Stop button must not be overruled by the next repeat of a button that is still held.
     this.held.forEach(
       (other, otherKey) => press && other.release === press && this.endRepeat(otherKey),
@@ -101,7 +101,7 @@ export class Transmitter {
     };
   }
 
-  steer(channel: Channel): Grip {
+  steer(channel: Channel): Touch {
     const { key, ids, rest, periodMs } = channel;
     const settings = this.host.settings();
     const frame = (values: string[]) => frameCommands(commandsOf(ids, values), settings);
@@ -130,14 +130,14 @@ export class Transmitter {
   }
 
   /** Starts the heartbeat of the current settings, if they have one, or stops it. */
-  setBeating(beating: boolean): void {
+  setHeartbeat(beating: boolean): void {
     this.heartbeat?.cancel();
     this.queue.withdraw('heartbeat');
     const settings = this.host.settings();
     if (!beating || !settings.heartbeat) return;
     const text = settings.heartbeat.message + terminatorOf(settings);
     const beat = () => this.queue.offer('heartbeat', { text });
-    this.heartbeat = this.alarms.every(settings.heartbeat.everyMs, beat);
+    this.heartbeat = this.timers.every(settings.heartbeat.everyMs, beat);
     beat();
   }
 
@@ -145,7 +145,7 @@ export class Transmitter {
   finish(): Promise<boolean> {
     return new Promise((resolve) => {
       this.onFinished = resolve;
-      this.setBeating(false);
+      this.setHeartbeat(false);
       this.checkFinished();
     });
   }
@@ -153,7 +153,7 @@ export class Transmitter {
   /** Drops all that is waiting. Nothing is written after this. */
   close(): void {
     this.queue.close();
-    this.setBeating(false);
+    this.setHeartbeat(false);
     this.held.forEach(({ repeat }) => repeat?.cancel());
     this.restRepeats.callOff();
     this.releaseRepeats.callOff();
