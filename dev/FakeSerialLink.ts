@@ -30,7 +30,7 @@ function record<Entry>(log: Entry[], entry: Entry) {
   if (log.push(entry) > LOG_LIMIT) log.splice(0, LOG_LIMIT / 2);
 }
 
-/** A serial link whose far end, and whose faults, are in the hands of a test or the bench. */
+/** A serial link whose far end, and whose faults, are in the hands of a test or the sidebar. */
 export class FakeSerialLink implements SerialLink {
   paired = [DEMO_ROVER, LOOPBACK];
   connectMode: ConnectMode = 'accept';

@@ -2,8 +2,8 @@ import { registerRootComponent } from 'expo';
 import { useSyncExternalStore } from 'react';
 
 import App from '../App';
-import { mountBench } from './bench/mountBench';
-import { startPhoneScreen } from './bench/phoneScreen';
+import { mountSidebar } from './sidebar/mountSidebar';
+import { startPhoneScreen } from './sidebar/phoneScreen';
 import { suppressGhostClicks } from './ghostClicks';
 import { launches } from './launches';
 import { standIns } from './standIns';
@@ -17,4 +17,4 @@ Object.assign(globalThis, { standIns });
 suppressGhostClicks();
 startPhoneScreen(standIns.display);
 registerRootComponent(AppOnStandIns);
-mountBench();
+mountSidebar();

@@ -28,7 +28,7 @@ test.describe('in a wide window', () => {
     await expect.poll(rover(app, ({ vehicle }) => vehicle.driving)).toBe(false);
   });
 
-  test('the bench injects a line and cuts the module’s power', async ({ app, page }) => {
+  test('the sidebar injects a line and cuts the module’s power', async ({ app, page }) => {
     await page.goto('/');
     await app.addExample('Rover');
     await app.open('Rover');

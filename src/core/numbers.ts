@@ -12,7 +12,7 @@ export interface Range {
 }
 
 /** Where `value` lies in the range, from 0 to 1. */
-export const shareOf = ({ min, max }: Range, value: number) =>
+export const normalize = ({ min, max }: Range, value: number) =>
   clamp((value - min) / (max - min), 0, 1);
 
 export const valueAt = ({ min, max }: Range, share: number) => min + share * (max - min);

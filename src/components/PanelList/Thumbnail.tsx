@@ -24,11 +24,11 @@ export const Thumbnail = memo(function Thumbnail({ panel, large }: Props) {
           fill={colours.desk}
         />
         {backToFront(panel.items).map((item) => {
-          const { Sketch } = definitionOf(item.type);
+          const { Thumbnail: Shapes } = definitionOf(item.type);
           return (
             <G key={item.id} transform={`translate(${item.x} ${item.y})`}>
               <Rect width={item.w} height={item.h} rx={RADIUS} fill={colours.card} />
-              <Sketch {...item} />
+              <Shapes {...item} />
             </G>
           );
         })}

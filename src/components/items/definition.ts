@@ -36,5 +36,5 @@ export interface ItemDefinition<Type extends ItemType> {
   View: ComponentType<ItemViewProps<Type>>;
   Form: ComponentType<ItemFormProps<Type>>;
   /** A few SVG shapes for a thumbnail, within the item's width and height. */
-  Sketch: ComponentType<ItemOf<Type>>;
+  Thumbnail: ComponentType<ItemOf<Type>>;
 }

@@ -25,5 +25,5 @@ export const button: ItemDefinition<'button'> = {
   wire: ({ pressMsg, releaseMsg }) => ({ sends: [pressMsg, releaseMsg].filter(Boolean) }),
   View: ButtonView,
   Form: ButtonForm,
-  Sketch: ({ w, h, props }) => <Rect width={w} height={h} rx={RADIUS} fill={props.fillColor} />,
+  Thumbnail: ({ w, h, props }) => <Rect width={w} height={h} rx={RADIUS} fill={props.fillColor} />,
 };

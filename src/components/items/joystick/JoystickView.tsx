@@ -4,7 +4,7 @@ import { Circle } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { CanvasScaleContext } from '../../../context/CanvasScaleContext';
-import { clamp, shareOf } from '../../../core/numbers';
+import { clamp, normalize } from '../../../core/numbers';
 import { type Point, withinUnitCircle } from '../../../core/panel/geometry';
 import { deflectedValue } from '../../../core/protocol/values';
 import { useFinger } from '../../../hooks/useFinger';
@@ -30,7 +30,7 @@ export function JoystickView({ item, mode }: ItemViewProps<'joystick'>) {
   const position = useSharedValue<Point>({ x: 0, y: 0 });
   const placeThumb = useCallback(
     (values: number[]) => {
-      const [x = 0, y = 0] = values.map((value) => shareOf(props, value) * 2 - 1);
+      const [x = 0, y = 0] = values.map((value) => normalize(props, value) * 2 - 1);
       position.set(withTiming({ ...withinUnitCircle({ x, y }) }, SETTLE));
     },
     [position, props],

@@ -1,7 +1,7 @@
 import { itemColours } from '../../../constants/colours';
 import type { ItemDefinition } from '../definition';
 import { axesWire } from '../parts/axesWire';
-import { SketchDisc } from '../parts/sketches';
+import { ThumbnailDisc } from '../parts/thumbnails';
 import { JoystickForm } from './JoystickForm';
 import { JoystickView } from './JoystickView';
 
@@ -24,10 +24,10 @@ export const joystick: ItemDefinition<'joystick'> = {
   wire: axesWire,
   View: JoystickView,
   Form: JoystickForm,
-  Sketch: (item) => (
+  Thumbnail: (item) => (
     <>
-      <SketchDisc item={item} color={item.props.color} share={0.82} faint />
-      <SketchDisc item={item} color={item.props.color} share={0.36} />
+      <ThumbnailDisc item={item} color={item.props.color} share={0.82} faint />
+      <ThumbnailDisc item={item} color={item.props.color} share={0.36} />
     </>
   ),
 };

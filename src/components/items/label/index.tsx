@@ -1,5 +1,5 @@
 import type { ItemDefinition } from '../definition';
-import { SketchBar } from '../parts/sketches';
+import { ThumbnailBar } from '../parts/thumbnails';
 import { LabelForm } from './LabelForm';
 import { LabelView, SAMPLE_READING } from './LabelView';
 
@@ -15,5 +15,5 @@ export const label: ItemDefinition<'label'> = {
   }),
   View: LabelView,
   Form: LabelForm,
-  Sketch: (item) => <SketchBar item={item} color={item.labelColor} share={0.16} />,
+  Thumbnail: (item) => <ThumbnailBar item={item} color={item.labelColor} share={0.16} />,
 };

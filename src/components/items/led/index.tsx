@@ -1,7 +1,7 @@
 import { itemColours } from '../../../constants/colours';
 import { plainDecimal } from '../../../core/numbers';
 import type { ItemDefinition } from '../definition';
-import { SketchDisc } from '../parts/sketches';
+import { ThumbnailDisc } from '../parts/thumbnails';
 import { LedForm } from './LedForm';
 import { LedView } from './LedView';
 
@@ -22,5 +22,5 @@ export const led: ItemDefinition<'led'> = {
   wire: ({ listenId, threshold }) => ({ listensFor: [`${listenId} ${plainDecimal(threshold)}`] }),
   View: LedView,
   Form: LedForm,
-  Sketch: (item) => <SketchDisc item={item} color={item.props.onColor} share={0.55} />,
+  Thumbnail: (item) => <ThumbnailDisc item={item} color={item.props.onColor} share={0.55} />,
 };

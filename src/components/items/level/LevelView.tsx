@@ -4,7 +4,7 @@ import { Rect } from 'react-native-svg';
 
 import { colours, tints } from '../../../constants/colours';
 import { compileLabel } from '../../../core/expression';
-import { clamp, type Range, shareOf, valueAt } from '../../../core/numbers';
+import { clamp, type Range, normalize, valueAt } from '../../../core/numbers';
 import { axisValue } from '../../../core/protocol/values';
 import { useReading } from '../../../hooks/useReading';
 import { trackUnder } from '../../common/contrast';
@@ -13,7 +13,7 @@ import { Box } from '../parts/Box';
 import { Drawing } from '../parts/Drawing';
 import { ItemCard } from '../parts/ItemCard';
 import { ItemText } from '../parts/ItemText';
-import { barIn, layOutCard, widest } from '../parts/layout';
+import { barIn, layOutCaption, widest } from '../parts/layout';
 
 const ABOVE = { mark: '▲ ', words: ', above range' };
 const BELOW = { mark: '▼ ', words: ', below range' };
@@ -36,7 +36,7 @@ export function LevelView({ item, mode }: ItemViewProps<'level'>) {
   const show = useMemo(() => compileLabel(props.labelExpr), [props.labelExpr]);
   const { label, readout, body } = useMemo(
     () =>
-      layOutCard(
+      layOutCaption(
         item,
         ABOVE.mark + widest([min, max, Number(sampleReading(item.props))].map(show)),
         item.textSize * 1.15,
@@ -47,7 +47,7 @@ export function LevelView({ item, mode }: ItemViewProps<'level'>) {
   const track = useMemo(() => trackUnder(props.barColor), [props.barColor]);
   const text = show(value === null ? null : clamp(value, min, max));
   const overflow = overflowOf(props, value);
-  const share = value === null ? 0 : shareOf(props, value);
+  const share = value === null ? 0 : normalize(props, value);
   const across = vertical ? body.w : body.h;
   const bar = barIn(body, vertical, clamp(across * 0.45, Math.min(14, across), 32));
   const { w, h } = bar;

@@ -1,6 +1,6 @@
 import { itemColours } from '../../../constants/colours';
 import type { ItemDefinition } from '../definition';
-import { SketchBar } from '../parts/sketches';
+import { ThumbnailBar } from '../parts/thumbnails';
 import { LevelForm } from './LevelForm';
 import { LevelView, sampleReading } from './LevelView';
 
@@ -24,8 +24,8 @@ export const level: ItemDefinition<'level'> = {
   wire: (props) => ({ listensFor: [`${props.listenId} ${sampleReading(props)}`] }),
   View: LevelView,
   Form: LevelForm,
-  Sketch: (item) => (
-    <SketchBar
+  Thumbnail: (item) => (
+    <ThumbnailBar
       item={item}
       color={item.props.barColor}
       share={0.34}

@@ -4,14 +4,14 @@ import type { Rect } from '../../../core/panel/geometry';
 import type { ItemOf } from '../../../core/panel/itemSchema';
 import { deflectedValue } from '../../../core/protocol/values';
 import { Drawing } from './Drawing';
-import { layOutCard, squareIn, widest } from './layout';
+import { layOutCaption, squareIn, widest } from './layout';
 
 export const describeAxes = ([x, y]: string[]) => `x ${x} · y ${y}`;
 
 /** The layout of a two-axis control: its texts over a round dial. */
 export function layOutDial(item: ItemOf<'joystick' | 'tilt'>) {
   const value = widest([-1, -0.77, 0.77, 1].map((lean) => deflectedValue(item.props, lean)));
-  const layout = layOutCard(item, describeAxes([value, value]), Math.min(12, item.textSize));
+  const layout = layOutCaption(item, describeAxes([value, value]), Math.min(12, item.textSize));
   return { ...layout, dial: squareIn(layout.body) };
 }
 

@@ -43,7 +43,7 @@ interface CardLayout {
  * Shares a card between its label, a readout as wide as `sample`, and the body under them. The two
  * texts sit side by side, or stacked on a card that is tall and narrow.
  */
-export function layOutCard(item: Item, sample: string, readoutSize: number): CardLayout {
+export function layOutCaption(item: Item, sample: string, readoutSize: number): CardLayout {
   const inner = innerRect(item);
   const readoutWidth = textWidth(sample, readoutSize) + 1;
   const stacked =

@@ -5,7 +5,7 @@ import type { ItemDefinition } from '../definition';
 import { PlotForm, SAMPLE_READING } from './PlotForm';
 import { PlotView } from './PlotView';
 
-const SKETCH_STEPS = Array.from({ length: 13 }, (_, step) => step / 12);
+const THUMBNAIL_STEPS = Array.from({ length: 13 }, (_, step) => step / 12);
 
 export const plot: ItemDefinition<'plot'> = {
   title: 'Plot',
@@ -26,11 +26,11 @@ export const plot: ItemDefinition<'plot'> = {
   wire: ({ listenIds }) => ({ listensFor: listenIds.map((id) => `${id} ${SAMPLE_READING}`) }),
   View: PlotView,
   Form: PlotForm,
-  Sketch: ({ w, h, props }) =>
+  Thumbnail: ({ w, h, props }) =>
     props.lineColors.map((colour, line) => (
       <Polyline
         key={line}
-        points={SKETCH_STEPS.map(
+        points={THUMBNAIL_STEPS.map(
           (t) => `${w * (0.1 + t * 0.8)},${h * (0.5 + Math.sin(t * 9 + line * 2) * 0.26)}`,
         ).join(' ')}
         fill="none"

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { CanvasScaleContext } from '../../../context/CanvasScaleContext';
-import { shareOf } from '../../../core/numbers';
+import { normalize } from '../../../core/numbers';
 import type { Point, Rect } from '../../../core/panel/geometry';
 import type { PropsOf } from '../../../core/panel/itemSchema';
 import { trackUnder } from '../../common/contrast';
@@ -15,19 +15,19 @@ interface Props {
   within: Rect;
   /** How far the thumb goes from min to max. */
   travel: number;
-  girth: number;
+  thickness: number;
   position: SharedValue<Point>;
 }
 
 /** A slider's track, filled up to the thumb: from zero if that is inside the range, or else from min. */
-export function Rail({ props, within, travel, girth, position }: Props) {
+export function Rail({ props, within, travel, thickness, position }: Props) {
   const { vertical, min, max } = props;
   const scale = use(CanvasScaleContext);
   // Its round ends lie under the thumb when that is at min or max.
-  const length = travel + 2 * girth;
-  const from = min < 0 && max > 0 ? girth + shareOf(props, 0) * travel : 0;
+  const length = travel + 2 * thickness;
+  const from = min < 0 && max > 0 ? thickness + normalize(props, 0) * travel : 0;
   const filled = useAnimatedStyle(() => {
-    const to = girth + position.get()[vertical ? 'y' : 'x'] * travel;
+    const to = thickness + position.get()[vertical ? 'y' : 'x'] * travel;
     const shift = ((from + to - length) / 2) * scale;
     // Android can't apply a scale of zero.
     const share = Math.max(1, Math.abs(to - from)) / length;
@@ -39,7 +39,7 @@ export function Rail({ props, within, travel, girth, position }: Props) {
   });
   return (
     <Box
-      rect={centred(within, vertical ? { w: girth, h: length } : { w: length, h: girth })}
+      rect={centred(within, vertical ? { w: thickness, h: length } : { w: length, h: thickness })}
       style={[styles.rail, trackUnder(props.trackColor)]}
     >
       <Animated.View style={[styles.fill, { backgroundColor: props.trackColor }, filled]} />

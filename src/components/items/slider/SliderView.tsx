@@ -6,13 +6,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { colours } from '../../../constants/colours';
 import { CanvasScaleContext } from '../../../context/CanvasScaleContext';
 import { compileLabel } from '../../../core/expression';
-import { clamp, shareOf, valueAt } from '../../../core/numbers';
+import { clamp, normalize, valueAt } from '../../../core/numbers';
 import type { Point } from '../../../core/panel/geometry';
 import { steppedValue } from '../../../core/protocol/values';
 import { useFinger } from '../../../hooks/useFinger';
 import { SETTLE, useSteering } from '../../../hooks/useSteering';
 import type { ItemViewProps } from '../definition';
-import { barIn, layOutCard, widest } from '../parts/layout';
+import { barIn, layOutCaption, widest } from '../parts/layout';
 import { SteeredCard } from '../parts/SteeredCard';
 import { Thumb } from '../parts/Thumb';
 import { TouchArea } from '../parts/TouchArea';
@@ -34,7 +34,7 @@ export function SliderView({ item, mode }: ItemViewProps<'slider'>) {
   const samples = [0, 0.137, 0.873, 1].map((share) =>
     Number(steppedValue(props, valueAt(props, share))),
   );
-  const layout = layOutCard(item, widest(samples.map(show)), item.textSize);
+  const layout = layOutCaption(item, widest(samples.map(show)), item.textSize);
   const { body } = layout;
   const side = Math.min(
     THUMB_SIZE,
@@ -45,12 +45,12 @@ export function SliderView({ item, mode }: ItemViewProps<'slider'>) {
   const travel = (vertical ? body.h : body.w) - side;
   const length = travel * use(CanvasScaleContext);
 
-  const position = useSharedValue(along(vertical, shareOf(props, props.value)));
+  const position = useSharedValue(along(vertical, normalize(props, props.value)));
   /** The thumb's share of the range when the drag began, or null while it is only a tap. */
   const dragStart = useSharedValue<number | null>(null);
   const placeThumb = useCallback(
     ([value = 0]: number[]) =>
-      position.set(withTiming({ ...along(props.vertical, shareOf(props, value)) }, SETTLE)),
+      position.set(withTiming({ ...along(props.vertical, normalize(props, value)) }, SETTLE)),
     [position, props],
   );
   const { begin, move, end, shown, nudge } = useSteering(item, mode === 'run', placeThumb);
@@ -88,7 +88,13 @@ export function SliderView({ item, mode }: ItemViewProps<'slider'>) {
       }}
     >
       <TouchArea rect={{ x: 0, y: 0, w, h }} mode={mode} gesture={gesture}>
-        <Rail props={props} within={body} travel={travel} girth={side * 0.3} position={position} />
+        <Rail
+          props={props}
+          within={body}
+          travel={travel}
+          thickness={side * 0.3}
+          position={position}
+        />
         <Thumb
           rect={{ x: lane.x, y: lane.y + lane.h - side, w: side, h: side }}
           position={position}

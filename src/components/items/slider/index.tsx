@@ -2,7 +2,7 @@ import { itemColours } from '../../../constants/colours';
 import { valueAt } from '../../../core/numbers';
 import { steppedValue } from '../../../core/protocol/values';
 import type { ItemDefinition } from '../definition';
-import { SketchBar, SketchDisc } from '../parts/sketches';
+import { ThumbnailBar, ThumbnailDisc } from '../parts/thumbnails';
 import { SliderForm } from './SliderForm';
 import { SliderView } from './SliderView';
 
@@ -29,15 +29,15 @@ export const slider: ItemDefinition<'slider'> = {
   wire: (props) => ({ sends: [`${props.sendId} ${steppedValue(props, valueAt(props, 0.5))}`] }),
   View: SliderView,
   Form: SliderForm,
-  Sketch: (item) => (
+  Thumbnail: (item) => (
     <>
-      <SketchBar
+      <ThumbnailBar
         item={item}
         color={item.props.trackColor}
         share={0.16}
         vertical={item.props.vertical}
       />
-      <SketchDisc item={item} color={item.props.trackColor} share={0.5} />
+      <ThumbnailDisc item={item} color={item.props.trackColor} share={0.5} />
     </>
   ),
 };

@@ -1,7 +1,7 @@
 import { colours } from '../../../constants/colours';
 import type { ItemDefinition } from '../definition';
 import { axesWire } from '../parts/axesWire';
-import { SketchDisc } from '../parts/sketches';
+import { ThumbnailDisc } from '../parts/thumbnails';
 import { TiltForm } from './TiltForm';
 import { TiltView } from './TiltView';
 
@@ -26,10 +26,10 @@ export const tilt: ItemDefinition<'tilt'> = {
   wire: axesWire,
   View: TiltView,
   Form: TiltForm,
-  Sketch: (item) => (
+  Thumbnail: (item) => (
     <>
-      <SketchDisc item={item} color={colours.muted} share={0.8} faint />
-      <SketchDisc item={item} color={colours.faint} share={0.28} />
+      <ThumbnailDisc item={item} color={colours.muted} share={0.8} faint />
+      <ThumbnailDisc item={item} color={colours.faint} share={0.28} />
     </>
   ),
 };

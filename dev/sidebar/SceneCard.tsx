@@ -15,7 +15,7 @@ interface Props {
 export function SceneCard({ title, activities, children }: Props) {
   const active = Object.keys(activities).filter((name) => activities[name]);
   const status = (
-    <span className="status" data-active={active.length > 0} data-testid="bench-status">
+    <span className="status" data-active={active.length > 0} data-testid="sidebar-status">
       {active.join(' · ') || 'At rest'}
     </span>
   );

@@ -7,7 +7,7 @@ const PHONE = { short: 360, long: 800 };
 /** The room above and below an upright phone's screen, as phoneScreen.css places it. */
 const SURROUND = 40;
 
-/** Whether the app is in the phone frame, beside the bench, or alone in the window. */
+/** Whether the app is in the phone frame, beside the sidebar, or alone in the window. */
 export const framed = new Observable(false);
 
 /**

@@ -1,6 +1,6 @@
 import { standIns } from '../standIns';
 import { AngleCard } from './AngleCard';
-import './bench.css';
+import './sidebar.css';
 import { GreenhouseCard } from './GreenhouseCard';
 import { SwitchesCard } from './SwitchesCard';
 import { edits, useLive } from './useLive';
@@ -9,14 +9,14 @@ import { YardCard } from './YardCard';
 
 const { rover } = standIns;
 
-export function Bench() {
+export function Sidebar() {
   const inYard = useLive(() => {
     rover.catchUp();
     return rover.playing === rover.vehicle;
   });
 
   return (
-    <aside className="bench" aria-label="Bench" onChange={() => edits.emit()}>
+    <aside className="sidebar" aria-label="Sidebar" onChange={() => edits.emit()}>
       <div className="bezel" />
       {inYard ? <YardCard /> : <GreenhouseCard />}
       <div className="controls">

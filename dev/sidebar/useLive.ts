@@ -4,7 +4,7 @@ import { Emitter } from '../../src/core/Emitter';
 
 const POLL_MS = 20;
 
-/** Emitted when the bench has changed a stand-in, so that its field doesn't wait for a poll. */
+/** Emitted when the sidebar has changed a stand-in, so that its field doesn't wait for a poll. */
 export const edits = new Emitter();
 
 function subscribe(check: () => void) {

@@ -1,4 +1,4 @@
-.bench {
+.sidebar {
   --desk: #d3dadc;
   --card: #ffffff;
   --ink: #1b2326;
@@ -26,18 +26,18 @@
   font-variant-numeric: tabular-nums;
 }
 
-.landscape .bench {
+.landscape .sidebar {
   grid-template: 'phone phone' auto 'scene controls' 188px / 260px minmax(0, 1fr);
 }
 
 @media (min-height: 760px) {
-  .landscape .bench {
+  .landscape .sidebar {
     grid-template: 'phone phone' auto 'scene controls' minmax(0, 388px) / minmax(0, 1fr) 472px;
   }
 }
 
 @media (min-width: 1200px) {
-  .landscape .bench {
+  .landscape .sidebar {
     grid-template:
       'phone scene' calc(var(--screen-height) + 20px)
       'controls controls' 188px / min-content minmax(0, 1fr);
@@ -45,12 +45,12 @@
 }
 
 @media (min-width: 1600px) {
-  .landscape .bench {
+  .landscape .sidebar {
     grid-template: 'phone scene' auto 'controls scene' 188px / min-content minmax(0, 920px);
   }
 }
 
-.bench .bezel {
+.sidebar .bezel {
   grid-area: phone;
   width: var(--screen-width);
   height: var(--screen-height);
@@ -60,18 +60,18 @@
   box-shadow: 0 4px 12px var(--shadow);
 }
 
-.bench > .card {
+.sidebar > .card {
   grid-area: scene;
 }
 
-.bench .controls {
+.sidebar .controls {
   grid-area: controls;
   display: flex;
   flex-wrap: wrap;
   gap: 12px;
 }
 
-.bench .card {
+.sidebar .card {
   flex: 1 1 180px;
   display: flex;
   flex-direction: column;
@@ -85,39 +85,39 @@
   box-shadow: 0 1px 3px var(--shadow);
 }
 
-.bench .heading,
-.bench .switch,
-.bench .angle {
+.sidebar .heading,
+.sidebar .switch,
+.sidebar .angle {
   display: flex;
   align-items: center;
   justify-content: space-between;
   white-space: nowrap;
 }
 
-.bench h2 {
+.sidebar h2 {
   margin: 0;
   font-size: 14px;
   line-height: 28px;
 }
 
-.bench small {
+.sidebar small {
   color: var(--muted);
   font-size: 12px;
 }
 
-.bench .status {
+.sidebar .status {
   padding: 3px 10px;
   border-radius: 13px;
   background: var(--idle);
   font-size: 12px;
 }
 
-.bench .status[data-active='true'] {
+.sidebar .status[data-active='true'] {
   background: var(--active);
   color: var(--active-ink);
 }
 
-.bench button {
+.sidebar button {
   padding: 3px 12px;
   border: 1px solid var(--rule);
   border-radius: 16px;
@@ -128,26 +128,26 @@
   cursor: pointer;
 }
 
-.bench button:enabled:hover {
+.sidebar button:enabled:hover {
   background: var(--idle);
 }
 
-.bench button:disabled {
+.sidebar button:disabled {
   color: var(--muted);
   cursor: default;
 }
 
-.bench .angle {
+.sidebar .angle {
   flex-wrap: wrap;
 }
 
-.bench .angle input {
+.sidebar .angle input {
   width: 100%;
   margin: 8px 0;
   accent-color: var(--action);
 }
 
-.bench .heard {
+.sidebar .heard {
   flex: 1;
   margin: 0;
   padding: 6px 10px;
@@ -159,12 +159,12 @@
   text-overflow: ellipsis;
 }
 
-.bench .inject {
+.sidebar .inject {
   display: flex;
   gap: 8px;
 }
 
-.bench .inject input {
+.sidebar .inject input {
   flex: 1;
   width: 0;
   padding: 5px 8px;
@@ -173,7 +173,7 @@
   font: 13px/20px monospace;
 }
 
-.bench .switch input {
+.sidebar .switch input {
   width: 40px;
   height: 24px;
   margin: 0;
@@ -185,7 +185,7 @@
   cursor: pointer;
 }
 
-.bench .switch input:checked {
+.sidebar .switch input:checked {
   background-color: var(--action);
   background-position: right;
 }

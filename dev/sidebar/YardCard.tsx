@@ -49,7 +49,7 @@ export function YardCard() {
           ))}
         </g>
       ))}
-      <g transform={transform} data-testid="bench-rover">
+      <g transform={transform} data-testid="sidebar-rover">
         <path className="glow" d="M11 -6 L58 -24 Q68 0 58 24 L11 6 Z" opacity={lights / 160} />
         <g className="beam" data-active={obstacle}>
           <line x1={BODY_RADIUS_CM} x2={reach} />

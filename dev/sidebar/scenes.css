@@ -1,4 +1,4 @@
-.bench .scene {
+.sidebar .scene {
   --paving: #f3f1ea;
   --joint: #e2ded1;
   --wall: #b9b3a1;

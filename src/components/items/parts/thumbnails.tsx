@@ -10,7 +10,12 @@ interface Props {
   share: number;
 }
 
-export function SketchDisc({ item: { w, h }, color, share, faint }: Props & { faint?: boolean }) {
+export function ThumbnailDisc({
+  item: { w, h },
+  color,
+  share,
+  faint,
+}: Props & { faint?: boolean }) {
   return (
     <Circle
       cx={w / 2}
@@ -22,7 +27,7 @@ export function SketchDisc({ item: { w, h }, color, share, faint }: Props & { fa
   );
 }
 
-export function SketchBar({ item, color, share, vertical }: Props & { vertical?: boolean }) {
+export function ThumbnailBar({ item, color, share, vertical }: Props & { vertical?: boolean }) {
   const [across, down] = vertical ? [share, 0.72] : [0.72, share];
   const { x, y, w, h } = centred({ ...item, x: 0, y: 0 }, { w: item.w * across, h: item.h * down });
   return <Rect x={x} y={y} width={w} height={h} rx={Math.min(w, h) / 2} fill={color} />;
