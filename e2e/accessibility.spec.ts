@@ -1,5 +1,5 @@
 import { expectAccessible, test } from './support/test';
-import { tours } from './support/tours';
+import * as tours from './tours';
 
 /** Long enough for a sheet or a toast to finish fading in. */
 const SETTLE_MS = 400;

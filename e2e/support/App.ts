@@ -64,7 +64,11 @@ export class App {
 
   /** Every interface as it is stored now. */
   stored() {
-    return this.page.evaluate(() => Object.values(localStorage).map((text) => JSON.parse(text)));
+    return this.page.evaluate(() =>
+      Object.entries(localStorage)
+        .filter(([key]) => key.startsWith('interface:'))
+        .map(([, text]) => JSON.parse(text)),
+    );
   }
 
   async pickFile(contents: string, name = 'picked.rrui.json') {

@@ -1,5 +1,5 @@
 import { test } from '../../e2e/support/test';
-import { tours } from '../../e2e/support/tours';
+import * as tours from '../../e2e/tours';
 
 const SIZES = [
   [320, 568],

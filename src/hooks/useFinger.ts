@@ -20,7 +20,7 @@ interface Handlers {
 
 /** One finger on a control. However the touch ends, and even if the control goes away, `end` runs. */
 export function useFinger({ begin, end, track }: Handlers) {
-  const { sender } = useSession();
+  const { controls } = useSession();
   const { display } = useServices();
   /** Where the finger came down, or null while there is none. */
   const origin = useSharedValue<Point | null>(null);
@@ -28,7 +28,7 @@ export function useFinger({ begin, end, track }: Handlers) {
   const firstMove = useSharedValue<Point>({ x: 0, y: 0 });
 
   useEffect(() => {
-    const unsubscribe = sender.lifted.subscribe(() => {
+    const unsubscribe = controls.lifted.subscribe(() => {
       origin.set(null);
       end();
     });
@@ -36,7 +36,7 @@ export function useFinger({ begin, end, track }: Handlers) {
       unsubscribe();
       end();
     };
-  }, [sender, origin, end]);
+  }, [controls, origin, end]);
 
   const gesture = useMemo(() => {
     const press = () => {

@@ -42,7 +42,7 @@ export function useOpenPanel(panel: Panel): void {
     let shownAt = -Infinity;
     let hide: (() => void) | undefined;
     return unsubscribeAll([
-      session.sender.touchedOffline.subscribe(() => {
+      session.controls.touchedOffline.subscribe(() => {
         if (performance.now() - shownAt < OFFLINE_TOAST_GAP_MS) return;
         shownAt = performance.now();
         hide = toast('Not connected');

@@ -15,9 +15,9 @@ export function useSteering(
   live: boolean,
   placeThumb: (values: number[]) => void,
 ) {
-  const { sender } = useSession();
+  const { controls } = useSession();
   const channel = useMemo(() => channelOf(item), [item]);
-  const steering = useMemo(() => new Steering(sender, channel), [sender, channel]);
+  const steering = useMemo(() => new Steering(controls, channel), [controls, channel]);
 
   useEffect(() => {
     const place = (values: string[]) => placeThumb(values.map(Number));

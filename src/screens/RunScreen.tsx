@@ -9,17 +9,17 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
   const panel = usePanel(route.params.panelId);
-  const { sender } = useSession();
+  const { controls } = useSession();
   const editing = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Editor'));
   useOpenPanel(panel);
 
   // Run loses focus only once the next screen has rendered, and a stop must not wait for that.
   useEffect(
-    () => navigation.addListener('beforeRemove', () => sender.letGo()),
-    [navigation, sender],
+    () => navigation.addListener('beforeRemove', () => controls.letGo()),
+    [navigation, controls],
   );
   const leaveFor = (screen: 'Editor' | 'DevicePicker') => () => {
-    sender.letGo();
+    controls.letGo();
     navigation.navigate(screen, route.params);
   };
 

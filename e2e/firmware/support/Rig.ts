@@ -92,13 +92,13 @@ export class Rig {
   }
 
   press(label: string) {
-    return this.session.sender.hold(this.item(label).props);
+    return this.session.controls.hold(this.item(label).props);
   }
 
   /** Puts a finger on a joystick. `move` takes deflections from −1 to 1. */
   stick(label: string) {
     const item = this.item(label);
-    const { move, release } = this.session.sender.steer(channelOf(item));
+    const { move, release } = this.session.controls.steer(channelOf(item));
     return {
       move: (x: number, y: number) => move([x, y].map((axis) => deflectedValue(item.props, axis))),
       release,
@@ -107,7 +107,7 @@ export class Rig {
 
   slide(label: string, position: number) {
     const item = this.item(label);
-    const { move, release } = this.session.sender.steer(channelOf(item));
+    const { move, release } = this.session.controls.steer(channelOf(item));
     move([steppedValue(item.props, position)]);
     release();
   }

@@ -29,7 +29,7 @@ export class SerialModule implements Peripheral {
     if (Math.abs(uart.baudRate / BAUD_RATE - 1) > 0.02) {
       throw new Error(`The sketch runs at ${uart.baudRate} baud, not ${BAUD_RATE}.`);
     }
-    for (const byte of new TextEncoder().encode(text)) {
+    for (const byte of Buffer.from(text, 'latin1')) {
       this.backlog += 1;
       this.wireFreeAt = Math.max(this.wireFreeAt, now) + BYTE_MS;
       this.uno.at(this.wireFreeAt, () => {

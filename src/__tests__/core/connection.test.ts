@@ -216,5 +216,5 @@ test('many drops leave no timer or listener behind', async () => {
   await wait(100);
   phone.link.writes = [];
   expect(jest.getTimerCount()).toBe(0);
-  expect(phone.link.listenerCount + phone.session.sender.lifted.listenerCount).toBe(0);
+  expect(phone.link.listenerCount + phone.session.controls.lifted.listenerCount).toBe(0);
 });

@@ -49,7 +49,7 @@ describe('a button', () => {
     const finger = phone.press('forward');
     finger.release();
     finger.release();
-    phone.session.sender.letGo();
+    phone.session.controls.letGo();
     await expectSent('F\n', 'S\n');
   });
 });
@@ -167,7 +167,7 @@ describe('while a write is stalled', () => {
     phone.press('winch');
     phone.steer('throttle', 90);
     await wait(1000);
-    phone.session.sender.letGo();
+    phone.session.controls.letGo();
     phone.link.writeMode = 'deliver';
     const texts = (await writesOver(1500)).map(([, text]) => text.trim());
     expect(texts).toEqual(['lamp', 'w', 'th 0', 'w', 'th 0', 'w', 'th 0']);
@@ -239,7 +239,7 @@ describe('the heartbeat', () => {
 test('with no link a touch is reported, and is not sent on connecting', async () => {
   phone.open();
   const touchedOffline = jest.fn();
-  phone.session.sender.touchedOffline.subscribe(touchedOffline);
+  phone.session.controls.touchedOffline.subscribe(touchedOffline);
   phone.steer('speed', 200).release();
   const [button, stick] = [phone.press('winch'), phone.steer('stick', 5, 5)];
   expect(touchedOffline).toHaveBeenCalledTimes(3);

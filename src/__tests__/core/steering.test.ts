@@ -5,7 +5,7 @@ import { expectRepeats, expectSent, phone } from './support/transcript';
 
 /** A control as it is mounted on Run. */
 function mount(name) {
-  const steering = new Steering(phone.session.sender, channelOf(phone.item(name)));
+  const steering = new Steering(phone.session.controls, channelOf(phone.item(name)));
   const drag = (...values) => {
     steering.begin();
     values.forEach((value) => steering.move([String(value)]));
@@ -40,7 +40,7 @@ test('a slider that is made to return shows where it left the device, until it i
   await expectSent('sp 255\n', 'sp 255\n');
   phone.edit({ items: [item('slider', 'speed', { autoReturn: true })] });
   const slider = mount('speed');
-  phone.session.sender.letGo();
+  phone.session.controls.letGo();
   expect(slider.shown.get()).toEqual(['255']);
   slider.drag(200);
   slider.end();
@@ -86,7 +86,7 @@ test('a lifted slider ends on its final value, even if that leaves late', async 
   const slider = mount('speed');
   phone.link.writeMode = 'stall';
   slider.drag(20, 30);
-  phone.session.sender.letGo();
+  phone.session.controls.letGo();
   phone.link.writeMode = 'deliver';
   await expectSent('sp 20\n', 'sp 30\n');
   expect(slider.shown.get()).toEqual(['30']);

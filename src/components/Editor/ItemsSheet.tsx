@@ -1,12 +1,13 @@
 import { colours } from '../../constants/colours';
 import type { Item } from '../../core/panel/itemSchema';
 import { backToFront } from '../../core/panel/stacking';
+import { wireExampleOf } from '../../core/panel/wireExamples';
 import type { OverlayProps } from '../../hooks/useOverlay';
 import { CardList } from '../common/CardList';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Sheet } from '../common/Sheet';
-import { definitionOf, wireExampleOf } from '../items/registry';
+import { definitionOf } from '../items/registry';
 
 interface Props extends OverlayProps {
   items: Item[];

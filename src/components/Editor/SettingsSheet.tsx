@@ -73,7 +73,7 @@ export function SettingsSheet({ settings, onSave, ...overlay }: Props) {
             label="Heartbeat"
             hint="A steady message, so that your sketch can stop the motors when it misses one."
             field={heartbeat}
-            whenOn={{ message: 'hb', everyMs: 250 }}
+            whenOn={{ message: 'hb', everyMs: 250, terminate: root.value.terminateButtons }}
           />
           {heartbeat.value && (
             <TextField label="Heartbeat message" field={heartbeat.at('message')} />
@@ -84,6 +84,12 @@ export function SettingsSheet({ settings, onSave, ...overlay }: Props) {
               hint="100 to 5000"
               unit="ms"
               field={heartbeat.at('everyMs')}
+            />
+          )}
+          {heartbeat.value && (
+            <SwitchField
+              label="End the heartbeat with the terminator"
+              field={heartbeat.at('terminate')}
             />
           )}
         </Section>

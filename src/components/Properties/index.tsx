@@ -3,9 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
 import { space } from '../../constants/layout';
+import { formSchemaOf } from '../../core/panel/formSchema';
 import { canvasOf, keepInside, overlaps } from '../../core/panel/geometry';
-import { idsUsedBy } from '../../core/panel/ids';
-import { isVertical, type Item, itemSchema } from '../../core/panel/itemSchema';
+import { isVertical, type Item } from '../../core/panel/itemSchema';
 import { findPlace } from '../../core/panel/placement';
 import type { Panel } from '../../core/panel/schema';
 import { useDraft } from '../../hooks/useDraft';
@@ -36,8 +36,9 @@ function turnedRound(item: Item, panel: Panel): Item {
 }
 
 export function PropertiesSheet({ panel, item, onSave, onDuplicate, onDelete, ...overlay }: Props) {
-  const { title, Form } = definitionOf(item.type);
-  const draft = useDraft(itemSchema, item);
+  const { title, Form, MoreForm } = definitionOf(item.type);
+  const schema = useMemo(() => formSchemaOf(panel), [panel]);
+  const draft = useDraft(schema, item);
   const { root, lastValid } = draft;
   const edited = useMemo(
     () => (isVertical(lastValid) === isVertical(item) ? lastValid : turnedRound(lastValid, panel)),
@@ -48,7 +49,7 @@ export function PropertiesSheet({ panel, item, onSave, onDuplicate, onDelete, ..
   const [room, onLayout] = useSize();
   const beside = window.width >= PINNED.width;
   const pinned = beside || (room?.h ?? window.height) >= PINNED.height;
-  const preview = <ItemPreview item={edited} fill={beside} />;
+  const preview = <ItemPreview item={edited} panel={panel} fill={beside} />;
   const finishWith = (action: (item: Item) => void) => () => {
     onSave(edited);
     action(edited);
@@ -83,12 +84,13 @@ export function PropertiesSheet({ panel, item, onSave, onDuplicate, onDelete, ..
         {pinned && <View style={beside ? styles.side : styles.top}>{preview}</View>}
         <FormScroll>
           {!pinned && preview}
-          <Form props={root.at('props')} usedIds={idsUsedBy(panel.items)} />
+          <Form props={root.at('props')} panel={panel} itemId={item.id} />
           <Section icon="format-text" title="Text">
             <TextField label="Label" stacked prose field={root.at('label')} />
             <NumberField label="Text size" hint="8 to 48" field={root.at('textSize')} />
             <ColourField label="Text colour" field={root.at('labelColor')} />
           </Section>
+          {MoreForm && <MoreForm props={root.at('props')} panel={panel} itemId={item.id} />}
         </FormScroll>
       </View>
     </FormSheet>

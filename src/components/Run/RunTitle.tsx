@@ -28,7 +28,7 @@ interface Props {
 /** The interface's name and the state chip, which opens the traffic sheet. */
 export function RunTitle({ name, onPickDevice }: Props) {
   const { bluetooth } = useServices();
-  const { sender } = useSession();
+  const { controls } = useSession();
   const { phase, device } = useConnection();
   const [sheet, openSheet] = useOverlay();
   const wide = useWindowDimensions().width >= WIDE;
@@ -37,7 +37,7 @@ export function RunTitle({ name, onPickDevice }: Props) {
     wide && device && phase === 'connected' ? `${chip.text} · ${device.name}` : chip.text;
 
   const showTraffic = () => {
-    sender.letGo();
+    controls.letGo();
     openSheet((overlay) => <TrafficSheet {...overlay} />);
   };
 

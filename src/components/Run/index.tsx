@@ -5,12 +5,11 @@ import type { Panel } from '../../core/panel/schema';
 import { backToFront } from '../../core/panel/stacking';
 import { Canvas } from '../Canvas';
 import { CanvasItem } from '../Canvas/CanvasItem';
-import { Button } from '../common/Button';
-import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { Page } from '../common/Page';
 import { ConnectButton } from './ConnectButton';
 import { ConnectionNotice } from './ConnectionNotice';
+import { EmptyInterface } from './EmptyInterface';
 import { RunTitle } from './RunTitle';
 import { TiltToggle } from './TiltToggle';
 import { TurnHint } from './TurnHint';
@@ -49,13 +48,7 @@ export function Run({ panel, editing, onBack, onEdit, onPickDevice }: Props) {
           <Canvas size={canvasOf(panel)}>{!editing && <Items items={panel.items} />}</Canvas>
         </>
       ) : (
-        <EmptyState
-          icon="view-dashboard-outline"
-          title="Nothing to drive yet"
-          hint="Add buttons, sliders, a joystick or a plot to this interface."
-        >
-          <Button label="Add items" icon="plus" onPress={onEdit} />
-        </EmptyState>
+        <EmptyInterface onEdit={onEdit} />
       )}
     </Page>
   );

@@ -12,10 +12,10 @@ interface Props {
 
 /** Contains a crash in its children, and lets go of the controls when there is one. */
 export function CrashGuard({ fallback, resetKey, children }: PropsWithChildren<Props>) {
-  const { sender } = useSession();
+  const { controls } = useSession();
   return (
     <ErrorBoundary
-      onError={() => sender.letGo()}
+      onError={() => controls.letGo()}
       resetKeys={[resetKey]}
       fallbackRender={({ error, resetErrorBoundary }) =>
         fallback(messageOf(error), resetErrorBoundary)

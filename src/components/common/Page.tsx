@@ -15,10 +15,12 @@ interface Props {
   /** Without it, the app's mark takes Back's place. */
   onBack?: () => void;
   actions?: ReactNode;
+  /** The screen reports a failed save itself, because its content must never move. */
+  ownNotices?: boolean;
 }
 
 /** The frame of every screen: the solid header, over content that is clear of the system bars. */
-export function Page({ title, onBack, actions, children }: PropsWithChildren<Props>) {
+export function Page({ title, onBack, actions, ownNotices, children }: PropsWithChildren<Props>) {
   return (
     <View style={styles.page}>
       <SafeAreaView edges={['top', 'left', 'right']} style={styles.header}>
@@ -37,7 +39,7 @@ export function Page({ title, onBack, actions, children }: PropsWithChildren<Pro
         </View>
       </SafeAreaView>
       <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.content}>
-        <SaveFailure />
+        {!ownNotices && <SaveFailure />}
         <View style={styles.content}>{children}</View>
       </SafeAreaView>
     </View>

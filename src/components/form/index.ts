@@ -3,6 +3,7 @@ export { ChoiceField } from './ChoiceField';
 export { ColourField } from './ColourField';
 export { ExpressionField } from './ExpressionField';
 export { FormScroll, FormSheet } from './FormSheet';
+export { MoreOptions } from './MoreOptions';
 export { NumberField } from './NumberField';
 export { Section } from './Section';
 export { OptionSwitch, SwitchField } from './SwitchField';

@@ -10,6 +10,7 @@ import { label } from './label';
 import { led } from './led';
 import { level } from './level';
 import { plot } from './plot';
+import { ITEM_SIZES } from './sizes';
 import { slider } from './slider';
 import { tilt } from './tilt';
 
@@ -31,23 +32,17 @@ export const definitionOf = <Type extends ItemType>(type: Type): ItemDefinition<
   definitions[type];
 
 export function minSizeOf(item: Item): Size {
-  const { w, h } = definitionOf(item.type).minSize;
+  const { w, h } = ITEM_SIZES[item.type].minSize;
   return isVertical(item) ? { w: h, h: w } : { w, h };
 }
 
 /** An item that works as it is, yet to be given a place on the canvas. */
 export function newItem(type: ItemType, id: string, panel: Panel): Item {
-  const { title, size, defaults } = definitionOf(type);
+  const { title, defaults } = definitionOf(type);
+  const { size } = ITEM_SIZES[type];
   const common = { id, interfaceId: panel.id, type, x: 0, y: 0, ...size, zIndex: 0 };
   const text = { label: title, labelColor: colours.text, textSize: 14 };
   return withUnusedIds(panel.items, (serial) =>
     itemSchema.parse({ ...common, ...text, ...defaults(serial) }),
   );
-}
-
-/** Such as "Sends" and `sp 128`. */
-export function wireExampleOf(item: Item): { verb: string; lines: string[] } {
-  const wire = definitionOf(item.type).wire(item.props);
-  const [verb, lines] = 'sends' in wire ? ['Sends', wire.sends] : ['Listens for', wire.listensFor];
-  return { verb: lines.length > 0 ? verb : `${verb} nothing`, lines };
 }

@@ -1,7 +1,6 @@
 import { Timers } from '../Timers';
 import type { Services } from '../device/Services';
 import { unsubscribeAll, type Unsubscribe } from '../Emitter';
-import { listenIdsOf } from '../panel/ids';
 import type { Panel } from '../panel/schema';
 import { Receiver } from '../protocol/Receiver';
 import { Sender } from '../protocol/Sender';
@@ -20,7 +19,7 @@ export class Session {
   readonly readings = new ReadingsStore();
   readonly traffic = new Traffic();
   readonly receiver = new Receiver(this.readings, this.traffic);
-  readonly sender: Sender;
+  readonly controls: Sender;
   readonly connection: Connection;
   readonly tilt: TiltDriver;
 
@@ -31,7 +30,7 @@ export class Session {
 
   constructor(private readonly services: SessionServices) {
     const { link } = services;
-    this.sender = new Sender(
+    this.controls = new Sender(
       {
         write: (text, bytes) => {
           this.traffic.recordWrite(text, bytes, performance.now());
@@ -45,20 +44,20 @@ export class Session {
       link,
       {
         autoReconnect: () => this.autoReconnect,
-        onOpen: (address) => this.sender.linkOpened(address),
+        onOpen: (address) => this.controls.linkOpened(address),
         onLost: () => {
-          this.sender.linkLost();
+          this.controls.linkLost();
           this.receiver.linkEnded(performance.now());
         },
         beforeClose: () => {
-          const finished = this.sender.finish();
+          const finished = this.controls.finish();
           this.receiver.linkEnded(performance.now());
           return finished;
         },
       },
       this.timers,
     );
-    this.tilt = new TiltDriver(services, this.sender);
+    this.tilt = new TiltDriver(services, this.controls);
   }
 
   /** Listens to the device until the result is called. */
@@ -67,7 +66,7 @@ export class Session {
     return unsubscribeAll([
       link.onData((chunk) => {
         const now = performance.now();
-        this.sender.deviceHeard();
+        this.controls.deviceHeard();
         this.timers.runOverdue(now);
         if (this.connection.receiving) this.receiver.push(chunk, now);
       }),
@@ -82,23 +81,21 @@ export class Session {
 
   /** Takes on the interface that is open: at first, and after each edit. */
   configure(panel: Panel): void {
-    const ids = panel.items.flatMap(listenIdsOf);
-    const plots = panel.items.filter(({ type }) => type === 'plot');
     this.autoReconnect = panel.autoReconnect;
-    this.sender.configure(panel);
-    this.readings.listenFor(ids, plots.flatMap(listenIdsOf));
-    ids.forEach((id) => this.traffic.unheardIds.delete(id));
+    this.controls.configure(panel);
+    this.readings.configure(panel);
+    this.receiver.configure(panel);
   }
 
   setRunInFront(inFront: boolean): void {
     this.runInFront = inFront;
-    this.sender.setForeground(inFront && this.appInFront);
+    this.controls.setForeground(inFront && this.appInFront);
   }
 
   /** Leaves the interface: disconnects, and forgets its readings and traffic. */
   close(): void {
     this.connection.reset();
-    this.sender.forgetWritten();
+    this.controls.forgetWritten();
     this.readings.listenFor([], []);
     this.traffic.reset();
   }

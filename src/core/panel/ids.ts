@@ -1,16 +1,12 @@
+import { ioOf, listenIdsOf } from './itemIo';
 import type { Item } from './itemSchema';
 
-export function listenIdsOf({ props }: Item): string[] {
-  if ('listenIds' in props) return props.listenIds;
-  return 'listenId' in props && props.listenId !== null ? [props.listenId] : [];
-}
-
-/** For a button, the first word of each message. */
-function sendIdsOf({ props }: Item): string[] {
-  if ('sendId' in props) return [props.sendId];
-  if ('sendIdX' in props) return [props.sendIdX, props.sendIdY];
-  const messages = 'pressMsg' in props ? [props.pressMsg, props.releaseMsg] : [];
-  return messages.flatMap((message) => message.match(/\S+/) ?? []);
+/** For a button, these are the first words of its messages' lines. */
+export function sendIdsOf(item: Item): string[] {
+  const { sends } = ioOf(item);
+  if (!sends) return [];
+  if (sends.kind === 'values') return sends.fields.map(({ id }) => id);
+  return `${sends.press}\n${sends.release}`.split('\n').flatMap((line) => line.match(/\S+/) ?? []);
 }
 
 export const idsUsedBy = (items: Item[]) =>

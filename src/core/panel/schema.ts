@@ -4,6 +4,7 @@ import * as field from './fields';
 import { canvasOf, keepInside } from './geometry';
 import { itemSchema } from './itemSchema';
 import { LIMITS } from './limits';
+import { receiveSettings } from './receiveSettings';
 
 export const SCHEMA_VERSION = 1;
 
@@ -19,9 +20,11 @@ export const linkSettingsSchema = field.group({
     .group({
       message: field.message.min(1, 'must not be empty'),
       everyMs: field.whole(100, 5000),
+      terminate: field.flag.default(true),
     })
     .nullable()
     .default(null),
+  ...receiveSettings,
 });
 
 const canvasSide = field.whole(LIMITS.canvasSide.min, LIMITS.canvasSide.max);

@@ -135,7 +135,8 @@ export class LinkWriter {
     this.queue.withdraw('heartbeat');
     const settings = this.host.settings();
     if (!beating || !settings.heartbeat) return;
-    const text = settings.heartbeat.message + terminatorOf(settings);
+    const text =
+      settings.heartbeat.message + (settings.heartbeat.terminate ? terminatorOf(settings) : '');
     const beat = () => this.queue.offer('heartbeat', { text });
     this.heartbeat = this.timers.every(settings.heartbeat.everyMs, beat);
     beat();

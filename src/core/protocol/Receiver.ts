@@ -1,3 +1,5 @@
+import { listenIdsOf } from '../panel/itemIo';
+import type { Panel } from '../panel/schema';
 import type { ReadingsStore } from '../readings/ReadingsStore';
 import { LineFramer, MAX_LINE_BYTES } from './LineFramer';
 import { BLANK, FAILED_READING, looksLikeText, PLAIN_NUMBER, READING } from './lineSyntax';
@@ -17,6 +19,10 @@ export class Receiver {
     private readonly readings: Pick<ReadingsStore, 'add' | 'commit' | 'breakLines'>,
     private readonly traffic: Traffic,
   ) {}
+
+  configure({ items }: Panel): void {
+    items.flatMap(listenIdsOf).forEach((id) => this.traffic.unheardIds.delete(id));
+  }
 
   push(chunk: string, now: number): void {
     const { readings, traffic, midLine } = this;

@@ -14,7 +14,7 @@ export class Steering {
   private touch: Touch | null = null;
 
   constructor(
-    private readonly sender: Sender,
+    private readonly controls: Sender,
     private readonly channel: Channel,
   ) {
     this.shown = new Observable(channel.start);
@@ -22,15 +22,15 @@ export class Steering {
 
   /** Keeps it showing what the device was last told, until the result is called. */
   follow(): Unsubscribe {
-    const { sender, channel } = this;
+    const { controls, channel } = this;
     const showSent = () => {
       this.end();
-      this.settle(sender.lastWritten(channel) ?? channel.start);
+      this.settle(controls.lastWritten(channel) ?? channel.start);
     };
     showSent();
     return unsubscribeAll([
-      sender.lifted.subscribe(showSent),
-      sender.wrote.subscribe((key) => key === channel.key && !this.touching && showSent()),
+      controls.lifted.subscribe(showSent),
+      controls.wrote.subscribe((key) => key === channel.key && !this.touching && showSent()),
     ]);
   }
 
@@ -41,7 +41,7 @@ export class Steering {
   /** A touch's first values go even if they are on show already, since the device may have others. */
   readonly move = (values: string[]): void => {
     if (!this.touching || (this.touch && values.join() === this.shown.get().join())) return;
-    this.touch ??= this.sender.steer(this.channel);
+    this.touch ??= this.controls.steer(this.channel);
     this.touch.move?.(values);
     this.shown.set(values);
   };

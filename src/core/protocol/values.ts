@@ -19,10 +19,15 @@ export function steppedValue(range: Range & { step: number }, position: number):
   return Number(nearest) > max ? wireValue(min + (steps - 1) * step, decimals) : nearest;
 }
 
-/** What a joystick or tilt axis sends at `position`: whole numbers, or at least 100 steps. */
-export function axisValue(range: Range, position: number): string {
+/** A joystick or tilt axis sends whole numbers, or enough decimals for at least 100 steps. */
+export function axisDecimals(range: Range): number {
   const span = spanOf(range);
-  const decimals = span >= 20 ? 0 : Math.ceil(Math.log10(100 / span) - NOISE);
+  return span >= 20 ? 0 : Math.ceil(Math.log10(100 / span) - NOISE);
+}
+
+/** What a joystick or tilt axis sends at `position`. */
+export function axisValue(range: Range, position: number): string {
+  const decimals = axisDecimals(range);
   const unit = 10 ** decimals;
   const lowest = Math.ceil(range.min * unit - NOISE) / unit;
   const highest = Math.floor(range.max * unit + NOISE) / unit;

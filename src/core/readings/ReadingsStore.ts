@@ -1,4 +1,6 @@
 import type { Unsubscribe } from '../Emitter';
+import { type Input, ioOf } from '../panel/itemIo';
+import type { Panel } from '../panel/schema';
 import { History, type Past } from './History';
 import { NO_READING, type Reading, type Readings } from './Readings';
 import { Topics } from './Topics';
@@ -28,6 +30,12 @@ export class ReadingsStore implements Readings {
   private readonly inChunk: History[] = [];
   private inChunkCount = 0;
   private frameRequested = false;
+
+  configure({ items }: Panel): void {
+    const inputs = items.flatMap((item) => ioOf(item).listensFor);
+    const idsOf = (some: Input[]) => some.map(({ id }) => id);
+    this.listenFor(idsOf(inputs), idsOf(inputs.filter(({ plotted }) => plotted)));
+  }
 
   /** Sets the ids to keep, and those among them that are plotted. Ids that stay keep their data. */
   listenFor(ids: readonly string[], plotted: readonly string[]): void {

@@ -32,19 +32,19 @@ export class TiltDriver {
 
   constructor(
     private readonly services: Pick<Services, 'tilt' | 'display'>,
-    private readonly sender: Sender,
+    private readonly controls: Sender,
   ) {}
 
   async switchOn(items: ItemOf<'tilt'>[]): Promise<void> {
     const { tilt, display } = this.services;
     this.switchOff();
     const off = () => this.switchOff();
-    const cleanups = [this.sender.lifted.subscribe(off), display.onRotate(off)];
+    const cleanups = [this.controls.lifted.subscribe(off), display.onRotate(off)];
     this.cleanups = cleanups;
     const rotation = await display.rotation();
     if (this.cleanups !== cleanups) return;
 
-    const steered = items.map((item) => ({ item, touch: this.sender.steer(channelOf(item)) }));
+    const steered = items.map((item) => ({ item, touch: this.controls.steer(channelOf(item)) }));
     const calibratedAt = performance.now() + CALIBRATION_MS;
     let zeroSamples = 0;
     let zero: Gravity | undefined;

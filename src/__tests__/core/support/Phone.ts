@@ -65,12 +65,12 @@ export class Phone {
   }
 
   press(name) {
-    return this.session.sender.hold(this.item(name).props);
+    return this.session.controls.hold(this.item(name).props);
   }
 
   /** Puts a finger on a slider or joystick and moves it to `values`. */
   steer(name, ...values) {
-    const grip = this.session.sender.steer(channelOf(this.item(name)));
+    const grip = this.session.controls.steer(channelOf(this.item(name)));
     const move = (...to) => grip.move?.(to.map(String));
     move(...values);
     return { move, release: grip.release };

@@ -13,11 +13,11 @@ import { CentredLabel } from '../parts/CentredLabel';
 import { ItemCard, useCardCorners } from '../parts/ItemCard';
 import { TouchArea } from '../parts/TouchArea';
 
-function holding(sender: Sender, props: PropsOf<'button'>) {
+function holding(controls: Sender, props: PropsOf<'button'>) {
   let touch: Touch | null = null;
   return {
     begin: () => {
-      touch ??= sender.hold(props);
+      touch ??= controls.hold(props);
     },
     end: () => {
       touch?.release();
@@ -28,8 +28,8 @@ function holding(sender: Sender, props: PropsOf<'button'>) {
 
 export function ButtonView({ item, mode }: ItemViewProps<'button'>) {
   const { props, w, h } = item;
-  const { sender } = useSession();
-  const handlers = useMemo(() => holding(sender, props), [sender, props]);
+  const { controls } = useSession();
+  const handlers = useMemo(() => holding(controls, props), [controls, props]);
   const { gesture, origin } = useFinger(handlers);
   const pressed = useAnimatedStyle(() => ({ opacity: origin.get() ? 0.25 : 0 }));
   const corners = useCardCorners();

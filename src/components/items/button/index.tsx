@@ -10,8 +10,6 @@ export const button: ItemDefinition<'button'> = {
   title: 'Button',
   summary: 'Sends one message when pressed, another when let go',
   icon: 'gesture-tap-button',
-  size: { w: 112, h: 80 },
-  minSize: { w: 48, h: 48 },
   defaults: (serial) => ({
     labelColor: itemColours.white,
     textSize: 18,
@@ -22,7 +20,6 @@ export const button: ItemDefinition<'button'> = {
       fillColor: itemColours.teal,
     },
   }),
-  wire: ({ pressMsg, releaseMsg }) => ({ sends: [pressMsg, releaseMsg].filter(Boolean) }),
   View: ButtonView,
   Form: ButtonForm,
   Thumbnail: ({ w, h, props }) => <Rect width={w} height={h} rx={RADIUS} fill={props.fillColor} />,

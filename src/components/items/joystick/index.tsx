@@ -1,6 +1,5 @@
 import { itemColours } from '../../../constants/colours';
 import type { ItemDefinition } from '../definition';
-import { axesWire } from '../parts/axesWire';
 import { ThumbnailDisc } from '../parts/thumbnails';
 import { JoystickForm } from './JoystickForm';
 import { JoystickView } from './JoystickView';
@@ -9,8 +8,6 @@ export const joystick: ItemDefinition<'joystick'> = {
   title: 'Joystick',
   summary: 'Sends two numbers at once, to steer and drive',
   icon: 'gamepad-circle-outline',
-  size: { w: 208, h: 232 },
-  minSize: { w: 96, h: 112 },
   defaults: (serial) => ({
     props: {
       sendIdX: `jx${serial}`,
@@ -21,7 +18,6 @@ export const joystick: ItemDefinition<'joystick'> = {
       color: itemColours.teal,
     },
   }),
-  wire: axesWire,
   View: JoystickView,
   Form: JoystickForm,
   Thumbnail: (item) => (

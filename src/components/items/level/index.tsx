@@ -2,14 +2,12 @@ import { itemColours } from '../../../constants/colours';
 import type { ItemDefinition } from '../definition';
 import { ThumbnailBar } from '../parts/thumbnails';
 import { LevelForm } from './LevelForm';
-import { LevelView, sampleReading } from './LevelView';
+import { LevelView } from './LevelView';
 
 export const level: ItemDefinition<'level'> = {
   title: 'Level indicator',
   summary: 'Shows a reading as a bar, such as a battery’s charge',
   icon: 'battery-70',
-  size: { w: 200, h: 80 },
-  minSize: { w: 104, h: 48 },
   defaults: (serial) => ({
     label: 'Level',
     props: {
@@ -21,7 +19,6 @@ export const level: ItemDefinition<'level'> = {
       labelExpr: '{v}',
     },
   }),
-  wire: (props) => ({ listensFor: [`${props.listenId} ${sampleReading(props)}`] }),
   View: LevelView,
   Form: LevelForm,
   Thumbnail: (item) => (

@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 
 import { colours } from '../../../constants/colours';
 import { LINE_COLOURS } from '../../../constants/plot';
+import { idsUsedBy } from '../../../core/panel/ids';
 import { LIMITS } from '../../../core/panel/limits';
 import { IconButton } from '../../common/IconButton';
 import {
@@ -16,10 +17,11 @@ import type { ItemFormProps } from '../definition';
 
 export const SAMPLE_READING = 253;
 
-export function PlotForm({ props, usedIds }: ItemFormProps<'plot'>) {
+export function PlotForm({ props, panel }: ItemFormProps<'plot'>) {
   const { listenIds, lineColors } = props.value;
 
   const addLine = () => {
+    const usedIds = idsUsedBy(panel.items);
     let serial = 1;
     while (usedIds.has(`p${serial}`) || listenIds.includes(`p${serial}`)) serial += 1;
     const unusedColours = LINE_COLOURS.filter((colour) => !lineColors.includes(colour));

@@ -18,13 +18,13 @@ interface Props {
 function OnRun({ item }: Props) {
   const navigation = useNavigation<ScreenProps<'Run'>['navigation']>();
   const { panelId } = useRoute<ScreenProps<'Run'>['route']>().params;
-  const { sender } = useSession();
+  const { controls } = useSession();
   const inspection = useInspection(item);
   const ids = item.props.listenIds.join();
   // A pause holds only the ids that were plotted when it began.
   useEffect(() => () => endInspection(item.id), [item.id, ids]);
   const expand = () => {
-    sender.letGo();
+    controls.letGo();
     navigation.navigate('Plot', { panelId, itemId: item.id });
   };
   const actions = { ...inspection, expand };

@@ -2,7 +2,7 @@ import { Polyline } from 'react-native-svg';
 
 import { LINE_COLOURS } from '../../../constants/plot';
 import type { ItemDefinition } from '../definition';
-import { PlotForm, SAMPLE_READING } from './PlotForm';
+import { PlotForm } from './PlotForm';
 import { PlotView } from './PlotView';
 
 const THUMBNAIL_STEPS = Array.from({ length: 13 }, (_, step) => step / 12);
@@ -11,8 +11,6 @@ export const plot: ItemDefinition<'plot'> = {
   title: 'Plot',
   summary: 'Draws up to four readings over time',
   icon: 'chart-line',
-  size: { w: 280, h: 192 },
-  minSize: { w: 96, h: 64 },
   defaults: (serial) => ({
     props: {
       listenIds: [`p${serial}`],
@@ -23,7 +21,6 @@ export const plot: ItemDefinition<'plot'> = {
       labelExpr: '{v}',
     },
   }),
-  wire: ({ listenIds }) => ({ listensFor: listenIds.map((id) => `${id} ${SAMPLE_READING}`) }),
   View: PlotView,
   Form: PlotForm,
   Thumbnail: ({ w, h, props }) =>

@@ -1,6 +1,4 @@
 import { itemColours } from '../../../constants/colours';
-import { valueAt } from '../../../core/numbers';
-import { steppedValue } from '../../../core/protocol/values';
 import type { ItemDefinition } from '../definition';
 import { ThumbnailBar, ThumbnailDisc } from '../parts/thumbnails';
 import { SliderForm } from './SliderForm';
@@ -10,8 +8,6 @@ export const slider: ItemDefinition<'slider'> = {
   title: 'Slider',
   summary: 'Sends a number from a range, such as a speed',
   icon: 'tune-variant',
-  size: { w: 240, h: 80 },
-  minSize: { w: 96, h: 56 },
   defaults: (serial) => ({
     props: {
       sendId: `sl${serial}`,
@@ -24,9 +20,9 @@ export const slider: ItemDefinition<'slider'> = {
       thumbColor: itemColours.white,
       autoReturn: false,
       labelExpr: '{v}',
+      followDevice: true,
     },
   }),
-  wire: (props) => ({ sends: [`${props.sendId} ${steppedValue(props, valueAt(props, 0.5))}`] }),
   View: SliderView,
   Form: SliderForm,
   Thumbnail: (item) => (

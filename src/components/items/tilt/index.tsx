@@ -1,6 +1,5 @@
 import { colours } from '../../../constants/colours';
 import type { ItemDefinition } from '../definition';
-import { axesWire } from '../parts/axesWire';
 import { ThumbnailDisc } from '../parts/thumbnails';
 import { TiltForm } from './TiltForm';
 import { TiltView } from './TiltView';
@@ -9,8 +8,6 @@ export const tilt: ItemDefinition<'tilt'> = {
   title: 'Tilt control',
   summary: 'Sends two numbers as you tilt the phone',
   icon: 'axis-arrow',
-  size: { w: 160, h: 176 },
-  minSize: { w: 80, h: 96 },
   defaults: (serial) => ({
     label: 'Tilt',
     props: {
@@ -23,7 +20,6 @@ export const tilt: ItemDefinition<'tilt'> = {
       rateHz: 20,
     },
   }),
-  wire: axesWire,
   View: TiltView,
   Form: TiltForm,
   Thumbnail: (item) => (

@@ -1,0 +1,26 @@
+import { everyItem, panelWith } from '../support/test';
+
+export async function editor({ app, fingers }, look) {
+  await app.start(panelWith([]));
+  await app.open('Car');
+  await look('run-empty');
+  await app.button('Add items').tap();
+  await look('empty');
+  await app.button('Add').tap();
+  await look('add');
+  await app.edit(everyItem);
+  const finger = await fingers.down(app.item('led'));
+  await finger.moveBy(0, 40);
+  await look('dragging');
+  await finger.up();
+  await app.button('All items').tap();
+  await look('all-items');
+  await app.closeWith('Close');
+  await app.button('Connection settings').tap();
+  await look('settings');
+  await app.dialog.getByRole('switch', { name: 'Heartbeat' }).tap();
+  await app.field('Send every').fill('1,000');
+  await look('settings-error');
+  await app.button('Close').tap();
+  await look('discard');
+}

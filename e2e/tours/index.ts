@@ -1,0 +1,8 @@
+// A tour passes through screens, sheets and states, and calls `look(name)` at each of them.
+export * from './editor';
+export * from './examples';
+export * from './extremes';
+export * from './list';
+export * from './picker';
+export * from './properties';
+export * from './run';
