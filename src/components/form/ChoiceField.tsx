@@ -40,7 +40,7 @@ export function Choice<Value>({ label, options, field }: Props<Value>) {
 
 export function ChoiceField<Value>(props: Props<Value>) {
   return (
-    <Row label={props.label} hint={props.hint} stacked>
+    <Row label={props.label} hint={props.hint} footer={props.footer} stacked>
       <Choice {...props} />
     </Row>
   );

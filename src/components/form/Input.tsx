@@ -4,6 +4,10 @@ import { StyleSheet, Text, TextInput, type TextInputProps, View } from 'react-na
 import { colours } from '../../constants/colours';
 import { space, TOUCH_TARGET } from '../../constants/layout';
 import { typography } from '../../constants/typography';
+import { clamp } from '../../core/numbers';
+
+const LINE_HEIGHT = 22;
+const MOST_LINES = 8;
 
 interface Props extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -14,10 +18,26 @@ interface Props extends Omit<TextInputProps, 'style'> {
   wide?: boolean;
   /** Words for people. Anything else is exact, and is never capitalised or corrected. */
   prose?: boolean;
+  /** Text that goes on the wire, shown in a monospace font. */
+  mono?: boolean;
+  /** A multi-line input is at least this many lines high. It grows as lines are added. */
+  minLines?: number;
 }
 
-export function Input({ label, invalid, unit, wide, prose = false, ...input }: Props) {
+/** Its text is aligned left, because Android doesn't scroll a form from a right-aligned field. */
+export function Input({
+  label,
+  invalid,
+  unit,
+  wide,
+  prose = false,
+  mono,
+  minLines = 1,
+  ...input
+}: Props) {
   const [focused, setFocused] = useState(false);
+  const lines = clamp(input.value?.split('\n').length ?? 1, minLines, MOST_LINES);
+  const height = { minHeight: lines * LINE_HEIGHT + 2 * space.md };
   return (
     <View
       style={[
@@ -37,7 +57,7 @@ export function Input({ label, invalid, unit, wide, prose = false, ...input }: P
         cursorColor={colours.action}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
-        style={[styles.input, !wide && styles.atEnd, input.multiline && styles.lines]}
+        style={[styles.input, mono && typography.mono, input.multiline && [styles.lines, height]]}
         {...input}
       />
       {unit !== undefined && <Text style={styles.unit}>{unit}</Text>}
@@ -67,7 +87,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  atEnd: { textAlign: 'right' },
-  lines: { minHeight: 76, textAlignVertical: 'top' },
+  lines: { lineHeight: LINE_HEIGHT, paddingVertical: space.md, textAlignVertical: 'top' },
   unit: { ...typography.hint, marginLeft: -space.xs, paddingRight: space.md },
 });

@@ -19,7 +19,7 @@ type Props = RowProps & { unit?: string } & (
   );
 
 export function NumberField(props: Props) {
-  const { field, label, hint, unit, whenEmpty } = props;
+  const { field, label, hint, footer, unit, whenEmpty } = props;
   const [text, setText] = useState(field.value === null ? '' : plainDecimal(field.value));
   const error =
     field.value === null ? field.error : (parseTypedNumber(text).problem ?? field.error);
@@ -31,7 +31,7 @@ export function NumberField(props: Props) {
   };
 
   return (
-    <Row label={label} hint={hint} error={error}>
+    <Row label={label} hint={hint} footer={footer} error={error}>
       <Input
         label={label}
         invalid={error !== undefined}

@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
@@ -10,6 +10,8 @@ export interface RowProps {
   hint?: string;
   /** Puts the control under the label, at full width. */
   stacked?: boolean;
+  /** Stands under the control and its error, at full width. `Suggestions` go here. */
+  footer?: ReactNode;
 }
 
 /** What a control needs of a draft's field. It may read a null, but writes only `Value`. */
@@ -32,6 +34,7 @@ export function Row({
   label,
   hint,
   stacked,
+  footer,
   error,
   children,
 }: PropsWithChildren<RowProps & { error?: string }>) {
@@ -45,6 +48,7 @@ export function Row({
         {children}
       </View>
       <FieldError error={error} />
+      {footer}
     </View>
   );
 }

@@ -20,13 +20,12 @@ interface OptionProps<Value> extends RowProps {
   whenOn: Value;
 }
 
-/** Switches a field between null and a value. Switching off and on again brings the saved one back. */
+/** Switches a field between null and a value. Switching it on again brings back what it held. */
 export function OptionSwitch<Value>({ field, whenOn, ...row }: OptionProps<Value>) {
-  const [kept] = useState(field.value ?? whenOn);
-  return (
-    <SwitchField
-      {...row}
-      field={{ value: field.value !== null, set: (on) => field.set(on ? kept : null) }}
-    />
-  );
+  const [kept, setKept] = useState<Value | null>(null);
+  const set = (on: boolean) => {
+    if (!on) setKept(field.value);
+    field.set(on ? (kept ?? whenOn) : null);
+  };
+  return <SwitchField {...row} field={{ value: field.value !== null, set }} />;
 }

@@ -8,6 +8,8 @@ interface Props extends RowProps {
   placeholder?: string;
   /** Several lines of ordinary words, in place of one exact line. */
   prose?: boolean;
+  /** Shows the text in a monospace font. */
+  mono?: boolean;
 }
 
 /** Its children, such as a button, stand before the input. */
@@ -15,6 +17,7 @@ export function TextField({
   field,
   placeholder,
   prose,
+  mono,
   children,
   ...row
 }: PropsWithChildren<Props>) {
@@ -26,6 +29,7 @@ export function TextField({
         invalid={field.error !== undefined}
         wide={row.stacked}
         prose={prose}
+        mono={mono}
         multiline={prose}
         placeholder={placeholder}
         value={field.value ?? ''}
