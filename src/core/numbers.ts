@@ -34,3 +34,11 @@ export function plainDecimal(value: number, decimals = decimalsOf(value)): strin
 /** `max − min` without the binary noise that makes 0.3 − 0.1 less than 0.2. */
 export const spanOf = ({ min, max }: Range) =>
   Number(plainDecimal(max - min, Math.max(decimalsOf(min), decimalsOf(max))));
+
+/** Like `plainDecimal`, but filled up with zeros to exactly `decimals`. */
+export function paddedDecimal(value: number, decimals: number): string {
+  const text = plainDecimal(value, decimals);
+  if (decimals === 0 || decimals > 20 || text.includes('e')) return text;
+  const [whole, fraction = ''] = text.split('.');
+  return `${whole}.${fraction.padEnd(decimals, '0')}`;
+}

@@ -1,12 +1,19 @@
 import * as fc from 'fast-check';
 
-import { compileLabel, labelError } from '../../core/expression';
+import {
+  ambiguityError,
+  compileLabel,
+  compileLiveLabel,
+  labelError,
+  meaningsOf,
+} from '../../core/expression';
+import { conversionOf } from '../../core/expression/conversion';
 import { cases } from '../cases/label-expressions.json';
 import { holds, textOf } from './support/holds';
 
 test.each(cases)('"$expr"', ({ expr, v, shows, invalid }) => {
-  if (invalid) expect(labelError(expr)).toEqual(expect.any(String));
-  else expect(compileLabel(expr)(v)).toBe(shows);
+  expect(labelError(expr) ?? ambiguityError(expr)).toEqual(invalid ? expect.any(String) : null);
+  if (!invalid) expect(compileLabel(expr)(v)).toBe(shows);
 });
 
 test.each([
@@ -104,4 +111,44 @@ test.each([
 
 test.each(['{v}/10^3', '2^{v}'])('%s is refused, and not shown half worked out', (template) => {
   expect(labelError(template)).toContain('“^”');
+});
+
+test.each([
+  ['Tank 2 - {v} L', ['Tank 2: {v} L', 'Tank (2 - {v}) L']],
+  ['PM2.5 - {v}', ['PM2.5: {v}', 'PM (2.5 - {v})']],
+  ['Бак #2 / {v}*10', ['Бак #2: {v}*10', 'Бак # (2 / {v}*10)']],
+  ['Left: 100 - {v}', []],
+  ['Left\n100 - {v}', []],
+  ['Power 12*{v} W', []],
+  ['Tank 2 - {v} *', []],
+])('%j could mean %j', (template, meanings) => {
+  expect(meaningsOf(template)).toEqual(meanings);
+  expect(meanings.filter((meaning) => labelError(meaning) ?? ambiguityError(meaning))).toEqual([]);
+});
+
+test.each([
+  ['{v}', [24.9, 25, 25.25, 26], ['24.9', '25.0', '25.25', '26.00']],
+  ['{v}/10 °C', [249, 250, null], ['24.9 °C', '25.0 °C', '— °C']],
+  ['{v}*5/1023', [1, 512], ['0.00489', '2.50244']],
+])('a live %j shows %j as %j', (template, values, texts) => {
+  expect(values.map(compileLiveLabel(template))).toEqual(texts);
+});
+
+test('a live readout drops decimals that it has not needed for a while', () => {
+  const values = [0.125, ...Array.from({ length: 20 }, (_, index) => index)];
+  expect(values.map(compileLiveLabel('{v}')).slice(-2)).toEqual(['18.000', '19']);
+});
+
+test.each([
+  ['', { slope: 1, offset: 0 }, ''],
+  ['Ready', { slope: 1, offset: 0 }, ''],
+  ['Air {v}/10 °C', { slope: 0.1, offset: 0 }, ' °C'],
+  ['(1000-{v})/10%', { slope: -0.1, offset: 100 }, '%'],
+  ['{v} °C = {v}*9/5+32 °F', { slope: 1, offset: 0 }, ' °C'],
+  ['Speed ({v} m/s)', { slope: 1, offset: 0 }, ' m/s'],
+  ['1000/{v} Hz', null, ' Hz'],
+  ['{v}+{v}*{v}*1e-12', null, ''],
+  ['{v}*0+7', null, ''],
+])('%j is the line %j with the unit %j', (template, linear, suffix) => {
+  expect(conversionOf(template)).toMatchObject({ linear, suffix });
 });

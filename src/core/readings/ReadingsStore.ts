@@ -47,6 +47,34 @@ export class ReadingsStore implements Readings {
     this.inChunk.length = this.inChunkCount;
   }
 
+  listensFor(id: string): boolean {
+    return this.channels.has(id);
+  }
+
+  /** Takes the readings of a chunk, line by line. NaN is a failed reading. */
+  addChunk(
+    lines: readonly (readonly { id: string; value: number }[])[],
+    now: number,
+    _endsMidLine: boolean,
+  ): void {
+    lines.flat().forEach(({ id, value }) => this.add(id, value));
+    this.commit(now);
+  }
+
+  linkOpened(now: number): void {
+    this.breakLines(now);
+  }
+
+  linkEnded(now: number): void {
+    this.breakLines(now);
+  }
+
+  readonly marks: { text: string; time: number }[] = [];
+
+  mark(text: string, now: number): void {
+    this.marks.push({ text, time: now });
+  }
+
   /** Takes one reading of a chunk; NaN is a failed one. False if nothing listens for `id`. */
   add(id: string, value: number): boolean {
     const channel = this.channels.get(id);
