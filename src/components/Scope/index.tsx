@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { safeFileName } from '../../core/fileName';
 import type { ItemOf } from '../../core/panel/itemSchema';

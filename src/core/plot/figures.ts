@@ -1,4 +1,3 @@
-import { showComputed } from '../expression';
 import { NO_VALUE, plainDecimal } from '../numbers';
 import type { Coverage } from './csv';
 import type { Statistics } from './measure';
@@ -7,7 +6,7 @@ import type { Statistics } from './measure';
 function meanLabel({ min, max, mean }: Statistics): string {
   if (min === max) return plainDecimal(min);
   const decimals = Math.max(0, 2 - Math.floor(Math.log10(max - min)));
-  return decimals > 20 ? showComputed(mean) : plainDecimal(mean, decimals);
+  return plainDecimal(mean, decimals);
 }
 
 export function statisticsLabel(statistics: Statistics | null): string {
