@@ -5,3 +5,8 @@ declare const performance: { now(): number };
 declare class TextEncoder {
   encode(text: string): Uint8Array;
 }
+
+/** Expo installs it. */
+declare class TextDecoder {
+  decode(bytes: Uint8Array): string;
+}

@@ -2,6 +2,7 @@ import { useNavigationState } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { Run } from '../components/Run';
+import { TrafficProvider } from '../components/Traffic/TrafficProvider';
 import { usePanel } from '../context/PanelsContext';
 import { useSession } from '../context/SessionContext';
 import { useOpenPanel } from '../hooks/useOpenPanel';
@@ -24,12 +25,14 @@ export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
   };
 
   return (
-    <Run
-      panel={panel}
-      editing={editing}
-      onBack={() => navigation.popTo('List')}
-      onEdit={leaveFor('Editor')}
-      onPickDevice={leaveFor('DevicePicker')}
-    />
+    <TrafficProvider panel={panel}>
+      <Run
+        panel={panel}
+        editing={editing}
+        onBack={() => navigation.popTo('List')}
+        onEdit={leaveFor('Editor')}
+        onPickDevice={leaveFor('DevicePicker')}
+      />
+    </TrafficProvider>
   );
 }

@@ -4,10 +4,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { logColours } from '../../constants/colours';
 import { space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
-import { remarkOn, type TrafficLine } from '../../core/protocol/Traffic';
-
-const escapeBytes = (bytes: string) =>
-  bytes.replace(/[^\t -~]/g, (byte) => `\\x${byte.charCodeAt(0).toString(16).padStart(2, '0')}`);
+import type { TrafficLine } from '../../core/protocol/Traffic';
+import { logTextOf, remarkOn } from '../../core/protocol/trafficText';
 
 interface Props {
   line: TrafficLine;
@@ -25,9 +23,7 @@ export function LogLine({ line, clockOffset }: Props) {
       </Text>
       <Text style={[styles.text, sent && styles.sent]}>{sent ? 'out' : 'in '}</Text>
       <View style={styles.body}>
-        <Text style={[styles.text, sent && styles.sent]}>
-          {sent ? line.text : escapeBytes(line.text)}
-        </Text>
+        <Text style={[styles.text, sent && styles.sent]}>{logTextOf(line.bytes)}</Text>
         {remark !== null && <Text style={[styles.text, styles.remark]}>{remark}</Text>}
       </View>
     </View>

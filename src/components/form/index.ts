@@ -4,6 +4,7 @@ export { ColourField } from './ColourField';
 export { ExpressionField } from './ExpressionField';
 export { FormScroll, FormSheet } from './FormSheet';
 export { LinesField } from './LinesField';
+export { ListenIdField } from './ListenIdField';
 export { MoreOptions } from './MoreOptions';
 export { NumberField } from './NumberField';
 export { Section } from './Section';

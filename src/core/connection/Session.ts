@@ -5,6 +5,7 @@ import type { Panel } from '../panel/schema';
 import { Receiver } from '../protocol/Receiver';
 import { Sender } from '../protocol/Sender';
 import { Traffic } from '../protocol/Traffic';
+import { toBytes } from '../protocol/utf8';
 import { ReadingsStore } from '../readings/ReadingsStore';
 import { TiltDriver } from '../tilt/TiltDriver';
 import { Connection } from './Connection';
@@ -32,8 +33,8 @@ export class Session {
     const { link } = services;
     this.controls = new Sender(
       {
-        write: (text, bytes) => {
-          this.traffic.recordWrite(text, bytes, performance.now());
+        write: (text) => {
+          this.traffic.recordWrite(toBytes(text), performance.now());
           return link.write(text);
         },
         onFailure: (reason) => this.connection.lose(reason),
@@ -44,14 +45,20 @@ export class Session {
       link,
       {
         autoReconnect: () => this.autoReconnect,
-        onOpen: (address) => this.controls.linkOpened(address),
+        onOpen: (address) => {
+          this.readings.linkOpened(performance.now());
+          this.receiver.linkOpened(performance.now());
+          this.controls.linkOpened(address);
+        },
         onLost: () => {
           this.controls.linkLost();
-          this.receiver.linkEnded(performance.now());
+          this.receiver.linkEnded();
+          this.readings.linkEnded(performance.now());
         },
         beforeClose: () => {
           const finished = this.controls.finish();
-          this.receiver.linkEnded(performance.now());
+          this.receiver.linkEnded();
+          this.readings.linkEnded(performance.now());
           return finished;
         },
       },
@@ -97,6 +104,6 @@ export class Session {
     this.connection.reset();
     this.controls.forgetWritten();
     this.readings.listenFor([], []);
-    this.traffic.reset();
+    this.receiver.reset();
   }
 }

@@ -1,30 +1,43 @@
+import { escapeRegExp } from './lineSyntax';
+
 export const MAX_LINE_BYTES = 256;
+/** How much is kept of a line that doesn't end, so that Find readings can propose a line end. */
+const KEPT_BYTES = 1024;
 
-const TERMINATORS = /[\r\n]+/;
+/** A sketch that writes its whole buffer sends NUL bytes after each line's end. */
+const withoutLeadingNuls = (line: string) => (line[0] === '\0' ? line.replace(/^\0+/, '') : line);
 
-/** Cuts chunks into lines at CR or LF, holding no more than one line's worth. */
+/** Cuts chunks of bytes into lines at CR, LF and the interface's own line end. */
 export class LineFramer {
-  /** The line so far. */
+  /** The line so far, or the end of it if it is overlong. */
   pending = '';
-  /** An overlong line is being dropped, up to its terminator. */
+  /** The pending line is overlong, and is being dropped up to its end. */
   dropping = false;
+  private lineEnd = '';
+  private separator = /[\r\n]+/;
 
-  /**
-   * The lines that `chunk` ends, the first of which may be empty. An overlong line is given once, as
-   * soon as it is past the limit.
-   */
+  /** `lineEnd` is in bytes, and empty if only CR and LF end a line. */
+  setLineEnd(lineEnd: string): void {
+    this.lineEnd = lineEnd;
+    this.separator = new RegExp(`[\r\n]+${lineEnd && `|${escapeRegExp(lineEnd)}`}`);
+    // What the new line end cuts from the pending bytes arrived earlier, and is not read now.
+    this.push('');
+  }
+
+  /** The lines that `chunk` ends. Some may be empty. An overlong line is given once, and early. */
   push(chunk: string): string[] {
-    const lines = (this.pending + chunk).split(TERMINATORS);
-    if (this.dropping) {
-      lines[0] = '';
-      this.dropping = lines.length === 1;
+    const lines = (this.pending + chunk).split(this.separator).map(withoutLeadingNuls);
+    const pending = lines.pop()!;
+    if (this.dropping && lines.length > 0) {
+      lines.shift();
+      this.dropping = false;
     }
-    this.pending = lines.pop()!;
-    if (this.pending.length > MAX_LINE_BYTES) {
-      lines.push(this.pending);
-      this.pending = '';
+    const partOfLineEnd = Math.max(0, this.lineEnd.length - 1);
+    if (!this.dropping && pending.length > MAX_LINE_BYTES + partOfLineEnd) {
+      lines.push(pending);
       this.dropping = true;
     }
+    this.pending = pending.slice(-KEPT_BYTES);
     return lines;
   }
 

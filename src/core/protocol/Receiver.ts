@@ -1,79 +1,178 @@
-import { listenIdsOf } from '../panel/itemIo';
+import { Emitter } from '../Emitter';
+import { UnshownNumbers } from '../findReadings/UnshownNumbers';
 import type { Panel } from '../panel/schema';
 import type { ReadingsStore } from '../readings/ReadingsStore';
 import { LineFramer, MAX_LINE_BYTES } from './LineFramer';
-import { BLANK, FAILED_READING, looksLikeText, PLAIN_NUMBER, READING } from './lineSyntax';
-import type { Fault, Traffic } from './Traffic';
+import { LineReader } from './LineReader';
+import { type LineReading, looksLikeText, trimBlanks } from './lineSyntax';
+import type { ParsedLine } from './parseLine';
+import { RecentLines } from './RecentLines';
+import type { LineKind, Traffic } from './Traffic';
+import { toBytes, toText } from './utf8';
 
 /** How long a half line may wait before its line ending is taken to be missing. */
 const ENDING_OVERDUE_MS = 2000;
+/** A line that begins this soon after the link opens may have been under way already. */
+const MID_LINE_MS = 100;
+const MAX_HEARD_IDS = 500;
+/** How much of an overlong line the log shows. */
+const OVERLONG_EXCERPT = 48;
 
 export type WiringHint = 'baud-rate' | 'line-ending';
 
+export interface ReceivedLine {
+  bytes: string;
+  /** Decoded, with no padding at its ends. */
+  text: string;
+  readings: LineReading[];
+}
+
+const isFailed = ({ value }: LineReading) => Number.isNaN(value);
+
 /** Turns the link's chunks into readings, and accounts for every line that gives none. */
 export class Receiver {
+  /** The open interface's patterns, and the ids that it shows. */
+  reader = new LineReader({ linePatterns: [], lineEnd: null, items: [] });
+  readonly recent = new RecentLines();
+  /** The newest value of each id on this link, whether or not an item listens for it. */
+  readonly heard = new Map<string, number>();
+  readonly unshownNumbers = new UnshownNumbers(this);
+
+  private readonly lines = new Emitter<ReceivedLine>();
+  /** Gives each complete line, unless it is blank, overlong or skipped. */
+  readonly onLine = this.lines.subscribe;
+
   private readonly framer = new LineFramer();
   private lineStartedAt = 0;
+  /** When the link opened, until its first byte arrives. */
+  private openedAt: number | null = null;
+  private mayBeMidLine = false;
+  private previousLine = '';
+  private overdueCheck?: ReturnType<typeof setTimeout>;
 
   constructor(
-    private readonly readings: Pick<ReadingsStore, 'add' | 'commit' | 'breakLines'>,
+    private readonly readings: Pick<ReadingsStore, 'addChunk'>,
     private readonly traffic: Traffic,
   ) {}
 
-  configure({ items }: Panel): void {
-    items.flatMap(listenIdsOf).forEach((id) => this.traffic.unheardIds.delete(id));
+  configure(panel: Pick<Panel, 'linePatterns' | 'lineEnd' | 'items'>): void {
+    if (panel.lineEnd !== this.reader.lineEnd) {
+      this.framer.setLineEnd(toBytes(panel.lineEnd ?? ''));
+      this.recent.clear();
+    }
+    this.reader = new LineReader(panel);
+    this.traffic.unheardIds.clear();
+    this.unshownNumbers.recount();
+  }
+
+  linkOpened(now: number): void {
+    this.forgetLines();
+    this.openedAt = now;
+    this.traffic.linkOpened();
   }
 
   push(chunk: string, now: number): void {
-    const { readings, traffic, midLine } = this;
+    if (chunk === '') return;
+    if (this.openedAt !== null) this.mayBeMidLine = now - this.openedAt <= MID_LINE_MS;
+    this.openedAt = null;
+    const startsLine = this.framer.pending === '';
+    const wasDropping = this.framer.dropping;
     const lines = this.framer.push(chunk);
-    traffic.bytesIn += chunk.length;
-    if (lines.length > 0 || !midLine) this.lineStartedAt = now;
-    let faults: (Fault | undefined)[] | undefined;
-    for (let index = 0; index < lines.length; index += 1) {
-      const line = lines[index]!;
-      if (line === '') continue;
-      // Nearly every line is a known id, one space and plain digits, and is spared the full syntax.
-      const gap = line.indexOf(' ');
-      const digits = line.slice(gap + 1);
-      const plain = gap > 0 && line.length <= MAX_LINE_BYTES && PLAIN_NUMBER.test(digits);
-      // Adding zero turns -0 into 0.
-      if (plain && readings.add(line.slice(0, gap), +digits + 0)) continue;
-      (faults ??= [])[index] = this.takeLine(line);
+    const endsLine = this.framer.dropping ? lines.length > 1 : wasDropping || lines.length > 0;
+    if (startsLine || endsLine) this.lineStartedAt = now;
+    this.traffic.bytesIn += chunk.length;
+    const readings: LineReading[][] = [];
+    for (const bytes of lines) {
+      const line = this.takeLine(bytes, now);
+      this.mayBeMidLine = false;
+      if (!line) continue;
+      if (line.readings.length > 0) readings.push(line.readings);
+      this.lines.emit(line);
     }
-    traffic.recordLines(lines, faults, now);
-    readings.commit(now);
+    const endsMidLine = this.framer.pending !== '';
+    this.readings.addChunk(readings, now, endsMidLine);
+    if (endsMidLine) this.checkEndingLater();
   }
 
-  linkEnded(now: number): void {
+  /** Forgets any half line. The recent lines stay, for the forms that show them. */
+  linkEnded(): void {
+    clearTimeout(this.overdueCheck);
+    this.overdueCheck = undefined;
     this.framer.reset();
-    this.readings.breakLines(now);
+    this.previousLine = '';
+  }
+
+  /** Forgets everything about the interface that was open. */
+  reset(): void {
+    this.forgetLines();
+    this.traffic.reset();
+  }
+
+  /** The bytes of the line that hasn't ended yet, such as a prompt. */
+  get unfinishedLine(): string {
+    return this.framer.pending;
+  }
+
+  /** The text that has waited too long for a line ending, or nothing. */
+  unendedText(now: number): string {
+    const overdue = this.framer.dropping || now - this.lineStartedAt >= ENDING_OVERDUE_MS;
+    return overdue ? toText(this.framer.pending) : '';
   }
 
   /** What the bytes so far suggest is wrong at the other end, if anything. */
   hint(now: number): WiringHint | null {
-    const overdue = this.midLine && now - this.lineStartedAt >= ENDING_OVERDUE_MS;
-    const recent = this.traffic.lines().filter(({ kind }) => kind !== 'sent');
-    const bytes = [...recent.slice(-3).map(({ text }) => text), this.framer.pending].join('');
-    if (!looksLikeText(bytes.slice(-64))) return 'baud-rate';
-    return overdue || this.framer.dropping ? 'line-ending' : null;
+    const received = this.traffic.lines().filter(({ kind }) => kind !== 'sent');
+    const newest = [...received.slice(-3).map(({ bytes }) => bytes), this.framer.pending];
+    if (!looksLikeText(toText(newest.join('')).slice(-64))) return 'baud-rate';
+    // A prompt such as `Choose 1-3>` has no line ending either, but it has few numbers.
+    return /\d\D+\d+\D+\d/.test(this.unendedText(now)) ? 'line-ending' : null;
   }
 
-  private get midLine(): boolean {
-    return this.framer.dropping || this.framer.pending !== '';
-  }
-
-  private takeLine(line: string): Fault | undefined {
-    if (line.length > MAX_LINE_BYTES) return 'overlong';
-    const [, id, number] = READING.exec(line) ?? [];
-    if (id && Number.isFinite(Number(number))) {
-      if (this.readings.add(id, Number(number) + 0)) return undefined;
-      this.traffic.noteUnheard(id);
-      return 'unheard';
+  private takeLine(bytes: string, now: number): ReceivedLine | null {
+    const { reader, traffic, previousLine } = this;
+    if (bytes.length > MAX_LINE_BYTES) {
+      this.previousLine = '';
+      traffic.recordLine('overlong', bytes.slice(0, OVERLONG_EXCERPT), now);
+      return null;
     }
-    const failedId = FAILED_READING.exec(line)?.[1];
-    if (!failedId) return BLANK.test(line) ? undefined : 'malformed';
-    this.readings.add(failedId, NaN);
-    return 'failed';
+    const text = trimBlanks(toText(bytes));
+    if (text === '') return null;
+    if (this.mayBeMidLine && reader.couldBeTail(text)) {
+      traffic.recordLine('skipped', bytes, now);
+      return null;
+    }
+    this.previousLine = text;
+    const parsed = reader.parse(text, previousLine);
+    const kind = this.kindOf(parsed);
+    const shape = this.recent.add(text, previousLine, now);
+    for (const { id, value } of parsed.readings) {
+      if (this.heard.size < MAX_HEARD_IDS || this.heard.has(id)) this.heard.set(id, value);
+      if (kind === 'unused') traffic.noteUnheard(id);
+    }
+    traffic.recordLine(kind, bytes, now, shape);
+    if (kind !== 'reading') this.unshownNumbers.consider(shape);
+    return { bytes, text, readings: parsed.readings };
+  }
+
+  private kindOf({ readings, problem }: ParsedLine): LineKind {
+    if (problem) return problem;
+    if (readings.some(isFailed)) return 'failed';
+    return readings.some(this.reader.shows) ? 'reading' : 'unused';
+  }
+
+  private checkEndingLater(): void {
+    this.overdueCheck ??= setTimeout(() => {
+      this.overdueCheck = undefined;
+      const text = this.unendedText(performance.now());
+      if (text !== '') this.unshownNumbers.considerUnended(text);
+      else if (this.framer.pending !== '') this.checkEndingLater();
+    }, ENDING_OVERDUE_MS / 2);
+  }
+
+  private forgetLines(): void {
+    this.linkEnded();
+    this.recent.clear();
+    this.heard.clear();
+    this.unshownNumbers.recount();
   }
 }

@@ -1,47 +1,43 @@
-import { MAX_LINE_BYTES } from './LineFramer';
-import { BLANK, whyIgnored } from './lineSyntax';
+import { trimBlanks } from './lineSyntax';
+import type { LineProblem } from './parseLine';
+import type { LineShape } from './RecentLines';
+import { toBytes } from './utf8';
 
 export const LOG_LINES = 200;
 const MAX_UNHEARD_IDS = 12;
-/** How much of an overlong line the log shows. */
-const OVERLONG_EXCERPT = 48;
 
-/** Why a line that came in changed nothing. */
-export type Fault = 'unheard' | 'failed' | 'malformed' | 'overlong';
-type Kind = 'sent' | 'reading' | Fault;
-
-/** The lines of one chunk or write. Those with no kind are readings, or blank. */
-interface Batch {
-  lines: string[];
-  kinds: (Kind | undefined)[] | undefined;
-  at: number;
-}
+export type LineKind =
+  | 'sent'
+  /** Its readings went to an item. */
+  | 'reading'
+  /** It has readings, but no item listens for them. */
+  | 'unused'
+  | 'failed'
+  | 'overlong'
+  /** A link's first line, which may have lost its start. */
+  | 'skipped'
+  | LineProblem;
 
 export interface TrafficLine {
-  kind: Kind;
-  text: string;
+  /** Counts up with each line. */
+  serial: number;
+  kind: LineKind;
+  bytes: string;
   /** On the `performance.now()` clock. */
   at: number;
+  shape?: LineShape;
 }
 
-/** Why a line changed nothing, or null if it was sent or read. */
-export function remarkOn({ kind, text }: TrafficLine): string | null {
-  if (kind === 'unheard') return 'No item listens for this id';
-  if (kind === 'failed') return 'Ignored: the sensor’s reading failed';
-  if (kind === 'overlong') return `Ignored: longer than ${MAX_LINE_BYTES} bytes`;
-  return kind === 'malformed' ? `Ignored: ${whyIgnored(text)}` : null;
+/** `text` is a sketch's own words and the commands that were typed, without the readings. */
+export type TrafficFilter = 'all' | 'text';
+
+const NOT_COUNTED = new Set<LineKind>(['sent', 'reading', 'unused', 'skipped']);
+
+function append(log: TrafficLine[], line: TrafficLine): void {
+  if (log.push(line) === 2 * LOG_LINES) log.splice(0, LOG_LINES);
 }
 
-const isIgnored = (kind?: Kind) => kind === 'failed' || kind === 'malformed' || kind === 'overlong';
-
-const linesOf = ({ lines, kinds, at }: Batch) =>
-  lines.flatMap((line, index): TrafficLine[] => {
-    const kind = kinds?.[index] ?? 'reading';
-    const text = kind === 'overlong' ? line.slice(0, OVERLONG_EXCERPT) : line;
-    return kind === 'reading' && BLANK.test(line) ? [] : [{ kind, text, at }];
-  });
-
-/** Counts and the last lines in both directions. It notifies nobody: the traffic sheet polls it. */
+/** Counts and the last lines in both directions. It notifies nobody: the Traffic sheet polls it. */
 export class Traffic {
   bytesIn = 0;
   bytesOut = 0;
@@ -49,31 +45,35 @@ export class Traffic {
   /** The first few ids that arrived with no item listening. */
   readonly unheardIds = new Set<string>();
 
-  /** Each time `batches` holds a log's worth of lines, it takes the place of `older`. */
-  private older: Batch[] = [];
-  private batches: Batch[] = [];
-  private linesHeld = 0;
+  private logs: Record<TrafficFilter, TrafficLine[]> = { all: [], text: [] };
+  private readonly streams = new WeakSet<LineShape>();
+  private serial = 0;
+  /** Until the open interface has a link, writes are the stops of the interface before it. */
+  private linked = false;
 
-  recordLines(lines: string[], kinds: Batch['kinds'], at: number): void {
-    const count = lines[0] === '' ? lines.length - 1 : lines.length;
-    if (count === 0) return;
-    if (kinds) this.ignored += kinds.filter(isIgnored).length;
-    this.batches.push({ lines, kinds, at });
-    this.linesHeld += count;
-    if (this.linesHeld < LOG_LINES) return;
-    this.older = this.batches;
-    this.batches = [];
-    this.linesHeld = 0;
+  linkOpened(): void {
+    this.linked = true;
   }
 
-  recordWrite(text: string, bytes: number, at: number): void {
-    const lines: string[] = text.match(/[^\r\n]+/g) ?? [];
-    this.bytesOut += bytes;
-    this.recordLines(
-      lines,
-      lines.map(() => 'sent'),
-      at,
-    );
+  recordLine(kind: LineKind, bytes: string, at: number, shape?: LineShape): void {
+    const line = { serial: this.serial++, kind, bytes, at, shape };
+    append(this.logs.all, line);
+    if (!NOT_COUNTED.has(kind)) this.ignored += 1;
+    if (shape && kind !== 'reading' && kind !== 'failed') this.recordText(line, shape);
+  }
+
+  recordWrite(bytes: string, at: number): void {
+    if (!this.linked) return;
+    this.bytesOut += bytes.length;
+    // CR and LF are ordinary values in a message of raw bytes.
+    const raw = /[^\t\r\n -~\x80-\xff]/.test(bytes);
+    const lines = raw ? [bytes] : bytes.split(/[\r\n]+/).filter(trimBlanks);
+    lines.forEach((line) => this.recordLine('sent', line, at));
+  }
+
+  /** Puts a typed command beside its reply. The full log gets it from `recordWrite`. */
+  recordTyped(text: string, at: number): void {
+    append(this.logs.text, { serial: this.serial++, kind: 'sent', bytes: toBytes(text), at });
   }
 
   noteUnheard(id: string): void {
@@ -81,14 +81,26 @@ export class Traffic {
   }
 
   /** Oldest first. */
-  lines(): TrafficLine[] {
-    return [...this.older, ...this.batches].flatMap(linesOf).slice(-LOG_LINES);
+  lines(filter: TrafficFilter = 'all'): TrafficLine[] {
+    return this.logs[filter].slice(-LOG_LINES);
   }
 
   reset(): void {
-    this.bytesIn = this.bytesOut = this.ignored = this.linesHeld = 0;
+    this.bytesIn = this.bytesOut = this.ignored = 0;
     this.unheardIds.clear();
-    this.older = [];
-    this.batches = [];
+    this.logs = { all: [], text: [] };
+    this.linked = false;
+  }
+
+  /** Of lines that repeat fast, the text log keeps only the first, which may be an error message. */
+  private recordText(line: TrafficLine, shape: LineShape): void {
+    if (!shape.streaming) {
+      this.streams.delete(shape);
+      append(this.logs.text, line);
+    } else if (!this.streams.has(shape)) {
+      this.streams.add(shape);
+      const first = this.logs.text.find((old) => old.shape === shape && old.kind !== 'unused');
+      this.logs.text = this.logs.text.filter((old) => old.shape !== shape || old === first);
+    }
   }
 }

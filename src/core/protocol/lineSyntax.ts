@@ -1,29 +1,43 @@
-import { WIRE_ID_PATTERN, wireId } from '../panel/fields';
+// The pieces that every incoming line is made of, as regular expression source where they combine.
 
-const NUMBER = String.raw`[+-]?(?:\d+(?:\.\d*)?|\.\d+)(?:[eE][+-]?\d+)?`;
-const line = (value: string) => `^[ \\t]*(${WIRE_ID_PATTERN})[ \\t]+(${value})[ \\t]*$`;
+/** A decimal number, with an optional sign, fraction and exponent. */
+export const NUMBER = String.raw`[+-]?(?:\d+(?:\.\d*)?|(?<![\d.])\.\d+)(?:[eE][+-]?\d+)?`;
 
-/** `<id> <number>`, capturing both. */
-export const READING = new RegExp(line(NUMBER));
-/** The numbers that `Serial.print` writes. */
-export const PLAIN_NUMBER = /^-?\d+(?:\.\d+)?$/;
-/** How an Arduino prints a reading that failed, capturing the id. */
-export const FAILED_READING = new RegExp(line(String.raw`-?nan|-?inf|-?ovf|\?`), 'i');
-export const BLANK = /^[ \t]*$/;
+/** How an Arduino prints a reading that failed. */
+export const FAILED_WORD = String.raw`-?(?:[Nn][Aa][Nn]|[Ii][Nn][Ff]|[Oo][Vv][Ff])`;
 
-/** A wrong baud rate gives mostly unprintable bytes; a degree sign in a line of text doesn't. */
-export function looksLikeText(bytes: string): boolean {
-  const sample = bytes.slice(0, 64);
-  return sample.replace(/[\t -~]/g, '').length <= sample.length * 0.4;
+/** A number or a failed reading. */
+export const VALUE = String.raw`${NUMBER}|${FAILED_WORD}|\?`;
+
+export interface LineReading {
+  id: string;
+  /** NaN for a failed reading. */
+  value: number;
 }
 
-/** Why a line that is neither a reading nor blank was ignored. */
-export function whyIgnored(text: string): string {
-  if (!looksLikeText(text)) return 'not text';
-  const [id, value, ...more] = text.trim().split(/[ \t]+/);
-  if (value === undefined) return 'needs an id, a space and a number';
-  if (!wireId.safeParse(id).success) return 'an id is 1 to 16 letters, digits or _';
-  if (/^[+-]?\d+,\d+$/.test(value)) return 'needs a decimal point, not a comma';
-  if (more.length > 0 && READING.test(`${id} ${value}`)) return 'more follows the number';
-  return READING.test(text) ? 'the number is too large' : 'the value is not a number';
+/** The value of text that matches `VALUE`. Adding zero turns -0 into 0. */
+export const valueOf = (text: string) => Number(text) + 0;
+
+/** Spaces, tabs and NUL bytes pad. This removes them from the ends, and leaves one space for a run. */
+export const collapseBlanks = (text: string) =>
+  trimBlanks(text).replace(/[ \t\0]{2,}|[\t\0]/g, ' ');
+
+const isBlank = (character?: string) =>
+  character === ' ' || character === '\t' || character === '\0';
+
+export function trimBlanks(text: string): string {
+  let start = 0;
+  let end = text.length;
+  while (isBlank(text[start])) start += 1;
+  while (end > start && isBlank(text[end - 1])) end -= 1;
+  return text.slice(start, end);
+}
+
+export const escapeRegExp = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
+
+/** A wrong baud rate gives mostly control characters and bytes that aren't UTF-8. */
+export function looksLikeText(text: string): boolean {
+  const sample = collapseBlanks(text).slice(0, 64);
+  const unreadable = sample.replace(/[ -~\xa0-\ufffc]/g, '').length;
+  return unreadable <= sample.length * 0.4;
 }

@@ -1,0 +1,71 @@
+import { FAILED_WORD, NUMBER } from './lineSyntax';
+
+const LINES_PER_SHAPE = 48;
+/** For shapes that were seen once, and again for those that recur. */
+const MAX_SHAPES = 64;
+/** A shape whose kept lines all came within this time is a stream of readings, not a message. */
+const STREAM_MS = 60_000;
+
+const VALUES = new RegExp(`${NUMBER}|\\b${FAILED_WORD}(?![a-z])`, 'g');
+
+export interface RecentLine {
+  /** A value on a line of its own comes after its label's line, as in `Temp:\n21`. */
+  text: string;
+  /** Counts up with each line. */
+  serial: number;
+  at: number;
+}
+
+/** Lines that differ only in their numbers and blanks. */
+export class LineShape {
+  /** The newest few, oldest first. */
+  readonly lines: RecentLine[] = [];
+
+  constructor(readonly firstSerial: number) {}
+
+  get streaming(): boolean {
+    const { lines } = this;
+    return lines.length === LINES_PER_SHAPE && lines.at(-1)!.at - lines[0]!.at < STREAM_MS;
+  }
+}
+
+/**
+ * The last lines of each shape, so that a fast reading doesn't push out a slow one. Its size is
+ * bounded, and lines that are seen only once never push out those that recur.
+ */
+export class RecentLines {
+  private readonly seenOnce = new Map<string, LineShape>();
+  private readonly recurring = new Map<string, LineShape>();
+  private serial = 0;
+
+  add(line: string, previous: string, at: number): LineShape {
+    const ownKey = line.replace(VALUES, '0').replace(/[ \t\0]+/g, '');
+    const labelled = ownKey[0] === '0' && /[:=]$/.test(previous);
+    const shape = this.shapeOf(labelled ? `${previous}\n${ownKey}` : ownKey);
+    const text = labelled ? `${previous}\n${line}` : line;
+    if (shape.lines.push({ text, serial: this.serial++, at }) > LINES_PER_SHAPE)
+      shape.lines.shift();
+    return shape;
+  }
+
+  /** In the order in which they first arrived. */
+  shapes(): LineShape[] {
+    const shapes = [...this.seenOnce.values(), ...this.recurring.values()];
+    return shapes.sort((a, b) => a.firstSerial - b.firstSerial);
+  }
+
+  clear(): void {
+    this.seenOnce.clear();
+    this.recurring.clear();
+  }
+
+  private shapeOf(key: string): LineShape {
+    const known = this.recurring.get(key) ?? this.seenOnce.get(key);
+    const shape = known ?? new LineShape(this.serial);
+    const shapes = known ? this.recurring : this.seenOnce;
+    // A map keeps the order of insertion, so its first key is the one that was seen longest ago.
+    if (known && !this.recurring.delete(key)) this.seenOnce.delete(key);
+    if (shapes.set(key, shape).size > MAX_SHAPES) shapes.delete(shapes.keys().next().value!);
+    return shape;
+  }
+}
