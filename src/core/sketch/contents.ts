@@ -1,0 +1,147 @@
+import { type Input, ioOf, type MessageOutput, type ValueField } from '../panel/itemIo';
+import type { Item } from '../panel/itemSchema';
+import type { LinkSettings, Panel } from '../panel/schema';
+import { frameButton } from '../protocol/framing';
+
+export type Heartbeat = NonNullable<LinkSettings['heartbeat']>;
+
+export interface ValueControl {
+  item: Item;
+  fields: ValueField[];
+  returns: boolean;
+}
+
+export interface Button extends Pick<MessageOutput, 'mode' | 'followDevice'> {
+  item: Item;
+  /** The lines of each message. */
+  press: string[];
+  release: string[];
+  /** Those of its lines that no terminator follows. */
+  unterminated: string[];
+}
+
+export interface Reading extends Input {
+  item: Item;
+}
+
+export interface LeftOut {
+  item: Item;
+  reason: string;
+}
+
+/** The items of a panel, sorted by what a sketch has to do for them. */
+export interface Contents {
+  valueControls: ValueControl[];
+  buttons: Button[];
+  readings: Reading[];
+  leftOut: LeftOut[];
+}
+
+/** A new heartbeat takes the first of these that can't be mistaken for a control's message. */
+const HEARTBEAT_MESSAGES = ['hb', ...'~#!@$%^&*?;:=+|<>.,_'];
+const HEARTBEAT_MS = 250;
+
+const splitLines = (text: string) => text.split(/[\r\n]/).filter(Boolean);
+const unterminatedEnd = (text: string) => text.match(/[^\r\n]+$/) ?? [];
+export const linesSentBy = ({ press, release }: Button) => [...press, ...release];
+
+/** Whether `text` can be the beginning of a longer line that `field` sends. */
+function beginsValueLine(text: string, { id, min, max, decimals }: ValueField): boolean {
+  if (`${id} `.startsWith(text)) return true;
+  if (!text.startsWith(`${id} `)) return false;
+  const digits = text.slice(id.length + 1);
+  if (decimals > 0) return /^-?\d*\.?\d*$/.test(digits);
+  const longer = Number(digits) * 10;
+  return digits === '-' || (longer > 0 && longer <= max) || (longer < 0 && longer >= min);
+}
+
+/** A message with no terminator is taken as soon as it is whole, so it mustn't begin another. */
+function longerMessage(text: string, { valueControls, buttons }: Contents): string | undefined {
+  const field = valueControls
+    .flatMap(({ fields }) => fields)
+    .find((candidate) => beginsValueLine(text, candidate));
+  if (field) return `a value for “${field.id}”`;
+  const line = buttons.flatMap(linesSentBy).find((sent) => sent !== text && sent.startsWith(text));
+  return line && `“${line}”`;
+}
+
+function sortItems(panel: Panel): Contents {
+  const contents: Contents = { valueControls: [], buttons: [], readings: [], leftOut: [] };
+  const inPattern = ({ id }: Input) => panel.linePatterns.some((text) => text.includes(`{${id}}`));
+  for (const item of panel.items) {
+    const leaveOut = (reason: string) => contents.leftOut.push({ item, reason });
+    const { sends, listensFor } = ioOf(item);
+
+    const patterned = listensFor.filter(inPattern).map(({ id }) => `“${id}”`);
+    if (patterned.length > 0) leaveOut(`It reads ${patterned.join(', ')} with a line pattern.`);
+    for (const input of listensFor) if (!inPattern(input)) contents.readings.push({ ...input, item });
+
+    if (sends?.kind === 'values') {
+      if (sends.format === null) contents.valueControls.push({ ...sends, item });
+      else leaveOut('It has a message format.');
+    } else if (sends?.hex || `${sends?.press}${sends?.release}`.includes('\0')) {
+      leaveOut('It sends bytes, not text.');
+    } else if (sends) {
+      const press = frameButton(sends.press, panel);
+      const release = frameButton(sends.release, panel);
+      contents.buttons.push({
+        ...sends,
+        item,
+        press: splitLines(press),
+        release: splitLines(release),
+        unterminated: [press, release].flatMap(unterminatedEnd),
+      });
+    }
+  }
+  return contents;
+}
+
+export function contentsOf(panel: Panel): Contents {
+  const all = sortItems(panel);
+  const ambiguous = all.buttons.flatMap(({ item, unterminated }) => {
+    const reasons = unterminated.flatMap((text) => {
+      const longer = longerMessage(text, all);
+      if (!longer) return [];
+      return (
+        `With no terminator, “${text}” looks like the start of ${longer}. ` +
+        'Change the message, or end button messages with the terminator.'
+      );
+    });
+    return reasons.slice(0, 1).map((reason) => ({ item, reason }));
+  });
+  return {
+    ...all,
+    buttons: all.buttons.filter(({ item }) => !ambiguous.some((left) => left.item === item)),
+    leftOut: [...all.leftOut, ...ambiguous],
+  };
+}
+
+export function heartbeatLines(heartbeat: Heartbeat | null) {
+  const text = heartbeat ? heartbeat.message + (heartbeat.terminate ? '\n' : '') : '';
+  return { lines: splitLines(text), unterminated: unterminatedEnd(text) };
+}
+
+/** The panel's own heartbeat, or a new one if it has none that a sketch could recognize. */
+export function usableHeartbeat(panel: Panel, contents: Contents): Heartbeat {
+  const buttonEnds = contents.buttons.flatMap(({ unterminated }) => unterminated);
+  const isClear = (heartbeat: Heartbeat) => {
+    const { lines, unterminated } = heartbeatLines(heartbeat);
+    const ends = [...buttonEnds, ...unterminated];
+    return (
+      lines.length > 0 &&
+      !heartbeat.message.includes('\0') &&
+      !unterminated.some((text) => longerMessage(text, contents)) &&
+      !lines.some((line) => ends.some((end) => line !== end && line.startsWith(end)))
+    );
+  };
+  if (panel.heartbeat && isClear(panel.heartbeat)) return panel.heartbeat;
+
+  const sent = contents.buttons.flatMap(linesSentBy);
+  const everyMs = panel.heartbeat?.everyMs ?? HEARTBEAT_MS;
+  for (let index = 0; ; index += 1) {
+    // Past the list come the letters from À on, of which there are more than a panel has messages.
+    const message = HEARTBEAT_MESSAGES[index] ?? String.fromCharCode(0xc0 + index);
+    const heartbeat = { message, everyMs, terminate: panel.terminateButtons };
+    if (!sent.includes(message) && isClear(heartbeat)) return heartbeat;
+  }
+}
