@@ -3,6 +3,7 @@ import type { Peripheral } from '../FakeSerialLink';
 import { seededRandom } from '../random';
 import { Greenhouse } from './Greenhouse';
 import type { Machine } from './Machine';
+import { Motor } from './Motor';
 import { Vehicle } from './Vehicle';
 
 const STEP_MS = 20;
@@ -15,18 +16,20 @@ const LARGEST_CHUNK = 38;
 export class DemoRover implements Peripheral {
   readonly vehicle = new Vehicle();
   readonly greenhouse = new Greenhouse();
+  readonly motor = new Motor();
   playing: Machine = this.vehicle;
 
   private readonly heardAt = new Map<Machine, number>([
     [this.vehicle, 0],
     [this.greenhouse, 0],
+    [this.motor, 0],
   ]);
   private time = Math.floor(performance.now());
   private readonly random = seededRandom(4);
 
   receive(text: string): void {
     this.catchUp();
-    for (const [, id = '', value = 0] of text.matchAll(/^(\w+)(?: (-?\d+))?$/gm)) {
+    for (const [, id = '', value = 0] of text.matchAll(/^(\w+)(?: (-?\d+(?:\.\d+)?))?$/gm)) {
       for (const machine of this.heardAt.keys()) {
         if (!machine.obey(id, Number(value))) continue;
         this.playing = machine;

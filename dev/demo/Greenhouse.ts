@@ -4,7 +4,7 @@ import { type Machine, settle } from './Machine';
 
 const TOO_DRY_PERCENT = 30;
 
-/** Plays examples/greenhouse, with weather and soil that change in seconds in place of hours. */
+/** Simulates examples/greenhouse, with weather and soil that change in seconds in place of hours. */
 export class Greenhouse implements Machine {
   readonly silenceMs = 1500;
   readonly reportMs = 250;
@@ -50,6 +50,7 @@ export class Greenhouse implements Machine {
       light: (this.light + this.noise(1.5)).toFixed(0),
       soil: this.soil.toFixed(0),
       dry: this.soil < TOO_DRY_PERCENT ? '1' : '0',
+      fan: this.fan.toFixed(1),
     };
   }
 }

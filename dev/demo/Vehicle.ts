@@ -19,7 +19,7 @@ const LETTERS = new Map<string, [number, number]>([
   ['S', [0, 0]],
 ]);
 
-/** Plays examples/rover and examples/one_letter_car. */
+/** Simulates examples/rover and examples/one_letter_car. */
 export class Vehicle implements Machine {
   readonly silenceMs = 700;
   readonly reportMs = 100;
@@ -92,6 +92,7 @@ export class Vehicle implements Machine {
       battery: (this.restingVolts - this.sagVolts + this.noise(0.012)).toFixed(2),
       range: (this.rangeCm + this.noise(0.6)).toFixed(0),
       obstacle: this.obstacle ? '1' : '0',
+      lights: this.lights.toFixed(1),
     };
   }
 

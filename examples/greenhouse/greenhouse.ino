@@ -4,7 +4,7 @@
 // Unplug those two wires while you upload, because USB uses the same pins.
 //
 // Listens for   fan 0..100, pump 0|1, hello
-// Reports       inside and outside (degrees C), light (%), soil (%), dry 0|1
+// Reports       inside and outside (degrees C), light (%), soil (%), dry 0|1, fan
 
 // Switch each motor with a logic-level MOSFET, and put a diode across it.
 const byte FAN_PIN = 5;
@@ -25,40 +25,46 @@ const int TOO_DRY_PERCENT = 30;
 const unsigned long SILENCE_MS = 1500;
 const unsigned long REPORT_MS = 250;
 
+float fan = 0;
 unsigned long lastHeardAt = 0;
 unsigned long lastReportAt = 0;
+
+void setFan(float percent) {
+  fan = percent;
+  analogWrite(FAN_PIN, percent * 255 / 100);
+}
 
 // ---- Listening ----
 
 // To add a control of your own, add a line here.
-void obey(const char *id, long value) {
-  if (strcmp(id, "fan") == 0) analogWrite(FAN_PIN, constrain(value, 0, 100) * 255 / 100);
+void obey(const char *id, float value) {
+  if (strcmp(id, "fan") == 0) setFan(constrain(value, 0, 100));
   else if (strcmp(id, "pump") == 0) digitalWrite(PUMP_PIN, value != 0);
-  else if (strcmp(id, "hello") != 0) return;  // noise on the wire is no sign of the phone
+  else if (strcmp(id, "hello") != 0) return;  // An unknown line is no sign of the phone.
   lastHeardAt = millis();
 }
 
-// Splits a line such as "fan 40" into its id and its whole number.
+// Splits a line such as "fan 37.5" into its id and its number.
 void takeLine(char *line) {
-  long value = 0;
+  float value = 0;
   char *space = strchr(line, ' ');
   if (space) {
-    char *rest;
+    char *end;
     *space = '\0';
-    value = strtol(space + 1, &rest, 10);
-    if (*rest != '\0') return;  // a damaged line is ignored, never guessed at
+    value = strtod(space + 1, &end);
+    if (end == space + 1 || *end != '\0' || !isfinite(value)) return;  // The line is damaged.
   }
   obey(line, value);
 }
 
-// Takes the bytes that have arrived, and never waits for more.
+// Takes the bytes that have arrived, never waits for more, and notices silence.
 void listen() {
   static char line[32];
   static byte length = 0;
   while (Serial.available()) {
     char next = Serial.read();
     if (next == '\n' || next == '\r') {
-      if (length < sizeof line) {  // otherwise it was too long
+      if (length < sizeof line) {  // A longer line is ignored.
         line[length] = '\0';
         takeLine(line);
       }
@@ -67,14 +73,17 @@ void listen() {
       line[length++] = next;
     }
   }
+  if (millis() - lastHeardAt > SILENCE_MS) digitalWrite(PUMP_PIN, LOW);
 }
 
 // ---- Reporting ----
 
-// Printing to a full buffer would wait, and a stop would wait with it, so such a line is skipped.
+// Printing to a full buffer would make a stop wait, so the sketch listens until there is room.
 void report(const char *id, float value, byte decimals) {
-  String line = String(id) + ' ' + String(value, decimals);
-  if (Serial.availableForWrite() >= (int)line.length() + 2) Serial.println(line);
+  while (Serial.availableForWrite() < 32) listen();
+  Serial.print(id);
+  Serial.print(' ');
+  Serial.println(value, decimals);
 }
 
 float readVolts(byte pin) { return analogRead(pin) * 5.0 / 1024; }
@@ -92,6 +101,7 @@ void reportReadings() {
   report("light", readVolts(LIGHT_PIN) / 5 * 100, 0);
   report("soil", soil, 0);
   report("dry", soil < TOO_DRY_PERCENT, 0);
+  report("fan", fan, 1);  // The slider follows this, so it is right after a reset too.
 }
 
 void setup() {
@@ -103,7 +113,6 @@ void setup() {
 // Keep delay() out of here: while the sketch waits, it can't hear a stop.
 void loop() {
   listen();
-  if (millis() - lastHeardAt > SILENCE_MS) digitalWrite(PUMP_PIN, LOW);
   if (millis() - lastReportAt >= REPORT_MS) {
     lastReportAt = millis();
     reportReadings();

@@ -47,7 +47,7 @@ void obey(char letter) {
     case 'L': drive(-TURN_POWER, TURN_POWER); break;
     case 'R': drive(TURN_POWER, -TURN_POWER); break;
     case 'S': drive(0, 0); break;
-    default: return;  // noise on the wire is no sign of the phone
+    default: return;  // An unknown letter is no sign of the phone.
   }
   lastHeardAt = millis();
 }

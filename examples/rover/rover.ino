@@ -4,7 +4,7 @@
 // Unplug those two wires while you upload, because USB uses the same pins.
 //
 // Listens for   x -100..100, y -100..100, lights 0..100, horn 0|1, ping
-// Reports       left and right (rpm), battery (V), range (cm), obstacle 0|1
+// Reports       left and right (rpm), battery (V), range (cm), obstacle 0|1, lights
 
 struct Motor {
   byte speedPin, forwardPin, backwardPin;
@@ -30,6 +30,7 @@ const unsigned long REPORT_MS = 100;
 
 int steering = 0;
 int throttle = 0;
+float lights = 0;
 unsigned long lastHeardAt = 0;
 unsigned long lastReportAt = 0;
 
@@ -59,39 +60,44 @@ void drive(int newSteering, int newThrottle) {
   runMotor(RIGHT_MOTOR, rightWheel, throttle - steering);
 }
 
+void setLights(float percent) {
+  lights = percent;
+  analogWrite(LIGHTS_PIN, percent * 255 / 100);
+}
+
 // ---- Listening ----
 
 // To add a control of your own, add a line here.
-void obey(const char *id, long value) {
+void obey(const char *id, float value) {
   if (strcmp(id, "x") == 0) drive(constrain(value, -100, 100), throttle);
   else if (strcmp(id, "y") == 0) drive(steering, constrain(value, -100, 100));
-  else if (strcmp(id, "lights") == 0) analogWrite(LIGHTS_PIN, constrain(value, 0, 100) * 255 / 100);
+  else if (strcmp(id, "lights") == 0) setLights(constrain(value, 0, 100));
   else if (strcmp(id, "horn") == 0) digitalWrite(HORN_PIN, value != 0);
-  else if (strcmp(id, "ping") != 0) return;  // noise on the wire is no sign of the phone
+  else if (strcmp(id, "ping") != 0) return;  // An unknown line is no sign of the phone.
   lastHeardAt = millis();
 }
 
-// Splits a line such as "x -40" into its id and its whole number.
+// Splits a line such as "x -40" into its id and its number.
 void takeLine(char *line) {
-  long value = 0;
+  float value = 0;
   char *space = strchr(line, ' ');
   if (space) {
-    char *rest;
+    char *end;
     *space = '\0';
-    value = strtol(space + 1, &rest, 10);
-    if (*rest != '\0') return;  // a damaged line is ignored, never guessed at
+    value = strtod(space + 1, &end);
+    if (end == space + 1 || *end != '\0' || !isfinite(value)) return;  // The line is damaged.
   }
   obey(line, value);
 }
 
-// Takes the bytes that have arrived, and never waits for more.
+// Takes the bytes that have arrived, never waits for more, and notices silence.
 void listen() {
   static char line[32];
   static byte length = 0;
   while (Serial.available()) {
     char next = Serial.read();
     if (next == '\n' || next == '\r') {
-      if (length < sizeof line) {  // otherwise it was too long
+      if (length < sizeof line) {  // A longer line is ignored.
         line[length] = '\0';
         takeLine(line);
       }
@@ -100,14 +106,20 @@ void listen() {
       line[length++] = next;
     }
   }
+  if (millis() - lastHeardAt > SILENCE_MS) {
+    drive(0, 0);
+    digitalWrite(HORN_PIN, LOW);
+  }
 }
 
 // ---- Reporting ----
 
-// Printing to a full buffer would wait, and a stop would wait with it, so such a line is skipped.
+// Printing to a full buffer would make a stop wait, so the sketch listens until there is room.
 void report(const char *id, float value, byte decimals) {
-  String line = String(id) + ' ' + String(value, decimals);
-  if (Serial.availableForWrite() >= (int)line.length() + 2) Serial.println(line);
+  while (Serial.availableForWrite() < 32) listen();
+  Serial.print(id);
+  Serial.print(' ');
+  Serial.println(value, decimals);
 }
 
 void countLeftSlot() { leftWheel.slots++; }
@@ -134,6 +146,7 @@ void reportReadings() {
   report("battery", readVolts(BATTERY_PIN) * 2, 2);
   report("range", range, 0);
   report("obstacle", range < OBSTACLE_CM, 0);
+  report("lights", lights, 1);  // The slider follows this, so it is right after a reset too.
 }
 
 void setUpMotor(const Motor &motor) {
@@ -157,10 +170,6 @@ void setup() {
 // Keep delay() out of here: while the sketch waits, it can't hear a stop.
 void loop() {
   listen();
-  if (millis() - lastHeardAt > SILENCE_MS) {
-    drive(0, 0);
-    digitalWrite(HORN_PIN, LOW);
-  }
   if (millis() - lastReportAt >= REPORT_MS) {
     lastReportAt = millis();
     reportReadings();

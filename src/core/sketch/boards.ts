@@ -37,7 +37,7 @@ const moduleWires = (rx: number, tx: number): Board['wires'] => [
 ];
 
 const dividerNote = (tx: number) =>
-  `RXD takes 3.3 V, so put a 1k resistor between pin ${tx} and RXD, and 2k between RXD and GND.`;
+  `RXD takes 3.3 V, so put a 1k resistor from pin ${tx} to RXD, and 2k from RXD to GND.`;
 
 const uno: Board = {
   title: 'Uno or Nano',

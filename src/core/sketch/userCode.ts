@@ -87,8 +87,9 @@ const buttonsWithoutHandler = ({ buttons, handlers }: SketchModel): Code =>
 function setUp(plan: SketchPlan): Code {
   const { board, handlers, switchStates } = plan;
   const startCalls = handlers.flatMap((handler) => {
-    if (handler.kind === 'values') return callWithValues(handler);
-    return handler.kind === 'state' ? `${handler.name}(false);` : [];
+    if (handler.kind === 'state') return `${handler.name}(false);`;
+    // A value that only buttons send has no start value.
+    return handler.kind === 'values' && handler.labels.length > 0 ? callWithValues(handler) : [];
   });
   return block('void setup()', [
     board.begin(plan.name, plan.baudRate),
@@ -101,7 +102,7 @@ function setUp(plan: SketchPlan): Code {
 
 export function userCode(plan: SketchPlan): string {
   const { variables, switchStates, reports, rest, silenceMs, board } = plan;
-  const onSilence = silenceMs === null ? '' : ', and when the phone goes silent';
+  const onSilence = silenceMs === null ? '' : `, and when the phone is silent for ${silenceMs} ms`;
   return paragraphs(
     [
       '// ---- Your part. To try an example line, remove the // in front of it. ----',
