@@ -73,14 +73,14 @@ function sortItems(panel: Panel): Contents {
     const { sends, listensFor } = ioOf(item);
 
     const patterned = listensFor.filter(inPattern).map(({ id }) => `“${id}”`);
-    if (patterned.length > 0) leaveOut(`It reads ${patterned.join(', ')} with a line pattern.`);
+    if (patterned.length > 0) leaveOut(`A line pattern reads ${patterned.join(', ')} from a sketch that exists already.`);
     for (const input of listensFor) if (!inPattern(input)) contents.readings.push({ ...input, item });
 
     if (sends?.kind === 'values') {
       if (sends.format === null) contents.valueControls.push({ ...sends, item });
-      else leaveOut('It has a message format.');
+      else leaveOut('A message format is for a sketch that exists already.');
     } else if (sends?.hex || `${sends?.press}${sends?.release}`.includes('\0')) {
-      leaveOut('It sends bytes, not text.');
+      leaveOut('Raw bytes are for a sketch that exists already.');
     } else if (sends) {
       const press = frameButton(sends.press, panel);
       const release = frameButton(sends.release, panel);

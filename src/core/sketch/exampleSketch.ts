@@ -16,7 +16,7 @@ export interface ExampleSketch {
 function trafficOf(item: Item): unknown[] {
   const { sends, listensFor } = ioOf(item);
   if (sends?.kind === 'values') {
-    return sends.fields.map(({ id, min, max }) => [id, min, max, sends.format]);
+    return sends.fields.map(({ id, min, max }) => [id, min, max, sends.returns, sends.format]);
   }
   if (sends) return [[sends.press, sends.release, sends.hex, sends.repeatMs]];
   return listensFor.map(({ id }) => id);

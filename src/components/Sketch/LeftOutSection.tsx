@@ -1,0 +1,28 @@
+import { groups } from 'd3-array';
+import { StyleSheet, Text } from 'react-native';
+
+import { space } from '../../constants/layout';
+import { typography } from '../../constants/typography';
+import type { LeftOut } from '../../core/sketch/contents';
+import { Section } from '../form';
+import { Row } from '../form/Row';
+import { definitionOf } from '../items/registry';
+
+const nameOf = ({ item }: LeftOut) =>
+  item.label.replace(/\s+/g, ' ').trim() || definitionOf(item.type).title;
+
+export function LeftOutSection({ leftOut }: { leftOut: LeftOut[] }) {
+  return (
+    <Section icon="playlist-remove" title="Left out">
+      {groups(leftOut, ({ reason }) => reason).map(([reason, items]) => (
+        <Row key={reason} label={items.map(nameOf).join(', ')} hint={reason} />
+      ))}
+      <Text style={styles.note}>
+        This sketch can mistake what these items send for other messages. Change them or delete
+        them before you use it.
+      </Text>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ note: { ...typography.hint, paddingVertical: space.md } });
