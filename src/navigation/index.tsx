@@ -8,6 +8,7 @@ import { EditorScreen } from '../screens/EditorScreen';
 import { ListScreen } from '../screens/ListScreen';
 import { PlotScreen } from '../screens/PlotScreen';
 import { RunScreen } from '../screens/RunScreen';
+import { SketchScreen } from '../screens/SketchScreen';
 import type { Routes } from './routes';
 import { ScreenGuard } from './ScreenGuard';
 
@@ -32,6 +33,7 @@ export function Navigation() {
         />
         <Stack.Screen name="DevicePicker" component={DevicePickerScreen} />
         <Stack.Screen name="Plot" component={PlotScreen} options={NO_SWIPE} />
+        <Stack.Screen name="Sketch" component={SketchScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -6,6 +6,7 @@ export type Routes = {
   Run: { panelId: string };
   Editor: { panelId: string };
   DevicePicker: { panelId: string };
+  Sketch: { panelId: string };
   Plot: { panelId: string; itemId: string };
 };
 

@@ -18,8 +18,8 @@ export function LeftOutSection({ leftOut }: { leftOut: LeftOut[] }) {
         <Row key={reason} label={items.map(nameOf).join(', ')} hint={reason} />
       ))}
       <Text style={styles.note}>
-        This sketch can mistake what these items send for other messages. Change them or delete
-        them before you use it.
+        This sketch can mistake what these items send for other messages. Change them or delete them
+        before you use it.
       </Text>
     </Section>
   );

@@ -20,7 +20,8 @@ function SafetyRow(state: SketchState) {
   const { example, generated, stopOnSilence } = state;
   if (example) return <Row label="It stops when the phone goes silent" hint={example.onSilence} />;
   if (!generated.canRest) {
-    const hint = 'No control in this sketch returns when you let go, so a lost link changes nothing.';
+    const hint =
+      'No control in this sketch returns when you let go, so a lost link changes nothing.';
     return <Row label="Everything keeps its last value" hint={hint + heartbeatNote(state)} />;
   }
   const hint =

@@ -48,7 +48,9 @@ export function Sketch({ panel, onBack }: Props) {
             <ScrollView contentContainerStyle={styles.content}>{options}</ScrollView>
           </View>
           <View style={styles.source}>
-            <ScrollView contentContainerStyle={[styles.content, styles.beside]}>{source}</ScrollView>
+            <ScrollView contentContainerStyle={[styles.content, styles.beside]}>
+              {source}
+            </ScrollView>
           </View>
         </View>
       ) : (

@@ -7,6 +7,7 @@ import {
   wireValue,
 } from '../protocol/values';
 import type { Item, ItemType, PropsOf } from './itemSchema';
+import { linesOf } from './plotLines';
 
 /** One number that a control sends. Values are text, exactly as they are written to the link. */
 export interface ValueField extends Range {
@@ -52,6 +53,10 @@ export interface Input {
   /** A reading that suits the item, for previews. */
   example: string;
   plotted: boolean;
+  /** The readings that the item can show, if it has fixed bounds. */
+  range?: Range;
+  /** The item is on from this reading up. */
+  threshold?: number;
 }
 
 export interface ItemIo {
@@ -61,10 +66,17 @@ export interface ItemIo {
 
 const control = (sends: ValueOutput | MessageOutput): ItemIo => ({ sends, listensFor: [] });
 
-const indicator = (ids: string[], example: string, plotted = false): ItemIo => ({
+const indicator = (inputs: Omit<Input, 'plotted'>[], plotted = false): ItemIo => ({
   sends: null,
-  listensFor: ids.map((id) => ({ id, example, plotted })),
+  listensFor: inputs.map((input) => ({ ...input, plotted })),
 });
+
+const plotInputs = (props: PropsOf<'plot'>) =>
+  linesOf(props).map(({ id, axis }) => {
+    const [min, max] =
+      axis === 'left' ? [props.yMin, props.yMax] : [props.rightMin, props.rightMax];
+    return { id, example: '253', range: min === null || max === null ? undefined : { min, max } };
+  });
 
 function axisFields(props: Range & { sendIdX: string; sendIdY: string }): ValueField[] {
   const { min, max } = props;
@@ -136,10 +148,14 @@ const ITEM_IO: { [Type in ItemType]: (props: PropsOf<Type>) => ItemIo } = {
       repeatMs: null,
       followDevice: false,
     }),
-  led: ({ listenId, threshold }) => indicator([listenId], plainDecimal(threshold)),
-  level: (props) => indicator([props.listenId], axisValue(props, valueAt(props, 0.7))),
-  plot: ({ listenIds }) => indicator(listenIds, '253', true),
-  label: ({ listenId }) => indicator(listenId === null ? [] : [listenId], '42'),
+  led: ({ listenId, threshold }) =>
+    indicator([{ id: listenId, example: plainDecimal(threshold), threshold }]),
+  level: ({ listenId, min, max }) => {
+    const range = { min, max };
+    return indicator([{ id: listenId, example: axisValue(range, valueAt(range, 0.7)), range }]);
+  },
+  plot: (props) => indicator(plotInputs(props), true),
+  label: ({ listenId }) => indicator(listenId === null ? [] : [{ id: listenId, example: '42' }]),
 };
 
 export const ioOf = <Type extends ItemType>(item: { type: Type; props: PropsOf<Type> }): ItemIo =>

@@ -2,6 +2,7 @@ import { type Input, ioOf, type MessageOutput, type ValueField } from '../panel/
 import type { Item } from '../panel/itemSchema';
 import type { LinkSettings, Panel } from '../panel/schema';
 import { frameButton } from '../protocol/framing';
+import { patternIdsOf } from '../protocol/linePattern';
 
 export type Heartbeat = NonNullable<LinkSettings['heartbeat']>;
 
@@ -67,14 +68,17 @@ function longerMessage(text: string, { valueControls, buttons }: Contents): stri
 
 function sortItems(panel: Panel): Contents {
   const contents: Contents = { valueControls: [], buttons: [], readings: [], leftOut: [] };
-  const inPattern = ({ id }: Input) => panel.linePatterns.some((text) => text.includes(`{${id}}`));
+  const patternIds = new Set(panel.linePatterns.flatMap(patternIdsOf));
+  const inPattern = ({ id }: Input) => patternIds.has(id);
   for (const item of panel.items) {
     const leaveOut = (reason: string) => contents.leftOut.push({ item, reason });
     const { sends, listensFor } = ioOf(item);
 
     const patterned = listensFor.filter(inPattern).map(({ id }) => `“${id}”`);
-    if (patterned.length > 0) leaveOut(`A line pattern reads ${patterned.join(', ')} from a sketch that exists already.`);
-    for (const input of listensFor) if (!inPattern(input)) contents.readings.push({ ...input, item });
+    if (patterned.length > 0)
+      leaveOut(`A line pattern reads ${patterned.join(', ')} from a sketch that exists already.`);
+    for (const input of listensFor)
+      if (!inPattern(input)) contents.readings.push({ ...input, item });
 
     if (sends?.kind === 'values') {
       if (sends.format === null) contents.valueControls.push({ ...sends, item });

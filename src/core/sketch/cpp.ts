@@ -1,5 +1,7 @@
 // Puts a user's text into C++ so that it stays text.
 
+import { toBytes } from '../protocol/utf8';
+
 const INVISIBLE = /[\p{C}\p{Zl}\p{Zp}]/gu;
 const MAX_NAME_LENGTH = 24;
 const MAX_QUOTE_LENGTH = 40;
@@ -8,13 +10,11 @@ const MAX_LINE_LENGTH = 100;
 /** A direction pad is often labelled with arrows alone. */
 const ARROWS = { Up: /[▲△↑⬆]/g, Down: /[▼▽↓⬇]/g, Left: /[◀◄◁←⬅]/g, Right: /[▶►▷→➡]/g };
 
-export const utf8Bytes = (text: string) => [...new TextEncoder().encode(text)];
-
 /** A string literal that holds exactly the UTF-8 bytes of `text`. */
 export function stringLiteral(text: string): string {
   const octal = (character: string) =>
-    utf8Bytes(character)
-      .map((byte) => `\\${byte.toString(8).padStart(3, '0')}`)
+    [...toBytes(character)]
+      .map((byte) => `\\${byte.charCodeAt(0).toString(8).padStart(3, '0')}`)
       .join('');
   const escaped = text
     .replace(/["\\]/g, '\\$&')
@@ -83,8 +83,9 @@ export const block = (head: string, body: Code, comment?: string): Code => [
 
 /** An `if` and its statements, on one line if they fit. */
 export function conditional(head: string, statements: string[]): Code {
-  const joined = statements.join(' ');
-  const line = `${head} ${statements.length === 1 ? joined : `{ ${joined} }`.replace('{  }', '{}')}`;
+  const line = [head, ...(statements.length === 1 ? statements : ['{', ...statements, '}'])].join(
+    ' ',
+  );
   return line.length <= MAX_LINE_LENGTH - 2 ? line : block(head, statements);
 }
 

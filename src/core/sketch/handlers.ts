@@ -2,7 +2,7 @@ import { group } from 'd3-array';
 
 import type { Button, Contents } from './contents';
 import { pascalCase } from './cpp';
-import { parseValueLine, sharedLines, type Variable } from './variables';
+import { oneLineMessages, parseValueLine, sharedLines, type Variable } from './variables';
 
 /** A function that the user fills in. */
 interface Named {
@@ -46,9 +46,8 @@ export function handlersOf(
   });
   const controlIds = new Set(valueControls.flatMap(({ fields }) => fields.map(({ id }) => id)));
   const shared = sharedLines(buttons);
-  const wholeMessages = new Set(
-    buttons.flatMap(({ press, release }) => [press, release].filter(({ length }) => length === 1)).flat(),
-  );
+  const sharedIds = new Set(shared.flatMap((line) => parseValueLine(line)?.id ?? []));
+  const wholeMessages = oneLineMessages(buttons);
 
   /** The last line that tells `message` from `other`, and from what any other control sends. */
   const ownLine = (message: string[], other: string[]) =>
@@ -83,7 +82,7 @@ export function handlersOf(
         ids.split(' '),
       ),
     ),
-    ...[...variables.keys()].filter((id) => !controlIds.has(id)).map((id) => forValues([], [id])),
+    ...[...sharedIds].filter((id) => !controlIds.has(id)).map((id) => forValues([], [id])),
     ...shared
       .filter((line) => !parseValueLine(line))
       .map((line): Handler => ({ kind: 'event', ...named([], line), button: null, line })),

@@ -1,4 +1,4 @@
-import { utf8Bytes } from './cpp';
+import { toBytes } from '../protocol/utf8';
 import type { SketchPlan } from './plan';
 import { lineBufferBytes } from './readerCode';
 
@@ -15,7 +15,7 @@ export function estimateMemory(plan: SketchPlan, source: string) {
   const calls = (code.match(/\w\(| = /g) ?? []).length - texts.length;
   const variables = plan.variables.size * 4 + plan.switchStates.length * 2;
   return {
-    flash: CORE_FLASH + calls * FLASH_PER_CALL + utf8Bytes(texts.join('')).length - texts.length * 4,
+    flash: CORE_FLASH + calls * FLASH_PER_CALL + toBytes(texts.join('')).length - texts.length * 4,
     ram: CORE_RAM + STACK_RAM + lineBufferBytes(plan) + variables,
   };
 }

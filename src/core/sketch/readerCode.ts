@@ -1,8 +1,9 @@
 // The second half of a sketch: the code that talks to the phone.
 
 import { plainDecimal } from '../numbers';
+import { toBytes } from '../protocol/utf8';
 import { heartbeatLines, linesSentBy } from './contents';
-import { block, type Code, conditional, paragraphs, utf8Bytes, withComment } from './cpp';
+import { block, type Code, conditional, paragraphs, withComment } from './cpp';
 import type { SketchPlan } from './plan';
 import { type Report, reportIntervalMs } from './reports';
 import { setVariable, statementsFor } from './statements';
@@ -31,7 +32,7 @@ function knownLines({ buttons, heartbeat }: SketchPlan) {
 
 /** With room for the end mark, and for one more byte that shows a line to be too long. */
 export const lineBufferBytes = (plan: SketchPlan) =>
-  Math.max(VALUE_LINE_BYTES, ...knownLines(plan).lines.map((line) => utf8Bytes(line).length)) + 2;
+  Math.max(VALUE_LINE_BYTES, ...knownLines(plan).lines.map((line) => toBytes(line).length)) + 2;
 
 const gotValue = ({ board: { text } }: SketchPlan) =>
   block(`bool gotValue(${text.type}id, float low, float high)`, [
@@ -54,7 +55,9 @@ function obey(plan: SketchPlan, lines: string[]): Code {
     }),
   ];
   return block('void obey()', [
-    branches.map(({ test, then }, index) => conditional(`${index ? 'else ' : ''}if (${test})`, then)),
+    branches.map(({ test, then }, index) =>
+      conditional(`${index ? 'else ' : ''}if (${test})`, then),
+    ),
     plan.silenceMs !== null && [
       withComment('else return;', 'An unknown or damaged line is no sign of the phone.'),
       'lastHeardAt = millis();',
@@ -118,7 +121,8 @@ export function readerCode(plan: SketchPlan): string {
       `unsigned long ${clocks.filter(Boolean).join(', ')};`,
     ],
     [
-      lines.length > 0 && `bool got(${type}message) { return strcmp_P(line, ${cast}message) == 0; }`,
+      lines.length > 0 &&
+        `bool got(${type}message) { return strcmp_P(line, ${cast}message) == 0; }`,
       variables.size > 0 && gotValue(plan),
     ],
     unterminated.length > 0 &&

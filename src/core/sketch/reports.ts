@@ -2,10 +2,10 @@ import { group } from 'd3-array';
 
 import { decimalsOf, plainDecimal, spanOf } from '../numbers';
 import { axisDecimals } from '../protocol/values';
+import { toBytes } from '../protocol/utf8';
 import type { Reading } from './contents';
-import { quoteInComment, utf8Bytes, withComment } from './cpp';
+import { quoteInComment, withComment } from './cpp';
 import type { SketchModel } from './model';
-import { topicOf } from './variables';
 
 /** One line that the sketch prints in each round. */
 export interface Report {
@@ -50,10 +50,9 @@ function scaledPin({ range, threshold }: Reading, pin: string, analogMax: number
 export function reportsOf({ readings, variables, switchStates, board }: SketchModel): Report[] {
   const { literal } = board.text;
   const listeners = group(readings, ({ id }) => id);
-  const switchTopics = switchStates.flatMap(({ topics }) => topics);
 
   const sensors = [...listeners]
-    .filter(([id]) => !variables.has(id) && !switchTopics.includes(topicOf(`${id} 0`)))
+    .filter(([id]) => !variables.has(id))
     .flatMap(([, items]) => items.find(({ range }) => range) ?? items.slice(0, 1))
     .map((reading, index): Report => {
       const pin = board.pins.analog[index % board.pins.analog.length] ?? '';
@@ -72,19 +71,17 @@ export function reportsOf({ readings, variables, switchStates, board }: SketchMo
       return { printer, statement: call, text: id };
     });
 
-  const switches = switchStates.map(
-    ({ name, start }): Report => ({
-      printer: 'reportMessage',
-      statement: `reportMessage(${name});`,
-      text: start,
-    }),
-  );
+  const switches = switchStates.map(({ name, start }): Report => ({
+    printer: 'reportMessage',
+    statement: `reportMessage(${name});`,
+    text: start,
+  }));
   return [...sensors, ...values, ...switches];
 }
 
 /** The time from one round of reports to the next, in steps of 50 ms. */
 export function reportIntervalMs(reports: Report[], baudRate: number): number {
-  const bytes = reports.reduce((sum, { text }) => sum + utf8Bytes(text).length + NUMBER_BYTES, 0);
+  const bytes = reports.reduce((sum, { text }) => sum + toBytes(text).length + NUMBER_BYTES, 0);
   const bytesPerMs = (baudRate / 10_000) * LINE_SHARE;
   return Math.max(SHORTEST_ROUND_MS, Math.ceil(bytes / bytesPerMs / 50) * 50);
 }

@@ -73,7 +73,8 @@ function releaseStatements(model: SketchModel, button: Button, line: string): Co
     line,
   );
   const start = Number(variable.start);
-  const set = setVariable(model, variable, plainDecimal(value));
+  const others = offCalls(handlers, line).filter((call) => !own.includes(call));
+  const set = [...setVariable(model, variable, plainDecimal(value)), ...others];
   const pressed = button.press
     .map((sent) => assignmentIn(model, sent))
     .filter((sent) => sent?.variable === variable)

@@ -1,6 +1,7 @@
+import { toBytes } from '../protocol/utf8';
 import { MAX_REPORT_BYTES } from './boards';
 import { type Button, linesSentBy } from './contents';
-import { pascalCase, utf8Bytes } from './cpp';
+import { pascalCase } from './cpp';
 import { parseValueLine, topicOf, type Variable, variableName } from './variables';
 
 /** A C++ variable that holds the last line that set a switch. The sketch reports that line. */
@@ -10,7 +11,7 @@ export interface SwitchState {
   topics: string[];
 }
 
-export const fitsReport = (line: string) => utf8Bytes(line).length + 2 <= MAX_REPORT_BYTES;
+export const fitsReport = (line: string) => toBytes(line).length + 2 <= MAX_REPORT_BYTES;
 
 /** Switches such as `mode 1`/`mode 0` and `mode 2`/`mode 0` set each other, and share one state. */
 export function switchStatesOf(

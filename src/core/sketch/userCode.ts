@@ -40,9 +40,7 @@ function valueFunction(handler: ValueHandler, nextPin: () => number | undefined)
     ...variable,
     name: names[index] ?? '',
   }));
-  const ranges = parameters.map(
-    (it) => rangeOf(it) + (it.returns ? `, at rest ${it.start}` : ''),
-  );
+  const ranges = parameters.map((it) => rangeOf(it) + (it.returns ? `, at rest ${it.start}` : ''));
   return block(
     `void ${handler.name}(${parameters.map(({ type, name }) => `${type} ${name}`).join(', ')})`,
     parameters.slice(-1).map((it) => `// analogWrite(${nextPin()}, ${dutyOf(it, it.name)});`),

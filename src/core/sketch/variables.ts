@@ -1,6 +1,6 @@
 import { group } from 'd3-array';
 
-import { decimalsOf, type Range } from '../numbers';
+import { decimalsOf, plainDecimal, type Range } from '../numbers';
 import { WIRE_ID_PATTERN } from '../panel/fields';
 import { type Button, type Contents, linesSentBy } from './contents';
 import { pascalCase } from './cpp';
@@ -37,13 +37,17 @@ export function topicOf(line: string): string {
   return id === undefined ? line : `${id}\n`;
 }
 
+export function oneLineMessages(buttons: Button[]): Set<string> {
+  const messages = buttons.flatMap(({ press, release }) => [press, release]);
+  return new Set(messages.filter((lines) => lines.length === 1).flat());
+}
+
 /**
  * The lines of longer messages whose topic several buttons use, as an arm's poses all use `elbow`.
  * Such a line can't say which button sent it, so it is a command of its own.
  */
 export function sharedLines(buttons: Button[]): string[] {
-  const messages = buttons.flatMap(({ press, release }) => [press, release]);
-  const whole = new Set(messages.filter((lines) => lines.length === 1).flat());
+  const whole = oneLineMessages(buttons);
   const parts = buttons.flatMap((button) =>
     linesSentBy(button).flatMap((line) => (whole.has(line) ? [] : { button, line })),
   );
@@ -65,8 +69,9 @@ export function variableName(title: string, suffix: string): string {
   return name.replace(/^[A-Z]+(?![a-z])|^[A-Z]/, (capitals) => capitals.toLowerCase());
 }
 
+/** A variable for each id that a control steers, that buttons share, or that is both sent and shown. */
 export function variablesOf(
-  { valueControls, buttons }: Contents,
+  { valueControls, buttons, readings }: Contents,
   unique: (name: string) => string,
 ): Map<string, Variable> {
   const fields = valueControls.flatMap(({ item, fields: own, returns }) =>
@@ -79,7 +84,9 @@ export function variablesOf(
   const fieldsById = group(fields, ({ id }) => id);
   const valuesIn = (lines: string[]) => lines.flatMap((line) => parseValueLine(line) ?? []);
   const buttonValues = group(valuesIn(buttons.flatMap(linesSentBy)), ({ id }) => id);
-  const ids = new Set([...fields, ...valuesIn(sharedLines(buttons))].map(({ id }) => id));
+  const released = valuesIn(buttons.flatMap(({ release }) => release));
+  const shown = readings.filter(({ id }) => buttonValues.has(id));
+  const ids = new Set([...fields, ...valuesIn(sharedLines(buttons)), ...shown].map(({ id }) => id));
 
   const variableFor = (id: string): Variable => {
     const senders = fieldsById.get(id) ?? [];
@@ -93,7 +100,9 @@ export function variablesOf(
       min: Math.min(...bounds),
       max: Math.max(...bounds),
       ...numberType(Math.max(...bounds.map(Math.abs)), Math.max(...decimals)),
-      start: (returning ?? senders[0])?.start ?? '0',
+      start:
+        (returning ?? senders[0])?.start ??
+        plainDecimal(released.find((sent) => sent.id === id)?.value ?? 0),
       returns: returning !== undefined,
       staysPut: senders.some(({ returns }) => !returns),
     };
