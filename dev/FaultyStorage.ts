@@ -6,9 +6,9 @@ const FAULTS = {
   full: 'database or disk is full (code 13 SQLITE_FULL)',
 };
 
-/** A real store behind a switch that makes its writes fail. */
+/** A real store behind a switch that makes its writes fail, or never end. */
 export class FaultyStorage implements KeyValueStore {
-  writeMode: 'ok' | keyof typeof FAULTS = 'ok';
+  writeMode: 'ok' | 'hang' | keyof typeof FAULTS = 'ok';
 
   constructor(private readonly store: KeyValueStore) {}
 
@@ -21,12 +21,14 @@ export class FaultyStorage implements KeyValueStore {
   }
 
   async setItem(key: string, value: string): Promise<void> {
+    if (this.writeMode === 'hang') return new Promise(() => {});
     if (this.writeMode !== 'ok') throw new Error(FAULTS[this.writeMode]);
     await this.store.setItem(key, value);
   }
 
-  /** A full store still lets rows go. */
+  /** A full store can still delete a row. */
   async removeItem(key: string): Promise<void> {
+    if (this.writeMode === 'hang') return new Promise(() => {});
     if (this.writeMode === 'fail') throw new Error(FAULTS.fail);
     await this.store.removeItem(key);
   }

@@ -3,7 +3,7 @@ import { type PropsWithChildren, useEffect, useMemo, useReducer } from 'react';
 import { messageOf } from '../core/errors';
 import type { Observable } from '../core/Observable';
 import type { Panel } from '../core/panel/schema';
-import { isPanel, PanelStore } from '../core/storage/PanelStore';
+import { isPanel, PanelStore, type SaveFailure } from '../core/storage/PanelStore';
 import {
   INITIAL_PANEL_LIST,
   panelListReducer,
@@ -17,9 +17,9 @@ interface PanelActions {
   /** Shows the change at once, and stores it. */
   save: (panel: Panel) => void;
   remove: (id: string) => void;
-  /** Waits for every change to be stored, trying failed ones again. False if any fails. */
+  /** Waits until every change is stored, and tries failed ones again. Gives false if any fails. */
   flush: () => Promise<boolean>;
-  failure: Observable<string | null>;
+  failure: Observable<SaveFailure | null>;
 }
 
 const [StateContext, usePanelList] = requiredContext<PanelListState>('Panels');

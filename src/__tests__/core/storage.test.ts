@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { FaultyStorage } from '../../../dev/FaultyStorage';
-import { isPanel, PanelStore } from '../../core/storage/PanelStore';
+import { isPanel, PanelStore, WRITE_TIMEOUT_MS } from '../../core/storage/PanelStore';
 import { panelWith } from './support/panels';
 import { settle } from './support/Phone';
 
@@ -73,8 +73,8 @@ test.each([
 });
 
 test.each([
-  ['fail', /^Storage refused the change: disk I\/O error/],
-  ['full', /^Storage is full\. Delete an interface/],
+  ['fail', /^The phone’s storage reported an error\.$/],
+  ['full', /^Storage is full\. Delete an old interface/],
 ])('a write to a store set to %s is reported, and a retry stores the newest', async (mode, why) => {
   storage.writeMode = mode;
   store.save(panel('a', 'Car 2'));
@@ -82,7 +82,10 @@ test.each([
   expect(await store.flush()).toBe(false);
   store.save(panel('a', 'Car 3'));
   await settle();
-  expect(store.failure.get()).toMatch(why);
+  expect(store.failure.get()).toEqual({
+    cause: expect.stringMatching(why),
+    unsavedPanels: [panel('a', 'Car 3'), panel('b', 'Boat')],
+  });
   expect(await namesAfterRestart()).toEqual(['Car']);
 
   storage.writeMode = 'ok';
@@ -113,10 +116,71 @@ test('a failed deletion is reported and retried', async () => {
 test('a record that could not be opened again never replaces one that can', async () => {
   store.save({ ...panel('a', 'Car 2'), canvasWidth: NaN });
   expect(await store.flush()).toBe(false);
-  expect(store.failure.get()).toMatch(/canvasWidth must be a whole number/);
+  expect(store.failure.get().cause).toMatch(/canvasWidth must be a whole number/);
   expect(await namesAfterRestart()).toEqual(['Car']);
   store.save(panel('a', 'Car 3'));
   expect(await store.flush()).toBe(true);
+});
+
+describe('a write that does not end', () => {
+  let finishers;
+  const holdWrites = (count) => {
+    finishers = [];
+    install(async () => finishers.length < count && new Promise((end) => finishers.push(end)));
+  };
+  const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
+
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('is reported within seconds, however many edits wait behind it', async () => {
+    storage.writeMode = 'hang';
+    for (let edit = 1; edit <= 20; edit += 1) {
+      store.save(panel('a', `Car ${edit}`));
+      await wait(WRITE_TIMEOUT_MS / 20);
+    }
+    expect(store.failure.get()).toEqual({
+      cause: 'The phone’s storage is not answering.',
+      unsavedPanels: [panel('a', 'Car 20')],
+    });
+    const flushed = store.flush();
+    await wait(2 * WRITE_TIMEOUT_MS);
+    expect(await flushed).toBe(false);
+  });
+
+  test('does not hold up later saves', async () => {
+    holdWrites(1);
+    store.save(panel('a', 'Car'));
+    await wait(0);
+    store.save(panel('b', 'Boat'));
+    await wait(WRITE_TIMEOUT_MS);
+    expect(await namesAfterRestart()).toEqual(['Boat', 'Car']);
+    expect(store.failure.get()).toBeNull();
+  });
+
+  test('stops being a failure if it succeeds after all, and is not written again', async () => {
+    holdWrites(Infinity);
+    store.save(panel('a', 'Car'));
+    await wait(WRITE_TIMEOUT_MS);
+    finishers[0]();
+    await wait(0);
+    expect(store.failure.get()).toBeNull();
+    expect(finishers).toHaveLength(1);
+  });
+
+  test.each([
+    ['save', () => store.save(panel('a', 'New')), ['New']],
+    ['deletion', () => store.remove('a'), []],
+  ])('cannot undo a later %s by ending last', async (_, change, names) => {
+    holdWrites(1);
+    store.save(panel('a', 'Old'));
+    await wait(WRITE_TIMEOUT_MS);
+    change();
+    await wait(0);
+    finishers[0]();
+    await wait(0);
+    expect(await namesAfterRestart()).toEqual(names);
+  });
 });
 
 test('in whatever order writes end, a kill finds no edit undone, and the last one wins', () =>

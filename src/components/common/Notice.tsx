@@ -15,17 +15,19 @@ interface Props {
   strip?: boolean;
 }
 
-/** A tinted message, with any children, such as a button, at its end. */
+/** A tinted message. Its children are buttons, which go under the text if they don't fit beside it. */
 export function Notice({ tint, icon, lead, text, strip, children }: PropsWithChildren<Props>) {
   const { color, backgroundColor } = tints[tint];
   return (
     <View aria-live="polite" style={[styles.notice, !strip && styles.box, { backgroundColor }]}>
-      <Icon name={icon} size={20} color={color} />
-      <Text style={[styles.text, { color }]}>
-        {lead !== undefined && <Text style={styles.lead}>{lead} </Text>}
-        {text}
-      </Text>
-      {children}
+      <View style={[styles.message, Boolean(children) && styles.besideButtons]}>
+        <Icon name={icon} size={20} color={color} />
+        <Text style={[styles.text, { color }]}>
+          {lead !== undefined && <Text style={styles.lead}>{lead} </Text>}
+          {text}
+        </Text>
+      </View>
+      {children && <View style={styles.buttons}>{children}</View>}
     </View>
   );
 }
@@ -33,12 +35,16 @@ export function Notice({ tint, icon, lead, text, strip, children }: PropsWithChi
 const styles = StyleSheet.create({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: space.md,
+    columnGap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
   box: { borderRadius: RADIUS, paddingHorizontal: space.md, paddingVertical: space.md },
-  text: { ...typography.hint, flex: 1 },
+  message: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  besideButtons: { maxWidth: 580 },
+  buttons: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },
+  text: { ...typography.hint, flexShrink: 1 },
   lead: { fontWeight: '700' },
 });

@@ -9,10 +9,11 @@ const LOOKS = {
   light: { fill: colours.onDark, edge: colours.onDark, ink: colours.header },
   outlined: { fill: 'transparent', edge: colours.onDarkOutline, ink: colours.onDark },
   solid: { fill: colours.action, edge: colours.action, ink: colours.onDark },
+  quiet: { fill: 'transparent', edge: colours.action, ink: colours.action },
 };
 
 interface Props extends TapProps {
-  /** `light` and `outlined` are for the header, and `solid` for a pale bar. */
+  /** `light` and `outlined` are for the header, and the others are for a pale bar. */
   look?: keyof typeof LOOKS;
 }
 

@@ -1,22 +1,22 @@
-import { usePanelActions } from '../../context/PanelsContext';
-import { useObservable } from '../../hooks/useObservable';
+import { useSaveFailure } from '../../hooks/useSaveFailure';
 import { Notice } from './Notice';
 import { PillButton } from './PillButton';
 
-/** Stays on every screen for as long as a change exists only in memory. */
+/** This notice stays on every screen for as long as a change exists only in memory. */
 export function SaveFailure() {
-  const { failure, flush } = usePanelActions();
-  const cause = useObservable(failure);
-  if (cause === null) return null;
+  const failure = useSaveFailure();
+  if (failure === null) return null;
+  const { title, text, actions } = failure;
   return (
-    <Notice
-      strip
-      tint="error"
-      icon="content-save-alert-outline"
-      lead="Changes not saved."
-      text={cause}
-    >
-      <PillButton look="solid" label="Retry" onPress={() => void flush()} />
+    <Notice strip tint="error" icon="content-save-alert-outline" lead={title} text={text}>
+      {actions.map((action) => (
+        <PillButton
+          key={action.label}
+          look={action === actions.at(-1) ? 'solid' : 'quiet'}
+          label={action.label}
+          onPress={action.run}
+        />
+      ))}
     </Notice>
   );
 }

@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import type { KeyValueStore } from '../device/KeyValueStore';
 import { messageOf } from '../errors';
 import { Observable } from '../Observable';
@@ -20,42 +22,74 @@ export type StoredRecord = Panel | UnreadableRecord;
 
 export const isPanel = (record: StoredRecord): record is Panel => 'items' in record;
 
-const describeFailure = (error: unknown) =>
+/** Some changes exist only in memory. */
+export interface SaveFailure {
+  /** One or two whole sentences for the user. */
+  cause: string;
+  /** The interfaces whose changes would be lost. It is empty if only a deletion failed. */
+  unsavedPanels: Panel[];
+}
+
+/** An interface's new content, or null for its deletion. */
+type Change = Panel | null;
+
+/** A write that takes longer than this is reported, and later writes no longer wait for it. */
+export const WRITE_TIMEOUT_MS = 3000;
+
+const describeError = (error: unknown) =>
   /full|quota|no space|out of space/i.test(messageOf(error))
-    ? 'Storage is full. Delete an interface that you no longer need, or free space on the phone.'
-    : `Storage refused the change: ${messageOf(error)}`;
+    ? 'Storage is full. Delete an old interface, or free some space on the phone.'
+    : 'The phone’s storage reported an error.';
 
-/** Keeps each interface under a key of its own. Writes go one at a time, so none overtakes another. */
+/** Keeps each interface under its own key. Writes go one at a time, so that they keep their order. */
 export class PanelStore {
-  /** Why some change is not stored yet, or null when none has failed. */
-  readonly failure = new Observable<string | null>(null);
+  readonly failure = new Observable<SaveFailure | null>(null);
 
-  /** By id, the newest change that is not stored yet. Null is a deletion. */
-  private readonly unsaved = new Map<string, Panel | null>();
-  private writing = Promise.resolve(true);
+  /** The newest change of each interface, by its id. */
+  private readonly newest = new Map<string, Change>();
+  /** The ids whose newest change is not stored yet. */
+  private readonly unsaved = new Set<string>();
+  private lastFlush = Promise.resolve(true);
+  private flushIsQueued = false;
 
   constructor(private readonly storage: KeyValueStore) {}
 
   async load(): Promise<StoredRecord[]> {
     const keys = (await this.storage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
-    // Read singly: one unreadable row would fail a whole multiGet.
+    // The rows are read one by one, because one unreadable row would fail a whole multiGet.
     return Promise.all(keys.map((key) => this.read(key.slice(KEY_PREFIX.length))));
   }
 
   save(panel: Panel): void {
-    this.unsaved.set(panel.id, panel);
-    void this.flush();
+    this.change(panel.id, panel);
   }
 
   remove(id: string): void {
-    this.unsaved.set(id, null);
+    this.change(id, null);
+  }
+
+  /** Stores every change so far, including those that failed before. Gives false if any fails. */
+  flush(): Promise<boolean> {
+    if (!this.flushIsQueued) {
+      this.flushIsQueued = true;
+      this.lastFlush = this.lastFlush.then(() => {
+        this.flushIsQueued = false;
+        return this.writeUnsaved();
+      });
+    }
+    return this.lastFlush;
+  }
+
+  private change(id: string, change: Change): void {
+    this.newest.set(id, change);
+    this.unsaved.add(id);
+    this.report(this.failure.get()?.cause);
     void this.flush();
   }
 
-  /** Stores every change so far, those that failed before included. False if any fails. */
-  flush(): Promise<boolean> {
-    this.writing = this.writing.then(() => this.writeUnsaved());
-    return this.writing;
+  private report(cause: string | undefined): void {
+    const unsavedPanels = [...this.unsaved].flatMap((id) => this.newest.get(id) ?? []);
+    this.failure.set(cause === undefined ? null : { cause, unsavedPanels });
   }
 
   private async read(id: string): Promise<StoredRecord> {
@@ -69,26 +103,42 @@ export class PanelStore {
   }
 
   private async writeUnsaved(): Promise<boolean> {
-    let failure: string | null = null;
-    // Deletions go first, since they may make room for the rest.
-    const changes = [...this.unsaved].sort(
-      ([, a], [, b]) => Number(b === null) - Number(a === null),
-    );
-    for (const [id, panel] of changes) {
-      const problem = await this.write(id, panel).catch(describeFailure);
-      if (problem) failure = problem;
-      else if (this.unsaved.get(id) === panel) this.unsaved.delete(id);
+    let cause: string | undefined;
+    // Deletions go first, because they may make room for the rest.
+    for (const id of sort(this.unsaved, (key) => this.newest.get(key) !== null)) {
+      cause = (await this.writeInTime(id)) ?? cause;
+      if (cause !== undefined) this.report(cause);
     }
-    this.failure.set(failure);
-    return failure === null;
+    this.report(cause);
+    return cause === undefined;
   }
 
-  /** Never stores a record that would not open again, and resolves to the reason instead. */
-  private async write(id: string, panel: Panel | null): Promise<string | void> {
-    if (!panel) return this.storage.removeItem(KEY_PREFIX + id);
-    const text = JSON.stringify(panel);
-    const parsed = parsePanel(text);
-    if (!parsed.ok) return `“${panel.name}” would not open again. ${parsed.cause}.`;
-    return this.storage.setItem(KEY_PREFIX + id, text);
+  /** Gives the cause if the write failed or has not ended in time. */
+  private writeInTime(id: string): Promise<string | undefined> {
+    return new Promise((resolve) => {
+      const write = this.write(id).catch(describeError);
+      const timer = setTimeout(() => {
+        resolve('The phone’s storage is not answering.');
+        // If it succeeds later, this flush ends the failure, or repairs what it has overwritten.
+        void write.then((cause) => cause === undefined && this.flush());
+      }, WRITE_TIMEOUT_MS);
+      void write.then(resolve).finally(() => clearTimeout(timer));
+    });
+  }
+
+  /** It never stores a record that would not open again, and gives the cause instead. */
+  private async write(id: string): Promise<string | undefined> {
+    const change = this.newest.get(id);
+    if (change) {
+      const text = JSON.stringify(change);
+      const parsed = parsePanel(text);
+      if (!parsed.ok) return `“${change.name}” would not open again. ${parsed.cause}.`;
+      await this.storage.setItem(KEY_PREFIX + id, text);
+    } else {
+      await this.storage.removeItem(KEY_PREFIX + id);
+    }
+    if (this.newest.get(id) === change) this.unsaved.delete(id);
+    else this.unsaved.add(id);
+    return undefined;
   }
 }
