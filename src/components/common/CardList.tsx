@@ -11,6 +11,7 @@ interface Props<Entry> {
   keyOf: (entry: Entry) => string;
   renderEntry: (entry: Entry) => ReactElement;
   footer?: ReactElement;
+  initialScrollIndex?: number;
   ref?: Ref<FlashListRef<Entry>>;
 }
 
@@ -21,12 +22,14 @@ export function CardList<Entry>({
   keyOf,
   renderEntry,
   footer,
+  initialScrollIndex,
   ref,
 }: Props<Entry>) {
   return (
     <FlashList
       ref={ref}
       data={entries}
+      initialScrollIndex={initialScrollIndex}
       keyExtractor={keyOf}
       renderItem={({ item }) => <View style={styles.row}>{renderEntry(item)}</View>}
       maintainVisibleContentPosition={{ disabled: true }}
