@@ -11,6 +11,7 @@ import { RunScreen } from '../screens/RunScreen';
 import { SketchScreen } from '../screens/SketchScreen';
 import type { Routes } from './routes';
 import { ScreenGuard } from './ScreenGuard';
+import { StackLayout } from './StackLayout';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -22,6 +23,9 @@ export function Navigation() {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenOptions={{ headerShown: false }}
+        layout={({ state, children }) => (
+          <StackLayout topScreen={state.routes[state.index]?.name}>{children}</StackLayout>
+        )}
         screenLayout={({ children }) => <ScreenGuard>{children}</ScreenGuard>}
       >
         <Stack.Screen name="List" component={ListScreen} />

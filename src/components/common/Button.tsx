@@ -3,6 +3,7 @@ import { Button as PaperButton } from 'react-native-paper';
 
 import { colours } from '../../constants/colours';
 import { TOUCH_TARGET } from '../../constants/layout';
+import { useGuardedPress } from '../../hooks/doubleTap';
 import type { IconName } from './Icon';
 
 const MODES = {
@@ -22,12 +23,13 @@ interface Props {
 }
 
 export function Button({ label, onPress, kind = 'main', style, ...rest }: Props) {
+  const press = useGuardedPress(label, onPress);
   return (
     <PaperButton
       {...rest}
       mode={MODES[kind]}
       buttonColor={kind === 'danger' ? colours.danger : undefined}
-      onPress={() => onPress()}
+      onPress={press}
       style={[styles.button, style]}
       contentStyle={styles.content}
       labelStyle={styles.label}

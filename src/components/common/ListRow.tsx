@@ -5,6 +5,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { colours } from '../../constants/colours';
 import { card, RADIUS, space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
+import { useGuardedPress } from '../../hooks/doubleTap';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -26,9 +27,10 @@ export function ListRow({
   onPress,
   children,
 }: PropsWithChildren<Props>) {
+  const press = useGuardedPress(title, onPress);
   return (
     <View style={styles.card}>
-      <TouchableRipple role="button" borderless onPress={() => onPress()} style={styles.target}>
+      <TouchableRipple role="button" borderless onPress={press} style={styles.target}>
         <View style={styles.content}>
           {typeof lead === 'string' ? (
             <View style={styles.disc}>

@@ -10,7 +10,9 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ReactNativeModal } from 'react-native-modal';
 
 import { colours } from '../../constants/colours';
+import { useGuardedContent } from '../../hooks/doubleTap';
 import type { OverlayProps } from '../../hooks/useOverlay';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 
 const OPEN_MS = 200;
 const CLOSE_MS = 140;
@@ -36,6 +38,7 @@ export function Overlay({
 }: PropsWithChildren<Props>) {
   const { width, height } = useWindowDimensions();
   const [arrived, setArrived] = useState(false);
+  useGuardedContent(visible);
   const dismiss = () => visible && onClose();
   // A second tap can close it before its first render, and then the library reports no hiding.
   const [neverShown] = useState(!visible);
@@ -68,18 +71,22 @@ export function Overlay({
       style={styles.modal}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={StyleSheet.absoluteFill}
-          onPress={keepOpen || !arrived ? undefined : dismiss}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={[styles.fill, styles[from], !(visible && arrived) && styles.moving]}
-        >
-          {children}
-        </KeyboardAvoidingView>
+        <DoubleTapBlocker>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            style={StyleSheet.absoluteFill}
+            onPress={keepOpen || !arrived ? undefined : dismiss}
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            // React Native would flatten this view on arrival, and a focused field would lose the keyboard.
+            collapsable={false}
+            style={[styles.fill, styles[from], !(visible && arrived) && styles.moving]}
+          >
+            {children}
+          </KeyboardAvoidingView>
+        </DoubleTapBlocker>
       </GestureHandlerRootView>
     </ReactNativeModal>
   );
@@ -89,7 +96,6 @@ const styles = StyleSheet.create({
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: colours.shade },
   fill: { flex: 1 },
-  // The second half of a double tap must not act on what is sliding in or out.
   moving: { pointerEvents: 'none' },
   bottom: { pointerEvents: 'box-none', justifyContent: 'flex-end' },
   centre: { pointerEvents: 'box-none', justifyContent: 'center' },

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { colours } from '../../constants/colours';
+import { useGuardedPress } from '../../hooks/doubleTap';
 
 /** A tap would expire at 500 ms, but a finger that lingers on Disconnect still means it. */
 const LONGEST_PRESS_MS = 60_000;
@@ -30,12 +31,13 @@ export function Tap({
   children,
 }: PropsWithChildren<TapProps>) {
   const [pressed, setPressed] = useState(false);
+  const press = useGuardedPress(label, onPress);
   const gesture = Gesture.Tap()
     .runOnJS(true)
     .enabled(!disabled)
     .maxDuration(LONGEST_PRESS_MS)
     .onBegin(() => setPressed(true))
-    .onEnd((_event, completed) => completed && onPress())
+    .onEnd((_event, completed) => completed && press())
     .onFinalize(() => setPressed(false));
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

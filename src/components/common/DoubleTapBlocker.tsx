@@ -1,0 +1,46 @@
+import type { PropsWithChildren } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { TOUCH_TARGET } from '../../constants/layout';
+import { useDoubleTapGuard } from '../../context/DoubleTapContext';
+import { useObservable } from '../../hooks/useObservable';
+
+/** A second tap that lands this near to the first counts as being in the same place. */
+const SLOP = TOUCH_TARGET / 2;
+
+interface Props {
+  /** Nothing below this distance from the window's top is blocked. */
+  maxY?: number;
+}
+
+/** Fills a window, tells the guard of each touch, and covers the place that the guard blocks. */
+export function DoubleTapBlocker({ maxY = Infinity, children }: PropsWithChildren<Props>) {
+  const guard = useDoubleTapGuard();
+  const blocked = useObservable(guard.blocked);
+  const cover = blocked && {
+    left: blocked.x - SLOP,
+    top: blocked.y - SLOP,
+    width: 2 * SLOP,
+    height: Math.min(blocked.y + SLOP, maxY) - (blocked.y - SLOP),
+  };
+
+  const noteTouch = ({ nativeEvent }: GestureResponderEvent) => {
+    guard.onTouchStart({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+    return false;
+  };
+
+  return (
+    <View style={styles.window} onStartShouldSetResponderCapture={noteTouch}>
+      {children}
+      {cover && cover.height > 0 && (
+        // On Android, gesture-handler reaches through a clear view unless it has a gesture.
+        <GestureDetector gesture={Gesture.Manual()}>
+          <View collapsable={false} style={[styles.cover, cover]} />
+        </GestureDetector>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ window: { flex: 1 }, cover: { position: 'absolute' } });
