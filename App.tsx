@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from './src/components/common/Icon';
 import { paperTheme } from './src/constants/theme';
+import { EditHistoryProvider } from './src/context/EditHistoryContext';
 import { PanelsProvider } from './src/context/PanelsContext';
 import { ServicesContext } from './src/context/ServicesContext';
 import { SessionProvider } from './src/context/SessionContext';
@@ -26,7 +27,9 @@ export default function App({ services }: { services: Services }) {
               <PaperProvider theme={paperTheme} settings={paperSettings}>
                 <ToastProvider>
                   <StatusBar style="light" />
-                  <Navigation />
+                  <EditHistoryProvider>
+                    <Navigation />
+                  </EditHistoryProvider>
                 </ToastProvider>
               </PaperProvider>
             </PanelsProvider>

@@ -29,3 +29,24 @@ it('brings an item to the front, and keeps the order of the rest', () => {
     '1 led,2 level,3 label,4 slider,5 joystick,6 tilt,7 button,8 plot',
   );
 });
+
+const savedElsewhere = (state, changes) =>
+  editorReducer(state, { type: 'panel/savedElsewhere', panel: { ...state.panel, ...changes } });
+
+it('makes a step of a change to the items that another screen saved', () => {
+  const state = savedElsewhere(after(moveTo(16)), { items: [] });
+  expect(editorReducer(state, UNDO).panel.items[0].y).toBe(16);
+});
+
+it('keeps the last device and a sketch’s heartbeat through Undo and Redo', () => {
+  const changes = { lastDeviceAddress: '00:11', heartbeat: { message: 'hb', everyMs: 250 } };
+  const state = savedElsewhere(after(moveTo(16), moveTo(24), UNDO), changes);
+  for (const [action, y] of [
+    [UNDO, plot.y],
+    [REDO, 24],
+  ]) {
+    const { panel } = editorReducer(state, action);
+    expect(panel).toMatchObject(changes);
+    expect(panel.items[0].y).toBe(y);
+  }
+});

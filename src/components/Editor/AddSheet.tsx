@@ -1,22 +1,23 @@
-import type { ItemType } from '../../core/panel/itemSchema';
 import type { OverlayProps } from '../../hooks/useOverlay';
 import { ListRow } from '../common/ListRow';
 import { SheetMenu } from '../common/SheetMenu';
-import { definitionOf, ITEM_TYPES } from '../items/registry';
+import { ITEM_TEMPLATES } from '../items/registry';
+import type { ItemTemplate } from '../items/templates';
 
-export function AddSheet({
-  onAdd,
-  ...overlay
-}: OverlayProps & { onAdd: (type: ItemType) => void }) {
+interface Props extends OverlayProps {
+  onAdd: (template: ItemTemplate) => void;
+}
+
+export function AddSheet({ onAdd, ...overlay }: Props) {
   return (
     <SheetMenu {...overlay} title="Add an item">
-      {ITEM_TYPES.map((type) => {
-        const { icon, title, summary } = definitionOf(type);
+      {ITEM_TEMPLATES.map((template) => {
+        const { icon, title, summary } = template;
         const add = () => {
           overlay.onClose();
-          onAdd(type);
+          onAdd(template);
         };
-        return <ListRow key={type} lead={icon} title={title} detail={summary} onPress={add} />;
+        return <ListRow key={title} lead={icon} title={title} detail={summary} onPress={add} />;
       })}
     </SheetMenu>
   );

@@ -1,3 +1,6 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
+
 import { colours } from '../../constants/colours';
 import type { Item } from '../../core/panel/itemSchema';
 import { backToFront } from '../../core/panel/stacking';
@@ -11,13 +14,22 @@ import { definitionOf } from '../items/registry';
 
 interface Props extends OverlayProps {
   items: Item[];
+  /** The index of the row at the top. The sheet opens there, and reports where it was left. */
+  firstRow: number;
+  onLeave: (firstRow: number) => void;
   onOpen: (item: Item) => void;
   onRaise: (item: Item) => void;
 }
 
 /** Reaches any item, even one that is covered, and is how a screen reader gets to their properties. */
-export function ItemsSheet({ items, onOpen, onRaise, ...overlay }: Props) {
+export function ItemsSheet({ items, firstRow, onLeave, onOpen, onRaise, ...overlay }: Props) {
   const frontToBack = backToFront(items).reverse();
+  const list = useRef<FlashListRef<Item>>(null);
+  const { visible } = overlay;
+  useEffect(() => {
+    if (!visible && list.current) onLeave(list.current.getFirstVisibleIndex());
+  }, [visible, onLeave]);
+
   const renderItem = (item: Item) => {
     const { icon, title } = definitionOf(item.type);
     const { verb, lines } = wireExampleOf(item);
@@ -46,6 +58,8 @@ export function ItemsSheet({ items, onOpen, onRaise, ...overlay }: Props) {
   return (
     <Sheet {...overlay} title="All items" tall>
       <CardList
+        ref={list}
+        initialScrollIndex={firstRow > 0 ? Math.min(firstRow, items.length - 1) : undefined}
         heading="From front to back"
         entries={frontToBack}
         keyOf={({ id }) => id}

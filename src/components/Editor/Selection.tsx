@@ -11,9 +11,8 @@ import { Box } from '../items/parts/Box';
 import { useCardCorners } from '../items/parts/ItemCard';
 import type { Drag } from './Drag';
 import { Guides } from './Guides';
+import { HANDLE } from './hitTest';
 import { Shifted } from './Shifted';
-
-const HANDLE_SIZE = 26;
 
 const Outline = memo(function Outline({ w, h }: Size) {
   return (
@@ -25,19 +24,19 @@ const Outline = memo(function Outline({ w, h }: Size) {
   );
 });
 
-const Carried = memo(function Carried({ item, w, h }: Size & { item: Item }) {
+const DraggedItem = memo(function DraggedItem({ item, w, h }: Size & { item: Item }) {
   return <CanvasItem item={{ ...item, x: 0, y: 0, w, h }} mode="edit" />;
 });
 
-/** The selected item's outline. During a drag it carries the item too, over all the others. */
+/** The selected item's outline. During a drag it draws the item too, over all the others. */
 export function Selection({ item, drag }: { item: Item; drag: Drag }) {
-  const draft = useObservable(drag.draft);
-  const { x, y, w, h } = draft?.rect ?? item;
+  const preview = useObservable(drag.preview);
+  const { x, y, w, h } = preview?.rect ?? item;
   return (
     <View style={styles.layer}>
-      {draft && <Guides {...draft.guides} />}
+      {preview && <Guides {...preview.guides} />}
       <Shifted x={x} y={y}>
-        {draft && <Carried item={item} w={w} h={h} />}
+        {preview && <DraggedItem item={item} w={w} h={h} />}
         <Outline w={w} h={h} />
       </Shifted>
     </View>
@@ -54,13 +53,13 @@ const styles = StyleSheet.create({
   outline: { borderWidth: 2, borderColor: colours.action },
   handle: {
     position: 'absolute',
-    right: -9,
-    bottom: -9,
-    width: HANDLE_SIZE,
-    height: HANDLE_SIZE,
+    right: -HANDLE.overhang,
+    bottom: -HANDLE.overhang,
+    width: HANDLE.size,
+    height: HANDLE.size,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: HANDLE_SIZE / 2,
+    borderRadius: HANDLE.size / 2,
     borderWidth: 2,
     borderColor: colours.card,
     backgroundColor: colours.action,

@@ -1,9 +1,10 @@
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
 import { usePanelActions } from '../../context/PanelsContext';
 import { canvasOf } from '../../core/panel/geometry';
-import { isVertical, type Item } from '../../core/panel/itemSchema';
+import type { Item } from '../../core/panel/itemSchema';
 import type { Panel } from '../../core/panel/schema';
 import { useOverlay } from '../../hooks/useOverlay';
 import { Canvas } from '../Canvas';
@@ -13,11 +14,12 @@ import { Page } from '../common/Page';
 import { PillButton } from '../common/PillButton';
 import { PropertiesSheet } from '../Properties';
 import { AddSheet } from './AddSheet';
+import { EditorCanvas } from './EditorCanvas';
 import { ItemsSheet } from './ItemsSheet';
+import { LayoutOffer } from './LayoutOffer';
 import { SettingsSheet } from './SettingsSheet';
 import { Tools } from './Tools';
 import { useEditor } from './useEditor';
-import { Workbench } from './Workbench';
 
 /** From this width the tools fit in the header, and the canvas keeps its full size. */
 const WIDE = 600;
@@ -32,22 +34,24 @@ export function Editor({ panel: opened, onDone }: Props) {
   const { panel } = editor;
   const { flush } = usePanelActions();
   const [sheet, open] = useOverlay();
+  const [firstListRow, setFirstListRow] = useState(0);
   const wide = useWindowDimensions().width >= WIDE;
 
-  const showProperties = (item: Item) => {
+  const showProperties = (item: Item, isCopy = false) => {
+    const current = editor.getPanel();
+    const duplicate = (edited: Item) => {
+      const copy = editor.duplicate(edited);
+      if (copy) showProperties(copy, true);
+    };
     editor.select(item.id);
     open((overlay) => (
       <PropertiesSheet
         {...overlay}
-        panel={panel}
+        panel={current}
         item={item}
-        // One that was turned round may have found no free space, and must not be buried.
-        onSave={(edited) =>
-          isVertical(edited) === isVertical(item)
-            ? editor.change(edited)
-            : editor.bringToFront(edited)
-        }
-        onDuplicate={editor.duplicate}
+        isCopy={isCopy}
+        onSave={editor.saveProperties}
+        onDuplicate={duplicate}
         onDelete={editor.remove}
       />
     ));
@@ -59,6 +63,8 @@ export function Editor({ panel: opened, onDone }: Props) {
       <ItemsSheet
         {...overlay}
         items={panel.items}
+        firstRow={firstListRow}
+        onLeave={setFirstListRow}
         onOpen={showProperties}
         onRaise={editor.bringToFront}
       />
@@ -82,9 +88,9 @@ export function Editor({ panel: opened, onDone }: Props) {
         </>
       }
     >
-      <View style={styles.desk}>
+      <View style={styles.backdrop}>
         <Canvas size={canvasOf(panel)}>
-          <Workbench editor={editor} onOpen={showProperties} />
+          <EditorCanvas editor={editor} onOpen={showProperties} />
         </Canvas>
         {panel.items.length === 0 && (
           <View style={StyleSheet.absoluteFill}>
@@ -96,10 +102,11 @@ export function Editor({ panel: opened, onDone }: Props) {
           </View>
         )}
       </View>
+      <LayoutOffer editor={editor} />
       {!wide && tools}
       {sheet}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ desk: { flex: 1, backgroundColor: colours.desk } });
+const styles = StyleSheet.create({ backdrop: { flex: 1, backgroundColor: colours.desk } });

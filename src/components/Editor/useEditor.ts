@@ -1,77 +1,95 @@
-import { useEffect, useEffectEvent, useReducer, useState } from 'react';
+import { useState } from 'react';
 
-import { usePanelActions } from '../../context/PanelsContext';
+import { useEditHistory, useRecordEdits } from '../../context/EditHistoryContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { canvasOf } from '../../core/panel/geometry';
-import type { Item, ItemType } from '../../core/panel/itemSchema';
+import { isVertical, type Item } from '../../core/panel/itemSchema';
+import { type Layout, turned } from '../../core/panel/layout';
 import { LIMITS } from '../../core/panel/limits';
-import { findPlace, refit } from '../../core/panel/placement';
+import { coversAny, movedClear, placeCopy } from '../../core/panel/placement';
 import type { LinkSettings, Panel } from '../../core/panel/schema';
 import { useRunArea } from '../../hooks/useRunArea';
-import { editorReducer, startEditing } from '../../reducers/editorReducer';
-import { minSizeOf, newItem } from '../items/registry';
+import { newItemFrom } from '../items/registry';
+import type { ItemTemplate } from '../items/templates';
+
+const NO_SPACE = 'There was no free space, so this item lies on top of others.';
 
 /** The interface being edited, and every edit. Each one is an undo step, and is saved at once. */
 export function useEditor(opened: Panel) {
-  const [{ past, panel, future }, dispatch] = useReducer(editorReducer, opened, startEditing);
+  useRecordEdits(opened);
+  const { state, getState, dispatch } = useEditHistory(opened);
+  const { past, panel, future } = state;
+  /** An open sheet keeps the callbacks that it opened with, so they read the interface from here. */
+  const getPanel = () => getState().panel;
   const [selectedId, select] = useState<string | null>(null);
-  const { save } = usePanelActions();
   const { newId } = useServices();
   const runArea = useRunArea();
   const toast = useToast();
   const canvas = canvasOf(panel);
+  const otherOrientation = panel.orientation === 'portrait' ? 'landscape' : 'portrait';
+  const previous = past.at(-1);
+  const beforeTurn = previous?.orientation === otherOrientation ? previous : null;
 
-  const touched = past.length + future.length > 0;
-  // The link can come up while the Editor is open, so the last device is no part of its history.
-  const store = useEffectEvent((edited: Panel) =>
-    save({
-      ...edited,
-      lastDeviceAddress: opened.lastDeviceAddress,
-      updatedAt: new Date().toISOString(),
-    }),
-  );
-  useEffect(() => {
-    if (touched) store(panel);
-  }, [panel, touched]);
-
-  /** Says so if there is none. */
+  /** Whether another item may be added. If not, it tells the user why. */
   const checkRoom = () => {
-    const full = panel.items.length >= LIMITS.items;
+    const full = getPanel().items.length >= LIMITS.items;
     if (full) toast(`An interface holds at most ${LIMITS.items} items. Delete one to add another.`);
     return !full;
   };
   const bringToFront = (item: Item) => {
-    dispatch({ type: 'item/putOnTop', item });
     select(item.id);
+    dispatch({ type: 'item/putOnTop', item });
   };
-  const place = (item: Item) => {
-    if (checkRoom())
-      bringToFront({ ...item, ...findPlace(item, minSizeOf(item), panel.items, canvas) });
+  const stored = (item: Item) => getPanel().items.find(({ id }) => id === item.id) ?? item;
+  const change = (item: Item) => dispatch({ type: 'item/changed', item });
+  const setLayout = ({ orientation, canvasWidth, canvasHeight, items }: Layout) =>
+    dispatch({ type: 'layout/changed', layout: { orientation, canvasWidth, canvasHeight, items } });
+
+  /** An item that changed direction may need a new place, and must not end up under another. */
+  const saveProperties = (edited: Item) => {
+    const others = getPanel().items.filter(({ id }) => id !== edited.id);
+    if (isVertical(edited) === isVertical(stored(edited))) return change(edited);
+    const placed = movedClear(edited, others, canvas);
+    if (placed.w < edited.w || placed.h < edited.h) {
+      toast(`The item was made smaller to fit the canvas: ${placed.w} × ${placed.h}.`);
+    } else if (coversAny(placed, others)) toast(NO_SPACE);
+    bringToFront(placed);
   };
-  const otherOrientation = panel.orientation === 'portrait' ? 'landscape' : 'portrait';
 
   return {
     panel,
     selectedId,
     otherOrientation,
+    justTurned: beforeTurn !== null,
     canUndo: past.length > 0,
     canRedo: future.length > 0,
+    getPanel,
     select,
     checkRoom,
     bringToFront,
-    add: (type: ItemType) => place(newItem(type, newId(), panel)),
-    duplicate: (item: Item) => place({ ...item, id: newId() }),
-    change: (item: Item) => dispatch({ type: 'item/changed', item }),
+    change,
+    setLayout,
+    saveProperties,
+    add: (template: ItemTemplate) => {
+      if (!checkRoom()) return;
+      const item = newItemFrom(template, newId(), panel);
+      if (coversAny(item, panel.items)) toast(NO_SPACE);
+      bringToFront(item);
+    },
+    /** Saves `edited`, then adds a copy of it. Returns the copy, if there is room for one. */
+    duplicate: (edited: Item) => {
+      saveProperties(edited);
+      if (!checkRoom()) return null;
+      const copy = placeCopy({ ...stored(edited), id: newId() }, getPanel().items, canvas);
+      bringToFront(copy);
+      return stored(copy);
+    },
     remove: ({ id }: Item) => dispatch({ type: 'item/removed', id }),
     configure: (settings: LinkSettings) => dispatch({ type: 'settings/changed', settings }),
     undo: () => dispatch({ type: 'history/undone' }),
     redo: () => dispatch({ type: 'history/redone' }),
-    turn: () => {
-      const turned = runArea(otherOrientation);
-      const items = refit(panel.items, canvas, turned, minSizeOf);
-      dispatch({ type: 'canvas/turned', orientation: otherOrientation, canvas: turned, items });
-    },
+    turn: () => setLayout(beforeTurn ?? turned(panel, otherOrientation, runArea)),
   };
 }
 

@@ -1,28 +1,40 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
 import { RADIUS, space } from '../../constants/layout';
 import { clamp } from '../../core/numbers';
+import type { Observable } from '../../core/Observable';
 import type { Item } from '../../core/panel/itemSchema';
 import type { Panel } from '../../core/panel/schema';
+import { useObservable } from '../../hooks/useObservable';
 import { Canvas } from '../Canvas';
 import { CanvasItem } from '../Canvas/CanvasItem';
 import { WirePreview } from '../items/WirePreview';
 
 interface Props {
   item: Item;
+  /** Takes the place of `item` while a finger is on the colour wheel. */
+  previewed: Observable<Item | null>;
   panel: Panel;
   /** Takes all the height there is. */
   fill: boolean;
 }
 
+function LiveItem({ item, previewed }: Pick<Props, 'item' | 'previewed'>) {
+  const shown = useObservable(previewed) ?? item;
+  const { w, h } = item;
+  const atOrigin = useMemo(() => ({ ...shown, x: 0, y: 0, w, h }), [shown, w, h]);
+  return <CanvasItem item={atOrigin} mode="preview" />;
+}
+
 /** The item as it will look, over an example of what it sends or listens for. */
-export function ItemPreview({ item, panel, fill }: Props) {
+export function ItemPreview({ item, previewed, panel, fill }: Props) {
   return (
     <View style={[styles.stage, fill && styles.fill]}>
       <View aria-hidden style={fill ? styles.fill : { height: clamp(item.h, 64, 168) }}>
         <Canvas size={item} maxScale={1}>
-          <CanvasItem item={{ ...item, x: 0, y: 0 }} mode="preview" />
+          <LiveItem item={item} previewed={previewed} />
         </Canvas>
       </View>
       <WirePreview item={item} panel={panel} />

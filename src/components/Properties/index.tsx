@@ -4,17 +4,20 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colours } from '../../constants/colours';
 import { space } from '../../constants/layout';
 import { formSchemaOf } from '../../core/panel/formSchema';
-import { canvasOf, keepInside, overlaps } from '../../core/panel/geometry';
 import { isVertical, type Item } from '../../core/panel/itemSchema';
-import { findPlace } from '../../core/panel/placement';
 import type { Panel } from '../../core/panel/schema';
 import { useDraft } from '../../hooks/useDraft';
 import type { OverlayProps } from '../../hooks/useOverlay';
 import { useSize } from '../../hooks/useSize';
 import { IconButton } from '../common/IconButton';
-import { ColourField, FormScroll, FormSheet, NumberField, Section, TextField } from '../form';
-import { definitionOf, minSizeOf } from '../items/registry';
+import { FormScroll, FormSheet } from '../form';
+import { definitionOf } from '../items/registry';
+import { CopyNotice } from './CopyNotice';
+import { adjustDependentFields } from './dependentFields';
 import { ItemPreview } from './ItemPreview';
+import { LabelSection } from './LabelSection';
+import { hasInvisibleText } from './textContrast';
+import { TextSection } from './TextSection';
 
 /** The preview stays in sight beside the form from this width, or above it from this height. */
 const PINNED = { width: 560, height: 520 };
@@ -22,38 +25,47 @@ const PINNED = { width: 560, height: 520 };
 interface Props extends OverlayProps {
   panel: Panel;
   item: Item;
+  /** Duplicate has just made the item. */
+  isCopy: boolean;
   onSave: (item: Item) => void;
   onDuplicate: (item: Item) => void;
   onDelete: (item: Item) => void;
 }
 
-/** An item that changes direction takes its box round with it, to free space if it needs that. */
-function turnedRound(item: Item, panel: Panel): Item {
-  const turned = keepInside({ ...item, w: item.h, h: item.w }, canvasOf(panel));
-  const others = panel.items.filter(({ id }) => id !== item.id);
-  if (!others.some((other) => overlaps(turned, other))) return turned;
-  return { ...turned, ...findPlace(turned, minSizeOf(turned), others, canvasOf(panel)) };
-}
+const schemaOf = (panel: Panel) =>
+  formSchemaOf(panel).refine((item) => !hasInvisibleText(item), {
+    path: ['labelColor'],
+    error: 'can’t be seen on this item’s background',
+  });
 
-export function PropertiesSheet({ panel, item, onSave, onDuplicate, onDelete, ...overlay }: Props) {
+export function PropertiesSheet({
+  panel,
+  item,
+  isCopy,
+  onSave,
+  onDuplicate,
+  onDelete,
+  ...overlay
+}: Props) {
   const { title, Form, MoreForm } = definitionOf(item.type);
-  const schema = useMemo(() => formSchemaOf(panel), [panel]);
-  const draft = useDraft(schema, item);
-  const { root, lastValid } = draft;
-  const edited = useMemo(
-    () => (isVertical(lastValid) === isVertical(item) ? lastValid : turnedRound(lastValid, panel)),
-    [lastValid, item, panel],
-  );
+  const schema = useMemo(() => schemaOf(panel), [panel]);
+  const draft = useDraft(schema, item, adjustDependentFields);
+  const { root } = draft;
+  /** An item that changes direction swaps its width and height. */
+  const sized = (edited: Item) =>
+    isVertical(edited) === isVertical(item) ? edited : { ...edited, w: item.h, h: item.w };
+  const edited = sized(draft.lastValid);
 
   const window = useWindowDimensions();
   const [room, onLayout] = useSize();
   const beside = window.width >= PINNED.width;
   const pinned = beside || (room?.h ?? window.height) >= PINNED.height;
-  const preview = <ItemPreview item={edited} panel={panel} fill={beside} />;
+  const preview = (
+    <ItemPreview item={edited} previewed={draft.previewed} panel={panel} fill={beside} />
+  );
   const finishWith = (action: (item: Item) => void) => () => {
-    onSave(edited);
-    action(edited);
     overlay.onClose();
+    action(edited);
   };
 
   return (
@@ -83,13 +95,11 @@ export function PropertiesSheet({ panel, item, onSave, onDuplicate, onDelete, ..
       <View style={[styles.body, beside && styles.columns]} onLayout={onLayout}>
         {pinned && <View style={beside ? styles.side : styles.top}>{preview}</View>}
         <FormScroll>
+          {isCopy && <CopyNotice item={root} panel={panel} />}
           {!pinned && preview}
+          <LabelSection item={root} />
           <Form props={root.at('props')} panel={panel} itemId={item.id} />
-          <Section icon="format-text" title="Text">
-            <TextField label="Label" stacked prose field={root.at('label')} />
-            <NumberField label="Text size" hint="8 to 48" field={root.at('textSize')} />
-            <ColourField label="Text colour" field={root.at('labelColor')} />
-          </Section>
+          <TextSection item={root} />
           {MoreForm && <MoreForm props={root.at('props')} panel={panel} itemId={item.id} />}
         </FormScroll>
       </View>

@@ -3,22 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { colours } from '../../constants/colours';
+import { colour as colourSchema } from '../../core/panel/fields';
 import { Icon } from '../common/Icon';
 import { ColourPicker, Swatch } from './ColourPicker';
-import { type Binding, Row } from './Row';
+import { useInvalidField } from './invalidFields';
+import { type Binding, FieldError, Row, type RowProps } from './Row';
 
-interface Props {
-  label: string;
+interface Props extends Omit<RowProps, 'stacked'> {
   field: Binding<string>;
 }
 
 /** A row that shows a colour, and unfolds into the picker. */
-export function ColourField({ label, field }: Props) {
+export function ColourField({ label, hint, footer, field }: Props) {
   const [unfolded, setUnfolded] = useState(false);
-  // The error belongs to the hex field, so that stays in sight until it is put right.
-  const open = unfolded || field.error !== undefined;
+  const { rowRef, inputRef } = useInvalidField(label, field.error !== undefined);
+  const colour = colourSchema.safeParse(field.value).data ?? null;
+  // A half-typed code can only be put right in the picker, so that stays open.
+  const open = unfolded || colour === null;
   return (
-    <View>
+    <View ref={rowRef}>
       <TouchableRipple
         role="button"
         aria-label={label}
@@ -26,12 +29,16 @@ export function ColourField({ label, field }: Props) {
         onPress={() => setUnfolded(!open)}
         style={styles.row}
       >
-        <Row label={label}>
-          <Swatch colour={field.error === undefined ? field.value : null} />
+        <Row label={label} hint={hint}>
+          <Swatch colour={colour} />
           <Icon name={open ? 'chevron-up' : 'chevron-down'} color={colours.muted} />
         </Row>
       </TouchableRipple>
-      {open && <ColourPicker field={field} />}
+      {open && (
+        <ColourPicker field={field} colour={colour} hexRef={colour === null ? inputRef : null} />
+      )}
+      <FieldError error={field.error} />
+      {footer}
     </View>
   );
 }

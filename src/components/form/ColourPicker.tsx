@@ -1,5 +1,5 @@
-import { type PropsWithChildren, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type Ref, useState } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 
 import { colours, swatches } from '../../constants/colours';
@@ -7,14 +7,21 @@ import { TOUCH_TARGET } from '../../constants/layout';
 import { useSize } from '../../hooks/useSize';
 import { inkOn } from '../common/contrast';
 import { Icon } from '../common/Icon';
-import { ColourWheel, WheelIcon } from './ColourWheel';
-import type { Binding } from './Row';
-import { TextField } from './TextField';
+import { ColourWheel } from './ColourWheel';
+import { Input } from './Input';
+import { type Binding, Row } from './Row';
+import { WheelIcon } from './WheelIcon';
 
 const SWATCH_SIZE = 34;
 const COLUMNS = 7;
 
-const asColour = (typed: string) => typed.trim().toUpperCase().replace(/^#?/, '#');
+/** The `#` is optional, and `#F00` is short for `#FF0000`. */
+const asColour = (typed: string) =>
+  typed
+    .trim()
+    .toUpperCase()
+    .replace(/^#?/, '#')
+    .replace(/^#(\w)(\w)(\w)$/, '#$1$1$2$2$3$3');
 
 export function Swatch({ colour, children }: PropsWithChildren<{ colour: string | null }>) {
   return (
@@ -22,20 +29,23 @@ export function Swatch({ colour, children }: PropsWithChildren<{ colour: string 
   );
 }
 
+interface Props {
+  field: Binding<string>;
+  /** The field's value, or null while that is a half-typed code. */
+  colour: string | null;
+  hexRef: Ref<TextInput>;
+}
+
 /** The app's one colour picker: swatches, a wheel and a hex field. */
-export function ColourPicker({ field }: { field: Binding<string> }) {
+export function ColourPicker({ field, colour: chosen, hexRef }: Props) {
   const [wheelOpen, setWheelOpen] = useState(false);
   const [typed, setTyped] = useState('');
   const [size, onLayout] = useSize();
   const columns = Math.min(COLUMNS, Math.floor((size?.w ?? Infinity) / TOUCH_TARGET));
   const cell = [styles.cell, { width: `${Math.floor(1000 / columns) / 10}%` as const }];
-  const hex: Binding<string> = {
-    value: asColour(typed) === field.value ? typed : field.value,
-    error: field.error,
-    set: (text) => {
-      setTyped(text);
-      field.set(asColour(text));
-    },
+  const type = (text: string) => {
+    setTyped(text);
+    field.set(asColour(text));
   };
 
   return (
@@ -46,13 +56,13 @@ export function ColourPicker({ field }: { field: Binding<string> }) {
             key={name}
             role="radio"
             aria-label={name}
-            aria-checked={colour === field.value}
+            aria-checked={colour === chosen}
             borderless
             onPress={() => field.set(colour)}
             style={cell}
           >
             <Swatch colour={colour}>
-              {colour === field.value && <Icon name="check" size={20} color={inkOn(colour)} />}
+              {colour === chosen && <Icon name="check" size={20} color={inkOn(colour)} />}
             </Swatch>
           </TouchableRipple>
         ))}
@@ -68,9 +78,21 @@ export function ColourPicker({ field }: { field: Binding<string> }) {
         </TouchableRipple>
       </View>
       {wheelOpen && (
-        <ColourWheel colour={field.error === undefined ? field.value : null} onChange={field.set} />
+        <ColourWheel
+          colour={chosen ?? colours.card}
+          onPreview={field.preview ?? field.set}
+          onPick={field.set}
+        />
       )}
-      <TextField label="Hex" field={hex} />
+      <Row label="Hex">
+        <Input
+          ref={hexRef}
+          label="Hex"
+          invalid={chosen === null}
+          value={asColour(typed) === field.value ? typed : (field.value ?? '')}
+          onChangeText={type}
+        />
+      </Row>
     </View>
   );
 }

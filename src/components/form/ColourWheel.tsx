@@ -1,67 +1,96 @@
-import { useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
-import Picker, { BrightnessSlider, type ColorPickerRef, Panel3 } from 'reanimated-color-picker';
+import { useRef } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { Gesture } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+import Picker, { BrightnessSlider, Panel3, useColorPickerContext } from 'reanimated-color-picker';
 
-import { colours } from '../../constants/colours';
-import { space } from '../../constants/layout';
+import { space, TOUCH_TARGET } from '../../constants/layout';
+import { typography } from '../../constants/typography';
 
-const WHEEL_SIZE = 180;
-const HUE_STEP = 15;
-const HUES = Array.from({ length: 360 / HUE_STEP }, (_, index) => index * HUE_STEP);
+const WHEEL_SIZE = 176;
+const FULL_BRIGHTNESS = 100;
 
-const rim = (degrees: number) =>
-  `${Math.sin((degrees * Math.PI) / 180) * 50} ${-Math.cos((degrees * Math.PI) / 180) * 50}`;
-
-export function WheelIcon({ size }: { size: number }) {
+function WheelAndBrightness() {
+  const { brightnessValue, onGestureChange, onGestureEnd } = useColorPickerContext();
+  // The library reports no end when the system cancels a touch.
+  const untilLifted = () =>
+    Gesture.Pan().onFinalize(() => {
+      'worklet';
+      onGestureEnd();
+    });
+  // The wheel shows its colours at full brightness, so a touch gives the colour under the finger.
+  const brighten = untilLifted().onBegin(({ x, y }) => {
+    'worklet';
+    const radius = WHEEL_SIZE / 2;
+    if (Math.hypot(x - radius, y - radius) > radius) return;
+    brightnessValue.set(FULL_BRIGHTNESS);
+    onGestureChange();
+  });
   return (
-    <Svg width={size} height={size} viewBox="-50 -50 100 100">
-      {HUES.map((hue) => (
-        <Path
-          key={hue}
-          d={`M0 0L${rim(hue)}A50 50 0 0 1 ${rim(hue + HUE_STEP + 3)}Z`}
-          fill={`hsl(${hue}, 90%, 55%)`}
+    <>
+      <View style={styles.part}>
+        <View testID="colour-wheel">
+          <Panel3 gestures={[brighten]} style={styles.wheel} />
+        </View>
+        <Text aria-hidden style={typography.caption}>
+          Colour
+        </Text>
+      </View>
+      <View style={styles.part}>
+        <BrightnessSlider
+          vertical
+          reverse
+          adaptSpectrum
+          accessibilityLabel="Brightness"
+          gestures={[untilLifted()]}
+          style={styles.brightness}
         />
-      ))}
-    </Svg>
+        <Text aria-hidden style={typography.caption}>
+          Brightness
+        </Text>
+      </View>
+    </>
   );
 }
 
 interface Props {
-  /** Null while the hex field holds something that is not a colour yet. */
-  colour: string | null;
-  onChange: (colour: string) => void;
+  colour: string;
+  /** A finger is moving. */
+  onPreview: (colour: string) => void;
+  /** The finger has lifted. */
+  onPick: (colour: string) => void;
 }
 
-export function ColourWheel({ colour, onChange }: Props) {
-  const [initial] = useState(colour ?? colours.action);
-  const picker = useRef<ColorPickerRef>(null);
-  const dragging = useRef(false);
-  // Feeding the wheel its own colour back in mid-drag would pull the thumb from under the finger.
-  useEffect(() => {
-    if (colour !== null && !dragging.current) picker.current?.setColor(colour);
-  }, [colour]);
-
-  const pick = (hex: string, done: boolean) => {
-    dragging.current = !done;
-    onChange(hex.slice(0, 7).toUpperCase());
+export function ColourWheel({ colour, onPreview, onPick }: Props) {
+  /** The colour under a finger that is still down. */
+  const touched = useRef<string | null>(null);
+  const preview = (hex: string) => {
+    touched.current = hex.slice(0, 7).toUpperCase();
+    onPreview(touched.current);
+  };
+  const pick = () => {
+    if (touched.current !== null) onPick(touched.current);
+    touched.current = null;
   };
 
   return (
     <Picker
-      ref={picker}
-      value={initial}
+      value={colour}
       thumbSize={32}
-      sliderThickness={32}
+      sliderThickness={TOUCH_TARGET}
       boundedThumb
-      onChangeJS={({ hex }) => pick(hex, false)}
-      onCompleteJS={({ hex }) => pick(hex, true)}
+      enableColorAnnouncements={false}
+      onChange={({ hex }) => {
+        'worklet';
+        scheduleOnRN(preview, hex);
+      }}
+      onComplete={() => {
+        'worklet';
+        scheduleOnRN(pick);
+      }}
       style={styles.picker}
     >
-      <View testID="colour-wheel">
-        <Panel3 style={styles.wheel} />
-      </View>
-      <BrightnessSlider vertical reverse adaptSpectrum style={styles.brightness} />
+      <WheelAndBrightness />
     </Picker>
   );
 }
@@ -69,10 +98,11 @@ export function ColourWheel({ colour, onChange }: Props) {
 const styles = StyleSheet.create({
   picker: {
     flexDirection: 'row',
-    justifyContent: 'center',
-    gap: space.xl,
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
     paddingVertical: space.md,
   },
+  part: { alignItems: 'center', gap: space.xs },
   wheel: { width: WHEEL_SIZE, height: WHEEL_SIZE },
   brightness: { height: WHEEL_SIZE, borderRadius: 16 },
 });

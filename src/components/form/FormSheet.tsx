@@ -1,11 +1,16 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type PropsWithChildren, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { column, space } from '../../constants/layout';
+import { Observable } from '../../core/Observable';
 import { useOverlay } from '../../hooks/useOverlay';
 import { Dialog } from '../common/Dialog';
 import { PillButton } from '../common/PillButton';
 import { Sheet, type SheetProps } from '../common/Sheet';
+import { FixButton } from './FixButton';
+import { HasProblemsContext, type InvalidField, InvalidFieldsContext } from './invalidFields';
+
+/** From this width, the sheet's bar has room to name an invalid field. */
+const WIDE = 560;
 
 interface Props extends SheetProps {
   draft: { changed: boolean; problems: number };
@@ -23,6 +28,9 @@ export function FormSheet({
 }: PropsWithChildren<Props>) {
   const [question, ask] = useOverlay();
   const { changed, problems } = draft;
+  const [invalidFields] = useState(() => new Observable<InvalidField[]>([]));
+  const wide = useWindowDimensions().width >= WIDE;
+  const fix = problems > 0 && <FixButton fields={invalidFields} problems={problems} inBar={wide} />;
 
   const askToDiscard = () => {
     let discarded = false;
@@ -51,34 +59,20 @@ export function FormSheet({
     <Sheet
       {...sheet}
       tall
-      warning={problems > 0 ? `Fix ${problems} ${problems === 1 ? 'field' : 'fields'}` : undefined}
       onClose={changed ? askToDiscard : onClose}
       actions={
         <>
+          {wide && fix}
           {actions}
           <PillButton look="solid" label="Save" disabled={problems > 0} onPress={save} />
         </>
       }
     >
-      {children}
+      <InvalidFieldsContext value={invalidFields}>
+        <HasProblemsContext value={problems > 0}>{children}</HasProblemsContext>
+      </InvalidFieldsContext>
+      {!wide && fix}
       {question}
     </Sheet>
   );
 }
-
-export function FormScroll({ children }: PropsWithChildren) {
-  return (
-    <ScrollView
-      style={styles.scroll}
-      contentContainerStyle={styles.sections}
-      keyboardShouldPersistTaps="handled"
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
-const styles = StyleSheet.create({
-  scroll: { flex: 1 },
-  sections: { ...column, gap: space.lg, padding: space.lg, paddingTop: space.sm },
-});

@@ -1,10 +1,11 @@
-import { type Ref, useState } from 'react';
+import { type Ref, use, useState } from 'react';
 import { StyleSheet, Text, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
 import { space, TOUCH_TARGET } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import { clamp } from '../../core/numbers';
+import { InputRefContext } from './invalidFields';
 
 const LINE_HEIGHT = 22;
 const MOST_LINES = 8;
@@ -36,6 +37,7 @@ export function Input({
   ...input
 }: Props) {
   const [focused, setFocused] = useState(false);
+  const rowInputRef = use(InputRefContext);
   const lines = clamp(input.value?.split('\n').length ?? 1, minLines, MOST_LINES);
   const height = { minHeight: lines * LINE_HEIGHT + 2 * space.md };
   return (
@@ -48,6 +50,7 @@ export function Input({
       ]}
     >
       <TextInput
+        ref={rowInputRef}
         aria-label={label}
         autoCapitalize={prose ? 'sentences' : 'none'}
         autoCorrect={prose}

@@ -1,9 +1,10 @@
-import { type PropsWithChildren, useState } from 'react';
-import { Pressable, StyleSheet, Text } from 'react-native';
+import { type PropsWithChildren, use, useCallback, useEffect, useState } from 'react';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { space, TOUCH_TARGET } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import { Icon } from '../common/Icon';
+import { HasProblemsContext, RevealContext } from './invalidFields';
 
 interface Props {
   /** An option inside differs from its default, so the heading starts open. */
@@ -13,8 +14,21 @@ interface Props {
 /** The collapsed heading at the foot of a form. Its children are sections. */
 export function MoreOptions({ inUse, children }: PropsWithChildren<Props>) {
   const [open, setOpen] = useState(inUse);
+  const [wanted, setWanted] = useState<{ row: View; done: () => void } | null>(null);
+  const revealInForm = use(RevealContext);
+  // While the form has a problem, folded rows are mounted but hidden, so that they can report it.
+  const mounted = use(HasProblemsContext) || open;
+
+  const reveal = useCallback((row: View, done: () => void) => {
+    setOpen(true);
+    setWanted({ row, done });
+  }, []);
+  useEffect(() => {
+    if (wanted) revealInForm(wanted.row, wanted.done);
+  }, [wanted, revealInForm]);
+
   return (
-    <>
+    <View>
       <Pressable
         role="button"
         aria-label="More options"
@@ -26,8 +40,12 @@ export function MoreOptions({ inUse, children }: PropsWithChildren<Props>) {
         <Text style={styles.title}>More options</Text>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} />
       </Pressable>
-      {open && children}
-    </>
+      {mounted && (
+        <View style={[styles.sections, !open && styles.folded]}>
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -35,4 +53,6 @@ const styles = StyleSheet.create({
   heading: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   pressed: { opacity: 0.6 },
   title: { ...typography.heading, flex: 1 },
+  sections: { gap: space.lg, paddingTop: space.sm },
+  folded: { display: 'none' },
 });

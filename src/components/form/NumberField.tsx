@@ -18,16 +18,23 @@ type Props = RowProps & { unit?: string } & (
       }
   );
 
+const asText = (value: number | null) =>
+  value === null || Number.isNaN(value) ? '' : plainDecimal(value);
+
 export function NumberField(props: Props) {
   const { field, label, hint, footer, unit, whenEmpty } = props;
-  const [text, setText] = useState(field.value === null ? '' : plainDecimal(field.value));
+  const [typed, setTyped] = useState('');
+  const isNone = (text: string) => whenEmpty !== undefined && text.trim() === '';
+  // What was typed stays as it is, such as `1.`, until something else changes the value.
+  const typedValue = isNone(typed) ? null : parseTypedNumber(typed).value;
+  const text = Object.is(typedValue, field.value) ? typed : asText(field.value);
   const error =
     field.value === null ? field.error : (parseTypedNumber(text).problem ?? field.error);
 
-  const change = (typed: string) => {
-    setText(typed);
-    if (props.whenEmpty !== undefined && typed.trim() === '') props.field.set(null);
-    else field.set(parseTypedNumber(typed).value);
+  const change = (next: string) => {
+    setTyped(next);
+    if (props.whenEmpty !== undefined && isNone(next)) props.field.set(null);
+    else field.set(parseTypedNumber(next).value);
   };
 
   return (

@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colours } from '../../constants/colours';
 import { ROW_HEIGHT, space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
+import { InputRefContext, useInvalidField } from './invalidFields';
 
 export interface RowProps {
   label: string;
@@ -19,9 +20,10 @@ export interface Binding<Value> {
   value: Value | null;
   error?: string;
   set: (value: Value) => void;
+  preview?: (value: Value) => void;
 }
 
-function FieldError({ error }: { error: string | undefined }) {
+export function FieldError({ error }: { error: string | undefined }) {
   if (error === undefined) return null;
   return (
     <Text role="alert" style={styles.error}>
@@ -38,14 +40,15 @@ export function Row({
   error,
   children,
 }: PropsWithChildren<RowProps & { error?: string }>) {
+  const { rowRef, inputRef } = useInvalidField(label, error !== undefined);
   return (
-    <View>
+    <View ref={rowRef}>
       <View style={stacked ? styles.stacked : styles.inline}>
         <View style={!stacked && styles.words}>
           <Text style={typography.body}>{label}</Text>
           {hint !== undefined && <Text style={typography.caption}>{hint}</Text>}
         </View>
-        {children}
+        <InputRefContext value={inputRef}>{children}</InputRefContext>
       </View>
       <FieldError error={error} />
       {footer}

@@ -11,7 +11,19 @@ interface Props {
   title: string;
 }
 
-/** An icon heading over a white group, in which each child is a row. */
+/** A white card in which each child is a row. */
+export function Group({ children }: PropsWithChildren) {
+  return (
+    <View style={styles.group}>
+      {Children.map(
+        children,
+        (row, index) => row !== null && <View style={index > 0 && styles.divided}>{row}</View>,
+      )}
+    </View>
+  );
+}
+
+/** An icon heading over a group of rows. */
 export function Section({ icon, title, children }: PropsWithChildren<Props>) {
   return (
     <View style={styles.section}>
@@ -21,12 +33,7 @@ export function Section({ icon, title, children }: PropsWithChildren<Props>) {
           {title}
         </Text>
       </View>
-      <View style={styles.group}>
-        {Children.map(
-          children,
-          (row, index) => row !== null && <View style={index > 0 && styles.divided}>{row}</View>,
-        )}
-      </View>
+      <Group>{children}</Group>
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import { colours } from '../../constants/colours';
-import type { Size } from '../../core/panel/geometry';
+import { canvasOf } from '../../core/panel/geometry';
 import { withUnusedIds } from '../../core/panel/ids';
-import { isVertical, type Item, itemSchema, type ItemType } from '../../core/panel/itemSchema';
+import { type Item, itemSchema, type ItemType } from '../../core/panel/itemSchema';
+import { findPlace } from '../../core/panel/placement';
 import type { Panel } from '../../core/panel/schema';
+import { defaultSizeOf, minSizeOf } from '../../core/panel/sizes';
 import { button } from './button';
 import type { ItemDefinition } from './definition';
 import { joystick } from './joystick';
@@ -10,8 +12,8 @@ import { label } from './label';
 import { led } from './led';
 import { level } from './level';
 import { plot } from './plot';
-import { ITEM_SIZES } from './sizes';
 import { slider } from './slider';
+import { type ItemTemplate, READY_MADE } from './templates';
 import { tilt } from './tilt';
 
 /** In the order of the Add menu. */
@@ -31,18 +33,29 @@ export const ITEM_TYPES = Object.keys(definitions) as ItemType[];
 export const definitionOf = <Type extends ItemType>(type: Type): ItemDefinition<Type> =>
   definitions[type];
 
-export function minSizeOf(item: Item): Size {
-  const { w, h } = ITEM_SIZES[item.type].minSize;
-  return isVertical(item) ? { w: h, h: w } : { w, h };
+function templateOf(type: ItemType): ItemTemplate {
+  const { title, summary, icon, defaults } = definitionOf(type);
+  return { type, title, summary, icon, defaults };
 }
 
-/** An item that works as it is, yet to be given a place on the canvas. */
-export function newItem(type: ItemType, id: string, panel: Panel): Item {
-  const { title, defaults } = definitionOf(type);
-  const { size } = ITEM_SIZES[type];
-  const common = { id, interfaceId: panel.id, type, x: 0, y: 0, ...size, zIndex: 0 };
+export const ITEM_TEMPLATES = [...ITEM_TYPES.map(templateOf), ...READY_MADE];
+
+/** An item that works as it is. It has unused ids, and lies in free space if `panel` has any. */
+export function newItemFrom(
+  { type, title, defaults }: ItemTemplate,
+  id: string,
+  panel: Panel,
+): Item {
+  const canvas = canvasOf(panel);
+  const common = { id, interfaceId: panel.id, type, x: 0, y: 0, zIndex: 0 };
   const text = { label: title, labelColor: colours.text, textSize: 14 };
-  return withUnusedIds(panel.items, (serial) =>
-    itemSchema.parse({ ...common, ...text, ...defaults(serial) }),
+  const item = withUnusedIds(panel.items, (serial) =>
+    itemSchema.parse({ ...common, ...defaultSizeOf(type, canvas), ...text, ...defaults(serial) }),
   );
+  return { ...item, ...findPlace(item, minSizeOf(item), panel.items, canvas) };
 }
+
+export const newItem = (type: ItemType, id: string, panel: Panel) =>
+  newItemFrom(templateOf(type), id, panel);
+
+export { minSizeOf };

@@ -47,11 +47,13 @@ export const colour = z
   .regex(/^#[0-9a-f]{6}$/i)
   .toUpperCase();
 
+export const WIRE_ID_LENGTH = 16;
+
 /** The word that starts a line on the wire. */
-export const WIRE_ID_PATTERN = '[A-Za-z0-9_]{1,16}';
+export const WIRE_ID_PATTERN = `[A-Za-z0-9_]{1,${WIRE_ID_LENGTH}}`;
 
 export const wireId = z
-  .string(expected('1 to 16 letters, digits or _, with no spaces'))
+  .string(expected(`1 to ${WIRE_ID_LENGTH} letters, digits or _, with no spaces`))
   .regex(new RegExp(`^${WIRE_ID_PATTERN}$`));
 
 export const recordId = text(LIMITS.recordIdLength).min(1, 'must not be empty');

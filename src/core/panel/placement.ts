@@ -1,109 +1,70 @@
-import { keepInside, overlaps, type Rect, scaleToFit, type Size } from './geometry';
+import { cross, sort } from 'd3-array';
+
+import { keepInside, overlaps, type Rect, type Size } from './geometry';
 import { GRID, snap } from './grid';
+import { columnsOf } from './sizes';
 
-/** The sizes that an item is tried at, as shares of its own, when space is short. */
-const SHARES = [1, 0.9, 0.8, 0.7, 0.6, 0.5, 0.35, 0];
+/** When space is short, each side of a new item is tried at these fractions of its length. */
+const FRACTIONS = [1, 5 / 6, 2 / 3, 1 / 2, 1 / 3, 0];
 
-const MILD_SQUEEZE = 0.6;
-
-const shrunk = ({ w, h }: Size, share: number, least: Size): Size => ({
-  w: Math.max(Math.min(least.w, w), share < 1 ? snap(w * share, Math.floor) : w),
-  h: Math.max(Math.min(least.h, h), share < 1 ? snap(h * share, Math.floor) : h),
-});
+/** How far an item is moved from the one under it, so that both can be seen. */
+const STAGGER = 2 * GRID;
 
 /** The highest, then leftmost, place for `size` with a grid step of clear space around it. */
-function freeSpot({ w, h }: Size, taken: Rect[], canvas: Size): Rect | null {
+export function freeSpot({ w, h }: Size, taken: Rect[], canvas: Size, left = GRID): Rect | null {
   const after = (end: number) => snap(end + GRID, Math.ceil);
-  const leftToRight = [...taken].sort((a, b) => a.x - b.x);
+  const leftToRight = sort(taken, ({ x }) => x);
   const rows = new Set([GRID, ...taken.map((rect) => after(rect.y + rect.h))]);
-  for (const y of [...rows].sort((a, b) => a - b)) {
+  for (const y of sort(rows)) {
     if (y + h > canvas.h) break;
-    const spot = { x: GRID, y, w, h };
+    const spot = { x: left, y, w, h };
     for (const rect of leftToRight) if (overlaps(spot, rect, GRID)) spot.x = after(rect.x + rect.w);
     if (spot.x + w <= canvas.w) return spot;
   }
   return null;
 }
 
+/** A free spot that keeps the left margin of the columns, or of the items, if it can. */
+function alignedSpot(size: Size, taken: Rect[], canvas: Size): Rect | null {
+  const left = Math.min(columnsOf(canvas).left, ...taken.map(({ x }) => Math.max(GRID, snap(x))));
+  return freeSpot(size, taken, canvas, left) ?? freeSpot(size, taken, canvas);
+}
+
+export const coversAny = (rect: Rect, others: Rect[]) =>
+  others.some((other) => overlaps(rect, other));
+
 /** Where a new item goes: in free space, smaller if need be, or else on top near the middle. */
-export function findPlace(size: Size, least: Size, taken: Rect[], canvas: Size): Rect {
-  for (const share of SHARES) {
-    const spot = freeSpot(shrunk(size, share, least), taken, canvas);
+export function findPlace(size: Size, min: Size, taken: Rect[], canvas: Size): Rect {
+  const lengths = (side: keyof Size) =>
+    new Set(FRACTIONS.map((part) => Math.max(min[side], snap((size[side] + GRID) * part) - GRID)));
+  const sizes = cross(lengths('w'), lengths('h'), (w, h) => ({ w, h }));
+  // The side that has shrunk most comes first in the order, so that an item keeps its shape.
+  const kept = ({ w, h }: Size) => Math.min(w / size.w, h / size.h);
+  for (const smaller of sizes.sort((a, b) => kept(b) - kept(a) || b.w * b.h - a.w * a.h)) {
+    const spot = alignedSpot(smaller, taken, canvas);
     if (spot) return spot;
   }
   const { w, h } = size;
-  const stagger = ((taken.length % 7) - 3) * 2 * GRID;
+  const stagger = ((taken.length % 7) - 3) * STAGGER;
   const middle = { x: snap((canvas.w - w) / 2) + stagger, y: snap((canvas.h - h) / 2) + stagger };
   return keepInside({ ...middle, w, h }, canvas);
 }
 
-type LeastSize<Shape> = (shape: Shape) => Size;
-
-/** The same arrangement, stretched to the new canvas. */
-function stretch<Shape extends Rect>(
-  shapes: Shape[],
-  from: Size,
-  to: Size,
-  least: LeastSize<Shape>,
-) {
-  const edge = (value: number, side: keyof Size) =>
-    snap((value * (to[side] - GRID)) / (from[side] - GRID));
-  return shapes.map((shape) => {
-    // The gap before each item is stretched with it and then taken off, so that gaps stay even.
-    const x = edge(shape.x - GRID, 'w') + GRID;
-    const y = edge(shape.y - GRID, 'h') + GRID;
-    const w = Math.max(least(shape).w, edge(shape.x + shape.w, 'w') - x);
-    const h = Math.max(least(shape).h, edge(shape.y + shape.h, 'h') - y);
-    return keepInside({ ...shape, x, y, w, h }, to);
-  });
+/** Moves `shape` to free space if it covers something and there is any. It keeps its size. */
+export function movedClear<Shape extends Rect>(shape: Shape, taken: Rect[], canvas: Size): Shape {
+  const inside = keepInside(shape, canvas);
+  return coversAny(inside, taken) ? { ...inside, ...alignedSpot(inside, taken, canvas) } : inside;
 }
 
-/** Every shape in free space at `share` of its size, the tallest first, or null if one finds none. */
-function pack<Shape extends Rect>(
-  shapes: Shape[],
-  share: number,
-  to: Size,
-  least: LeastSize<Shape>,
-) {
-  const spots = new Map<Shape, Rect>();
-  for (const shape of [...shapes].sort((a, b) => b.h - a.h)) {
-    const room = (side: keyof Size) => Math.min(shape[side], snap(to[side] - 2 * GRID, Math.floor));
-    const spot = freeSpot(
-      shrunk({ w: room('w'), h: room('h') }, share, least(shape)),
-      [...spots.values()],
-      to,
-    );
-    if (!spot) return null;
-    spots.set(shape, spot);
-  }
-  return shapes.map((shape) => ({ ...shape, ...spots.get(shape) }));
-}
-
-const countOverlaps = (rects: Rect[]) =>
-  rects.reduce((count, a) => count + rects.filter((b) => overlaps(a, b)).length, 0);
-
-/**
- * Fits items to a canvas of another shape. They stay put if they can, else keep their arrangement if
- * a mild squeeze is enough, and else are packed afresh.
- */
-export function refit<Shape extends Rect>(
-  shapes: Shape[],
-  from: Size,
-  to: Size,
-  least: LeastSize<Shape>,
-): Shape[] {
-  if (shapes.every(({ x, y, w, h }) => x + w <= to.w && y + h <= to.h)) return shapes;
-  const used = {
-    w: Math.max(to.w, ...shapes.map(({ x, w }) => x + w + GRID)),
-    h: Math.max(to.h, ...shapes.map(({ y, h }) => y + h + GRID)),
-  };
-  const squeezed = stretch(shapes, used, to, least);
-  if (scaleToFit(used, to) >= MILD_SQUEEZE && countOverlaps(squeezed) <= countOverlaps(shapes)) {
-    return squeezed;
-  }
-  for (const share of SHARES) {
-    const packed = pack(shapes, share, to, least);
-    if (packed) return packed;
-  }
-  return stretch(shapes, from, to, least);
+/** Where a copy goes, at its full size: beside the original, in free space, or else on top of it. */
+export function placeCopy<Shape extends Rect>(copy: Shape, taken: Rect[], canvas: Size): Shape {
+  const shifted = (dx: number, dy: number) =>
+    keepInside({ ...copy, x: copy.x + dx, y: copy.y + dy }, canvas);
+  const beside = [shifted(copy.w + GRID, 0), shifted(0, copy.h + GRID)];
+  const inward = (start: number, room: number) => (start + STAGGER <= room ? STAGGER : -STAGGER);
+  const onTop = shifted(inward(copy.x, canvas.w - copy.w), inward(copy.y, canvas.h - copy.h));
+  return (
+    beside.find((place) => !taken.some((other) => overlaps(place, other, GRID))) ??
+    movedClear(onTop, taken, canvas)
+  );
 }

@@ -7,39 +7,39 @@ import { CanvasScaleContext } from '../../context/CanvasScaleContext';
 import type { Item } from '../../core/panel/itemSchema';
 import { backToFront } from '../../core/panel/stacking';
 import { CanvasItem } from '../Canvas/CanvasItem';
-import { Drag, type Scene } from './Drag';
+import { Drag, type DragContext } from './Drag';
 import { Grid } from './Grid';
 import { CornerGrip, Selection } from './Selection';
 
-const PlacedItem = memo(function PlacedItem({ item, carried }: { item: Item; carried: boolean }) {
+const PlacedItem = memo(function PlacedItem({ item, dragged }: { item: Item; dragged: boolean }) {
   return (
-    <CanvasItem item={item} mode="edit" ghost={carried}>
+    <CanvasItem item={item} mode="edit" ghost={dragged}>
       <CornerGrip />
     </CanvasItem>
   );
 });
 
 /** The Editor's canvas. One gesture serves every item, however many there are. */
-export function Workbench({ editor, onOpen }: Omit<Scene, 'scale'>) {
+export function EditorCanvas({ editor, onOpen }: Omit<DragContext, 'scale'>) {
   const { panel, selectedId } = editor;
-  const scene = { editor, onOpen, scale: use(CanvasScaleContext) };
+  const context = { editor, onOpen, scale: use(CanvasScaleContext) };
   const [drag] = useState(() => new Drag());
-  const carriedId = useSyncExternalStore(drag.draft.subscribe, () => drag.draft.get()?.id);
+  const draggedId = useSyncExternalStore(drag.preview.subscribe, () => drag.preview.get()?.id);
   const selected = panel.items.find(({ id }) => id === selectedId);
   const gesture = Gesture.Pan()
     .runOnJS(true)
     .minDistance(0)
     .maxPointers(1)
-    .onBegin(({ x, y }) => drag.begin(scene, { x, y }))
-    .onUpdate(({ x, y }) => drag.move(scene, { x, y }))
-    .onFinalize(({ state }) => drag.end(scene, state === State.CANCELLED));
+    .onBegin(({ x, y }) => drag.begin(context, { x, y }))
+    .onUpdate(({ x, y }) => drag.move(context, { x, y }))
+    .onFinalize(({ state }) => drag.end(context, state === State.CANCELLED));
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.bench}>
+      <View collapsable={false} style={styles.surface}>
         <Grid w={panel.canvasWidth} h={panel.canvasHeight} />
         {backToFront(panel.items).map((item) => (
-          <PlacedItem key={item.id} item={item} carried={item.id === carriedId} />
+          <PlacedItem key={item.id} item={item} dragged={item.id === draggedId} />
         ))}
         {selected && <Selection item={selected} drag={drag} />}
       </View>
@@ -47,4 +47,4 @@ export function Workbench({ editor, onOpen }: Omit<Scene, 'scale'>) {
   );
 }
 
-const styles = StyleSheet.create({ bench: { flex: 1, backgroundColor: colours.page } });
+const styles = StyleSheet.create({ surface: { flex: 1, backgroundColor: colours.page } });
