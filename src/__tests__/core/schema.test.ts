@@ -83,7 +83,7 @@ test.each([
   ['plot', { listenIds: ['a', 'a'] }, 'listenIds entry 2 is already in this plot'],
   ['plot', { listenIds: ['a'] }, 'lineColors must hold one colour for each id'],
   ['plot', { windowSec: 121 }, 'windowSec must be a whole number from 2 to 120'],
-  ['plot', { yMin: 1, yMax: 1 }, 'yMin must be less than yMax'],
+  ['plot', { yMin: 1, yMax: 1 }, 'yMin must be less than max'],
   ['tilt', { rangeDeg: 4 }, 'rangeDeg must be a whole number from 5 to 90'],
   ['tilt', { rateHz: 51 }, 'rateHz must be a whole number from 5 to 50'],
 ])('a %s with %j is refused: %s', (type, props, cause) => {

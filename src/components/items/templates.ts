@@ -40,7 +40,7 @@ export const READY_MADE: ItemTemplate[] = [
     icon: 'alert-octagon-outline',
     defaults: buttonWith('Stop', () => ({
       mode: 'stop',
-      pressMsg: 'stop 1',
+      pressMsg: 'stop',
       releaseMsg: '',
       fillColor: itemColours.red,
     })),
