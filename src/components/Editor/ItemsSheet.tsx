@@ -59,6 +59,7 @@ export function ItemsSheet({ items, firstRow, onLeave, onOpen, onRaise, ...overl
     <Sheet {...overlay} title="All items" tall>
       <CardList
         ref={list}
+        initialScrollIndex={firstRow > 0 ? Math.min(firstRow, items.length - 1) : undefined}
         heading="From front to back"
         entries={frontToBack}
         keyOf={({ id }) => id}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { canvasOf } from '../../core/panel/geometry';
 import type { Item } from '../../core/panel/itemSchema';
 import type { Panel } from '../../core/panel/schema';
 import { useOverlay } from '../../hooks/useOverlay';
+import type { ScreenProps } from '../../navigation/routes';
 import { Canvas } from '../Canvas';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
@@ -32,6 +34,7 @@ interface Props {
 export function Editor({ panel: opened, onDone }: Props) {
   const editor = useEditor(opened);
   const { panel } = editor;
+  const navigation = useNavigation<ScreenProps<'Editor'>['navigation']>();
   const { flush } = usePanelActions();
   const [sheet, open] = useOverlay();
   const [firstListRow, setFirstListRow] = useState(0);
@@ -79,6 +82,11 @@ export function Editor({ panel: opened, onDone }: Props) {
       onBack={onDone}
       actions={
         <>
+          <IconButton
+            icon="code-braces"
+            label="Arduino sketch"
+            onPress={() => navigation.navigate('Sketch', { panelId: panel.id })}
+          />
           <IconButton icon="cog-outline" label="Connection settings" onPress={showSettings} />
           {wide && tools}
           <PillButton
