@@ -11,6 +11,7 @@ export function ListScreen({ navigation }: ScreenProps<'List'>) {
         open(panelId);
         navigation.navigate('Editor', { panelId });
       }}
+      onSketch={(panelId) => navigation.navigate('Sketch', { panelId })}
       onAbout={() => navigation.navigate('About')}
     />
   );

@@ -10,10 +10,9 @@ import type { ListActions } from './useListActions';
 interface Props {
   record: StoredRecord;
   actions: ListActions;
-  onOpen: (panelId: string) => void;
 }
 
-export function RecordCard({ record, actions, onOpen }: Props) {
+export function RecordCard({ record, actions }: Props) {
   const name = nameOf(record);
   const menu = (entries: MenuEntry[]) => (
     <MoreMenu label={`Menu for ${name}`} color={colours.muted} entries={entries} />
@@ -53,12 +52,13 @@ export function RecordCard({ record, actions, onOpen }: Props) {
       lead={<Thumbnail panel={record} />}
       title={name}
       detail={`${itemCount(record)} · ${lastEdited(record)}`}
-      onPress={() => onOpen(record.id)}
+      onPress={() => actions.open(record)}
     >
       {menu([
         { title: 'Rename', icon: 'pencil-outline', run: () => actions.rename(record) },
         { title: 'Duplicate', icon: 'content-copy', run: () => actions.duplicate(record) },
         share,
+        { title: 'Arduino sketch', icon: 'code-braces', run: () => actions.showSketch(record) },
         remove,
       ])}
     </ListRow>

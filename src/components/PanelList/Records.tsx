@@ -15,11 +15,10 @@ const FAB_HEIGHT = 56;
 interface Props {
   records: StoredRecord[];
   actions: ListActions;
-  onOpen: (panelId: string) => void;
 }
 
 /** The saved interfaces, the last edited first, with any that can't be read at the end. */
-export function Records({ records, actions, onOpen }: Props) {
+export function Records({ records, actions }: Props) {
   const sorted = useMemo(
     () => sort(records, (record) => (isPanel(record) ? -Date.parse(record.updatedAt) : Infinity)),
     [records],
@@ -35,7 +34,7 @@ export function Records({ records, actions, onOpen }: Props) {
         heading="Interfaces"
         entries={sorted}
         keyOf={({ id }) => id}
-        renderEntry={(record) => <RecordCard record={record} actions={actions} onOpen={onOpen} />}
+        renderEntry={(record) => <RecordCard record={record} actions={actions} />}
         footer={<View style={styles.clearOfFab} />}
       />
       <FAB icon="plus" label="New" onPress={actions.create} style={styles.fab} />

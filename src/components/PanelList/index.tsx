@@ -7,18 +7,16 @@ import { type MenuEntry, MoreMenu } from '../common/MoreMenu';
 import { Page } from '../common/Page';
 import { FirstSteps } from './FirstSteps';
 import { Records } from './Records';
-import { useListActions } from './useListActions';
+import { type ListNavigation, useListActions } from './useListActions';
 
-interface Props {
-  onOpen: (panelId: string) => void;
-  onCreated: (panelId: string) => void;
+interface Props extends ListNavigation {
   onAbout: () => void;
 }
 
-export function PanelList({ onOpen, onCreated, onAbout }: Props) {
+export function PanelList({ onAbout, ...navigation }: Props) {
   const { loading, loadError, records } = usePanelList();
   const { load } = usePanelActions();
-  const actions = useListActions(onCreated);
+  const actions = useListActions(navigation);
   const ready = !loading && loadError === null;
   const example: MenuEntry = {
     title: 'Add an example',
@@ -51,7 +49,7 @@ export function PanelList({ onOpen, onCreated, onAbout }: Props) {
       )}
       {ready &&
         (records.length > 0 ? (
-          <Records records={records} actions={actions} onOpen={onOpen} />
+          <Records records={records} actions={actions} />
         ) : (
           <FirstSteps actions={actions} />
         ))}

@@ -14,8 +14,14 @@ import { ExamplesSheet } from './ExamplesSheet';
 import { ImportPreview } from './ImportPreview';
 import { NameDialog, NewDialog } from './NameDialog';
 
-/** All that can be done from the list, and the dialog that is open for it. */
-export function useListActions(onCreated: (panelId: string) => void) {
+export interface ListNavigation {
+  onOpen: (panelId: string) => void;
+  onCreated: (panelId: string) => void;
+  onSketch: (panelId: string) => void;
+}
+
+/** Gives every action of the list, and the dialog that one of them has opened. */
+export function useListActions({ onOpen, onCreated, onSketch }: ListNavigation) {
   const { records } = usePanelList();
   const { save, remove } = usePanelActions();
   const { files, newId } = useServices();
@@ -55,6 +61,8 @@ export function useListActions(onCreated: (panelId: string) => void) {
 
   return {
     dialog,
+    open: ({ id }: Panel) => onOpen(id),
+    showSketch: ({ id }: Panel) => onSketch(id),
     create: () => open((overlay) => <NewDialog {...overlay} onCreate={create} />),
     importFile: () =>
       void importFile().catch((error: unknown) => tell('Couldn’t read the file', messageOf(error))),
