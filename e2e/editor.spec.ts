@@ -134,18 +134,127 @@ test('items send nothing in the Editor', async ({ app, fingers }) => {
   expect(await app.writes()).toEqual([]);
 });
 
-test('turning the canvas keeps every item on it, and can be undone', async ({ app }) => {
+test('a cross of buttons stays a cross when it is turned, left and turned back', async ({
+  app,
+}) => {
+  const places = [
+    [136, 376],
+    [40, 464],
+    [232, 464],
+    [136, 552],
+  ];
+  const cross = panelWith(places.map(([x, y]) => itemLike('button', { x, y, w: 88, h: 80 })));
+  const shapeOf = (items) => items.map(({ x, y, w, h }) => [x - items[0].x, y - items[0].y, w, h]);
+  await app.start(cross);
+  for (const orientation of ['landscape', 'portrait']) {
+    await app.open('Car');
+    await app.button('Edit').tap();
+    await app.button(`Turn to ${orientation}`).tap();
+    await expect.poll(() => app.get('display', 'locked')).toBe(orientation);
+    await app.button('Save').tap();
+    await expect(app.state).toBeVisible();
+    await app.button('Back').tap();
+    expect(shapeOf(await itemsOf(app))).toEqual(shapeOf(cross.items));
+    expectLaidOut((await app.stored())[0]);
+  }
+});
+
+test('a full canvas is rearranged only on request, and turning back restores it', async ({
+  app,
+}) => {
+  const { items, canvasWidth, canvasHeight } = everyItem;
   await app.edit(everyItem);
   await app.button('Turn to landscape').tap();
-  await expect.poll(() => app.get('display', 'locked')).toBe('landscape');
-  const [turned] = await app.stored();
-  expect(turned).toMatchObject({ orientation: 'landscape', canvasWidth: 915, canvasHeight: 356 });
-  expect(turned.items).toHaveLength(8);
-  expectLaidOut(turned);
+  await app.button('Turn to portrait').tap();
+  await expect.poll(() => app.stored()).toMatchObject([{ items, canvasWidth, canvasHeight }]);
 
+  await app.button('Turn to landscape').tap();
+  await app.button('Rearrange').tap();
+  await expect.poll(() => app.stored()).toMatchObject([{ canvasWidth: 915, canvasHeight: 356 }]);
+  expectLaidOut((await app.stored())[0]);
   await app.button('Undo').tap();
-  await expect.poll(() => itemsOf(app)).toEqual(everyItem.items);
-  await expect.poll(() => app.get('display', 'locked')).toBe('portrait');
+  await expect.poll(() => itemsOf(app)).toMatchObject(items);
+});
+
+test('Undo lasts through a visit to Run, until the interface is closed', async ({ app }) => {
+  await app.edit(panelWith([itemLike('led')]));
+  await app.add('Button');
+  await app.add('Slider');
+  await app.button('Save').tap();
+  await app.connect();
+  await app.button('Edit').tap();
+  await app.button('Undo').tap();
+  await expect.poll(() => itemsOf(app)).toHaveLength(2);
+  expect((await app.stored())[0].lastDeviceAddress).not.toBeNull();
+
+  await app.button('Save').tap();
+  await expect(app.state).toBeVisible();
+  await app.button('Back').tap();
+  await app.open('Car');
+  await app.button('Edit').tap();
+  await expect(app.button('Undo')).toBeDisabled();
+  await expect(app.button('Redo')).toBeDisabled();
+});
+
+test('the neighbours of a small selected item move, on a small phone', async ({
+  app,
+  page,
+  fingers,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const small = (x, y) => itemLike('led', { x, y, w: 48, h: 48 });
+  const items = [small(80, 80), small(128, 80), small(80, 128), small(128, 128)];
+  await app.edit(panelWith(items));
+  const step = 96 * (await scaleOf(app));
+  for (const index of [1, 2, 3]) {
+    await app.item('led').first().tap();
+    await app.closeWith('Close');
+    await fingers.drag(app.item('led').nth(index), step, step);
+    items[index] = { ...items[index], x: items[index].x + 96, y: items[index].y + 96 };
+    await expect
+      .poll(() => itemsOf(app))
+      .toMatchObject(items.map(({ x, y, w, h }) => ({ x, y, w, h })));
+  }
+});
+
+test('All items opens where it was left', async ({ app, page }) => {
+  const items = Array.from({ length: 60 }, (_, zIndex) =>
+    itemLike('led', { label: `Lamp ${zIndex}`, zIndex }),
+  );
+  const row = app.dialog.getByText('Lamp 25', { exact: true });
+  await app.edit(panelWith(items));
+  await app.button('All items').tap();
+  await app.dialog.getByText('Lamp 57', { exact: true }).hover();
+  await page.mouse.wheel(0, 2400);
+  await row.tap();
+  await expect(app.field('Label')).toHaveValue('Lamp 25');
+  await app.closeWith('Close');
+  await app.button('All items').tap();
+  await expect(row).toBeInViewport();
+});
+
+test('stored items that are too small stay as they are until Enlarge is tapped', async ({
+  app,
+}) => {
+  await app.edit(panelWith([itemLike('led', { w: 8, h: 8 })]));
+  await expect(app.text('1 item is too small to use.')).toBeVisible();
+  expect(await firstItem(app)()).toMatchObject({ w: 8, h: 8 });
+  await app.button('Enlarge').tap();
+  await expect.poll(firstItem(app)).toMatchObject({ w: 48, h: 48 });
+  await expect(app.button('Enlarge')).toBeHidden();
+});
+
+test('Add offers a Switch and a Stop button after the eight types', async ({ app }) => {
+  await app.edit(panelWith([]));
+  await app.button('Add').tap();
+  await expect(app.dialog.getByRole('button')).toContainText([...TITLES, 'Switch', 'Stop button']);
+  await app.closeWith('Close');
+  await app.add('Switch');
+  await app.add('Stop button');
+  expect(await itemsOf(app)).toMatchObject([
+    { type: 'button', label: 'Switch', props: { mode: 'switch', followDevice: true } },
+    { type: 'button', label: 'Stop', props: { mode: 'stop' } },
+  ]);
 });
 
 test('the 101st item is refused with the reason', async ({ app, page }) => {

@@ -1,7 +1,8 @@
-import { memo } from 'react';
+import { memo, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
+import { CanvasScaleContext } from '../../context/CanvasScaleContext';
 import type { Size } from '../../core/panel/geometry';
 import type { Item } from '../../core/panel/itemSchema';
 import { useObservable } from '../../hooks/useObservable';
@@ -13,6 +14,8 @@ import type { Drag } from './Drag';
 import { Guides } from './Guides';
 import { HANDLE } from './hitTest';
 import { Shifted } from './Shifted';
+
+const GRIP_SIZE = 12;
 
 const Outline = memo(function Outline({ w, h }: Size) {
   return (
@@ -45,7 +48,10 @@ export function Selection({ item, drag }: { item: Item; drag: Drag }) {
 
 /** Marks the corner by which any item, selected or not, is resized. */
 export function CornerGrip() {
-  return <View testID="corner-grip" style={styles.grip} />;
+  const side = GRIP_SIZE * Math.min(1, use(CanvasScaleContext));
+  const inset = side / 4;
+  const place = { right: inset, bottom: inset, width: side, height: side };
+  return <View testID="corner-grip" style={[styles.grip, place]} />;
 }
 
 const styles = StyleSheet.create({
@@ -66,10 +72,6 @@ const styles = StyleSheet.create({
   },
   grip: {
     position: 'absolute',
-    right: 3,
-    bottom: 3,
-    width: 11,
-    height: 11,
     borderRightWidth: 2,
     borderBottomWidth: 2,
     borderBottomRightRadius: 8,

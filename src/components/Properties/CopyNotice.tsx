@@ -1,14 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-
-import { tints } from '../../constants/colours';
-import { RADIUS, space } from '../../constants/layout';
 import { freeIdsFor, withIds } from '../../core/panel/ids';
 import type { Item } from '../../core/panel/itemSchema';
 import { coversAny } from '../../core/panel/placement';
 import type { Panel } from '../../core/panel/schema';
 import type { Field } from '../../hooks/useDraft';
-import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
+import { PillButton } from '../common/PillButton';
+
+/** A longer list of ids doesn't fit on the button. */
+const LONGEST_OFFER = 18;
 
 const listed = (ids: Iterable<string>) => [...ids].join(', ');
 
@@ -18,32 +17,26 @@ export function CopyNotice({ item, panel }: { item: Field<Item>; panel: Panel })
   const others = panel.items.filter(({ id }) => id !== copy.id);
   const freeIds = freeIdsFor(copy, others);
   const shares = freeIds.size > 0;
-  const tint = shares ? 'waiting' : 'good';
+  const offered = listed(freeIds.values());
   const sentences = [
     shares &&
       `It still uses the same ${freeIds.size > 1 ? 'ids' : 'id'}: ${listed(freeIds.keys())}.`,
     coversAny(copy, others) && 'There was no free space, so it lies on top of the original.',
   ];
   return (
-    <View style={[styles.box, { backgroundColor: tints[tint].backgroundColor }]}>
-      <Notice
-        tint={tint}
-        icon="content-copy"
-        lead="This is the copy."
-        text={sentences.filter(Boolean).join(' ')}
-      />
+    <Notice
+      tint={shares ? 'waiting' : 'good'}
+      icon="content-copy"
+      lead="This is the copy."
+      text={sentences.filter(Boolean).join(' ')}
+    >
       {shares && (
-        <Button
-          label={`Use ${listed(freeIds.values())}`}
+        <PillButton
+          look="solid"
+          label={offered.length > LONGEST_OFFER ? 'Use new ids' : `Use ${offered}`}
           onPress={() => item.set(withIds(copy, freeIds))}
-          style={styles.button}
         />
       )}
-    </View>
+    </Notice>
   );
 }
-
-const styles = StyleSheet.create({
-  box: { borderRadius: RADIUS },
-  button: { alignSelf: 'flex-end', marginHorizontal: space.md, marginBottom: space.md },
-});

@@ -28,7 +28,6 @@ export function LabelSection({ item }: { item: Field<Item> }) {
     <Group>
       <TextField
         label="Label"
-        stacked
         prose
         field={label}
         footer={offersArrows && <Suggestions label="Arrows" suggestions={arrows} />}

@@ -44,7 +44,7 @@ export function Input({
     <View
       style={[
         styles.box,
-        !wide && styles.narrow,
+        !wide && (prose ? styles.roomy : styles.narrow),
         focused && styles.focused,
         invalid && styles.invalid,
       ]}
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     borderColor: colours.divider,
     backgroundColor: colours.field,
   },
+  roomy: { width: '74%', marginVertical: space.sm },
   narrow: { width: '44%' },
   focused: { borderColor: colours.action, backgroundColor: colours.card },
   invalid: { borderColor: colours.danger },
