@@ -237,7 +237,7 @@ test('connection settings change what is sent', async ({ app, fingers }) => {
   await fingers.drag(await pointIn(app.item('slider'), 0.05), 370, 0);
   await expect
     .poll(app.writes)
-    .toEqual(expect.arrayContaining(['F', 'S', 'sp 255\r\n', 'ping\r\n']));
+    .toEqual(expect.arrayContaining(['F', 'S', 'sp 255\r\n', 'ping']));
 });
 
 test('an error in a plot’s bounds names no field of the file', async ({ app }) => {
