@@ -5,6 +5,8 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = 12;
 export const TOUCH_TARGET = 48;
 export const HEADER_HEIGHT = 56;
+/** The height of Run's status line. */
+export const STATUS_HEIGHT = 44;
 export const ROW_HEIGHT = 56;
 
 export const card = {

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useLayoutEffect } from 'react';
 
+import { useRecordEdits } from '../context/EditHistoryContext';
 import { usePanelActions } from '../context/PanelsContext';
 import { useServices } from '../context/ServicesContext';
 import { useSession } from '../context/SessionContext';
@@ -11,6 +12,11 @@ import { useConnection } from './useConnection';
 
 const OFFLINE_TOAST_GAP_MS = 5000;
 
+const TILT_INTERRUPTIONS = {
+  connected: 'Tilt went off because a new connection began. Turn it on again to drive.',
+  rotated: 'Tilt went off because the screen turned.',
+};
+
 /** Holds the session and the display for `panel` while Run is in the stack, under other screens too. */
 export function useOpenPanel(panel: Panel): void {
   const session = useSession();
@@ -19,8 +25,9 @@ export function useOpenPanel(panel: Panel): void {
   const { phase, device } = useConnection();
   const toast = useToast();
 
-  useEffect(() => session.configure(panel), [session, panel]);
-  useEffect(() => () => session.close(), [session]);
+  useLayoutEffect(() => session.configure(panel), [session, panel]);
+  useLayoutEffect(() => () => session.close(), [session]);
+  useRecordEdits(panel);
   useFocusEffect(
     useCallback(() => {
       session.setRunInFront(true);
@@ -42,11 +49,12 @@ export function useOpenPanel(panel: Panel): void {
     let shownAt = -Infinity;
     let hide: (() => void) | undefined;
     return unsubscribeAll([
-      session.controls.touchedOffline.subscribe(() => {
+      session.controls.usedOffline.subscribe(() => {
         if (performance.now() - shownAt < OFFLINE_TOAST_GAP_MS) return;
         shownAt = performance.now();
         hide = toast('Not connected');
       }),
+      session.tilt.interrupted.subscribe((reason) => toast(TILT_INTERRUPTIONS[reason])),
       session.connection.state.subscribe((state) => state.phase === 'connected' && hide?.()),
     ]);
   }, [session, toast]);

@@ -1,5 +1,5 @@
 import { useNavigationState } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback } from 'react';
 
 import { Run } from '../components/Run';
 import { TrafficProvider } from '../components/Traffic/TrafficProvider';
@@ -10,26 +10,24 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function RunScreen({ navigation, route }: ScreenProps<'Run'>) {
   const panel = usePanel(route.params.panelId);
-  const { controls } = useSession();
+  const session = useSession();
   const editing = useNavigationState(({ routes }) => routes.some(({ name }) => name === 'Editor'));
   useOpenPanel(panel);
 
   // Run loses focus only once the next screen has rendered, and a stop must not wait for that.
-  useEffect(
-    () => navigation.addListener('beforeRemove', () => controls.letGo()),
-    [navigation, controls],
+  const leaveFor = (screen: 'Editor' | 'DevicePicker') => () =>
+    session.leaveRun(() => navigation.navigate(screen, route.params));
+  const back = useCallback(
+    () => session.leaveRun(() => navigation.popTo('List')),
+    [session, navigation],
   );
-  const leaveFor = (screen: 'Editor' | 'DevicePicker') => () => {
-    controls.letGo();
-    navigation.navigate(screen, route.params);
-  };
 
   return (
     <TrafficProvider panel={panel}>
       <Run
         panel={panel}
         editing={editing}
-        onBack={() => navigation.popTo('List')}
+        onBack={back}
         onEdit={leaveFor('Editor')}
         onPickDevice={leaveFor('DevicePicker')}
       />

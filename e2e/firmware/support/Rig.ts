@@ -4,9 +4,10 @@ import { FakeDisplay } from '../../../dev/FakeDisplay';
 import { FakeLifecycle } from '../../../dev/FakeLifecycle';
 import { DEMO_ROVER, FakeSerialLink } from '../../../dev/FakeSerialLink';
 import { FakeTiltSensor } from '../../../dev/FakeTiltSensor';
+import { finger } from '../../../src/__tests__/core/support/finger';
+import { memoryStorage } from '../../../src/__tests__/core/support/memoryStorage';
 import { Session } from '../../../src/core/connection/Session';
 import type { Panel } from '../../../src/core/panel/schema';
-import { channelOf } from '../../../src/core/protocol/channels';
 import { deflectedValue, steppedValue } from '../../../src/core/protocol/values';
 import { SerialModule } from './SerialModule';
 import { Uno } from './Uno';
@@ -48,7 +49,8 @@ export class Rig {
     this.module = new SerialModule(this.uno);
     this.link = new FakeSerialLink(this.module);
     const { link, tilt, lifecycle } = this;
-    this.session = new Session({ link, tilt, lifecycle, display: new FakeDisplay() });
+    const [display, storage] = [new FakeDisplay(), memoryStorage()];
+    this.session = new Session({ link, tilt, lifecycle, display, storage });
   }
 
   get phase() {
@@ -92,23 +94,22 @@ export class Rig {
   }
 
   press(label: string) {
-    return this.session.controls.hold(this.item(label).props);
+    return finger(this.session.controls, this.item(label).id);
   }
 
   /** Puts a finger on a joystick. `move` takes deflections from −1 to 1. */
   stick(label: string) {
     const item = this.item(label);
-    const { move, release } = this.session.controls.steer(channelOf(item));
+    const { move, release } = finger(this.session.controls, item.id);
     return {
-      move: (x: number, y: number) => move([x, y].map((axis) => deflectedValue(item.props, axis))),
+      move: (x: number, y: number) =>
+        move(...[x, y].map((axis) => deflectedValue(item.props, axis))),
       release,
     };
   }
 
   slide(label: string, position: number) {
     const item = this.item(label);
-    const { move, release } = this.session.controls.steer(channelOf(item));
-    move([steppedValue(item.props, position)]);
-    release();
+    finger(this.session.controls, item.id, steppedValue(item.props, position)).release();
   }
 }

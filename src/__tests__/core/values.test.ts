@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { channelOf } from '../../core/protocol/channels';
+import { ioOf } from '../../core/panel/itemIo';
 import { axisValue, deflectedValue, steppedValue } from '../../core/protocol/values';
 import { cases } from '../cases/outgoing-values.json';
 import { holds } from './support/holds';
@@ -32,6 +32,7 @@ test('a slider sends exactly min + n × step in plain decimals, up to its very l
 test.each([
   [-100, 100, ['-100', '0', '0', '0', '33', '100']],
   [0, 255, ['0', '128', '128', '128', '170', '255']],
+  [-128, 127, ['-128', '0', '0', '0', '42', '127']],
   [0, 20, ['0', '10', '10', '10', '13', '20']],
   [0, 19, ['0', '9.5', '9.5', '9.5', '12.7', '19']],
   [-1, 1, ['-1', '0', '0', '0', '0.33', '1']],
@@ -54,5 +55,5 @@ test('an axis sends plain decimals within its range', () => {
 test("a script's almost-zero is never sent with an exponent, which a sketch would read as 5", () => {
   const almost = 0.1 + 0.2 - 0.3;
   const slider = item('slider', 's', { min: almost, value: almost, autoReturn: true });
-  expect([channelOf(slider).rest, steppedValue(slider.props, 0)]).toEqual([['0'], '0']);
+  expect([ioOf(slider).sends.fields[0].start, steppedValue(slider.props, 0)]).toEqual(['0', '0']);
 });

@@ -1,16 +1,21 @@
-import { memo } from 'react';
+import { memo, useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { ExactValueContext } from '../../context/ExactValueContext';
 import { canvasOf } from '../../core/panel/geometry';
 import type { Panel } from '../../core/panel/schema';
 import { backToFront } from '../../core/panel/stacking';
+import { statusFitsHeader } from '../../hooks/useRunArea';
+import { useSystemBack } from '../../hooks/useSystemBack';
 import { Canvas } from '../Canvas';
 import { CanvasItem } from '../Canvas/CanvasItem';
 import { IconButton } from '../common/IconButton';
 import { Page } from '../common/Page';
 import { ConnectButton } from './ConnectButton';
-import { ConnectionNotice } from './ConnectionNotice';
 import { EmptyInterface } from './EmptyInterface';
+import { ExactValue } from './ExactValue';
 import { RunTitle } from './RunTitle';
+import { StatusLine } from './Status';
 import { TiltToggle } from './TiltToggle';
 import { TurnHint } from './TurnHint';
 
@@ -29,10 +34,26 @@ const Items = memo(function Items({ items }: Pick<Panel, 'items'>) {
 
 export function Run({ panel, editing, onBack, onEdit, onPickDevice }: Props) {
   const tilts = panel.items.filter((item) => item.type === 'tilt');
+  const { width, height } = useWindowDimensions();
+  const inHeader = statusFitsHeader({ w: width, h: height });
+  const status = <StatusLine items={panel.items} inHeader={inHeader} />;
+
+  const [exactId, setExactId] = useState<string | null>(null);
+  if (editing && exactId !== null) setExactId(null);
+  const exact = panel.items.find(({ id }) => id === exactId);
+  const closeExact = useCallback(() => setExactId(null), []);
+  useSystemBack(exact ? closeExact : onBack);
+
   return (
     <Page
+      ownNotices
       onBack={onBack}
-      title={<RunTitle name={panel.name} onPickDevice={onPickDevice} />}
+      title={
+        <>
+          <RunTitle name={panel.name} onPickDevice={onPickDevice} />
+          {inHeader && status}
+        </>
+      }
       actions={
         <>
           {tilts.length > 0 && <TiltToggle items={tilts} />}
@@ -41,15 +62,22 @@ export function Run({ panel, editing, onBack, onEdit, onPickDevice }: Props) {
         </>
       }
     >
-      <ConnectionNotice />
-      {panel.items.length > 0 ? (
-        <>
-          <TurnHint canvas={canvasOf(panel)} />
-          <Canvas size={canvasOf(panel)}>{!editing && <Items items={panel.items} />}</Canvas>
-        </>
-      ) : (
-        <EmptyInterface onEdit={onEdit} />
-      )}
+      <View style={styles.area}>
+        {panel.items.length > 0 ? (
+          <ExactValueContext value={setExactId}>
+            <TurnHint canvas={canvasOf(panel)} />
+            <Canvas size={canvasOf(panel)}>{!editing && <Items items={panel.items} />}</Canvas>
+          </ExactValueContext>
+        ) : (
+          <EmptyInterface onEdit={onEdit} />
+        )}
+        {exact?.type === 'slider' && (
+          <ExactValue panel={panel} slider={exact} onClose={closeExact} />
+        )}
+      </View>
+      {!inHeader && status}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ area: { flex: 1 } });

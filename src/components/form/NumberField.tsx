@@ -7,7 +7,7 @@ import { Input } from './Input';
 import { type Binding, Row, type RowProps } from './Row';
 
 /** The keypads that have a minus sign and a decimal mark. */
-const KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+export const NUMBER_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 type Props = RowProps & { unit?: string } & (
     | { field: Binding<number>; whenEmpty?: undefined }
@@ -43,7 +43,7 @@ export function NumberField(props: Props) {
         label={label}
         invalid={error !== undefined}
         unit={unit}
-        keyboardType={KEYBOARD}
+        keyboardType={NUMBER_KEYBOARD}
         placeholder={whenEmpty}
         value={text}
         onChangeText={change}

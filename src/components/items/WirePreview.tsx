@@ -1,11 +1,14 @@
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
+import { space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import type { Item } from '../../core/panel/itemSchema';
 import type { Panel } from '../../core/panel/schema';
-import { wireExampleOf } from '../../core/panel/wireExamples';
+import { wirePreviewOf } from '../../core/panel/wireExamples';
 import { Code } from '../common/Code';
+
+const MAX_LINES = 6;
 
 interface Props {
   item: Item;
@@ -13,13 +16,19 @@ interface Props {
 }
 
 /** An example of what an item sends or listens for. */
-export function WirePreview({ item }: Props) {
-  const { verb, lines } = wireExampleOf(item);
+export function WirePreview({ item, panel }: Props) {
   return (
-    <View testID="wire-example" style={styles.wire}>
-      <Text style={styles.verb}>{verb}</Text>
-      {lines.map((line, index) => (
-        <Code key={index} text={line} />
+    <View testID="wire-example" style={[styles.wire, styles.groups]}>
+      {wirePreviewOf(item, panel).map(({ verb, lines }) => (
+        <View key={verb} style={styles.wire}>
+          <Text style={styles.verb}>{verb}</Text>
+          {lines.slice(0, MAX_LINES).map((line, index) => (
+            <Code key={index} text={line} />
+          ))}
+          {lines.length > MAX_LINES && (
+            <Text style={styles.verb}>and {lines.length - MAX_LINES} more</Text>
+          )}
+        </View>
       ))}
     </View>
   );
@@ -32,6 +41,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    maxWidth: '100%',
   },
+  groups: { columnGap: space.lg },
   verb: { ...typography.hint, color: colours.text },
 });

@@ -1,7 +1,8 @@
-import type { Timer, Timers } from '../Timers';
 import type { PairedDevice, SerialLink } from '../device/SerialLink';
 import { messageOf } from '../errors';
 import { Observable } from '../Observable';
+import type { LinkWriter } from '../protocol/LinkWriter';
+import type { Timer, Timers } from '../Timers';
 
 export const RETRY_DELAYS_MS = [2000, 4000, 8000];
 
@@ -20,11 +21,24 @@ export interface ConnectionState {
 
 export interface ConnectionHost {
   autoReconnect(): boolean;
+  createWriter(address: string, onFailure: (reason: string) => void): LinkWriter;
+  /** The last moment at which a command counts as made with no link. */
+  beforeOpen(): void;
   onOpen(address: string): void;
-  onLost(): void;
-  /** The socket closes once this resolves. */
-  beforeClose(): Promise<void>;
+  onData(chunk: string): void;
+  /** The user is closing the link. This is the last moment at which a command is sent. */
+  beforeClose(): void;
+  /** The link was lost or closed, and takes no more commands. */
+  onEnd(): void;
 }
+
+/** A socket is `draining` after Back or Disconnect, while the last stops are being repeated. */
+type Socket =
+  | { status: 'closed' }
+  | { status: 'opening'; earlyChunks: string[] }
+  | { status: 'open' | 'draining'; writer: LinkWriter };
+
+const CLOSED: Socket = { status: 'closed' };
 
 const IDLE: ConnectionState = {
   phase: 'disconnected',
@@ -34,14 +48,13 @@ const IDLE: ConnectionState = {
   retry: null,
 };
 
-/** The connection state machine: connecting, loss, retries and closing. */
+/** Owns the socket: connecting, loss, retries and closing. */
 export class Connection {
   readonly state = new Observable(IDLE);
 
-  /** Bumped to disown whatever attempt is under way. */
+  private socket = CLOSED;
+  /** Counts attempts, so that the result of one that was given up is ignored. */
   private attempt = 0;
-  /** True also while the socket lingers after Disconnect, for the last stops. */
-  private socketOpen = false;
   private closing: Promise<void> | null = null;
   private retryTimer?: Timer;
 
@@ -51,10 +64,9 @@ export class Connection {
     private readonly timers: Timers,
   ) {}
 
-  /** Whether data that arrives now belongs to the connection that the user wants. */
-  get receiving(): boolean {
-    const { phase } = this.state.get();
-    return phase === 'connected' || (phase === 'connecting' && !this.closing);
+  /** Takes commands while the link is open, and is null at any other time. */
+  get writer(): LinkWriter | null {
+    return this.socket.status === 'open' ? this.socket.writer : null;
   }
 
   connect(device: PairedDevice): void {
@@ -75,29 +87,42 @@ export class Connection {
     this.state.set(IDLE);
   }
 
+  /** What a draining socket receives belongs to an interface or device that the user has left. */
+  receive(chunk: string): void {
+    if (this.socket.status === 'opening') this.socket.earlyChunks.push(chunk);
+    else if (this.socket.status === 'open') this.host.onData(chunk);
+  }
+
   /** The link was found to be gone, by its own event or by a write that failed. */
   lose(reason: string): void {
-    const wanted = this.receiving;
-    if (!wanted && !this.socketOpen) return;
-    this.socketOpen = false;
-    this.host.onLost();
-    if (!wanted) return;
-    this.close(this.link.disconnect());
+    const { socket } = this;
+    if (socket.status === 'closed') return;
+    this.socket = CLOSED;
+    if (socket.status === 'open') this.host.onEnd();
+    if (socket.status !== 'opening') socket.writer.abort();
+    if (socket.status === 'draining') return;
+    this.awaitClose(this.link.disconnect());
     this.fail(reason);
   }
 
   private async open({ address }: PairedDevice): Promise<void> {
     const attempt = ++this.attempt;
+    const earlyChunks: string[] = [];
+    if (this.closing) await this.closing;
+    if (attempt !== this.attempt) return;
+    this.socket = { status: 'opening', earlyChunks };
     try {
-      if (this.closing) await this.closing;
-      if (attempt === this.attempt) await this.link.connect(address);
+      await this.link.connect(address);
     } catch (error) {
-      if (attempt === this.attempt) this.fail(messageOf(error));
+      if (attempt === this.attempt) this.lose(messageOf(error));
     }
     if (attempt !== this.attempt) return;
-    this.socketOpen = true;
+    this.host.beforeOpen();
+    const writer = this.host.createWriter(address, (reason) => this.lose(reason));
+    this.socket = { status: 'open', writer };
     this.host.onOpen(address);
     this.update({ phase: 'connected', reason: null, retry: null });
+    earlyChunks.forEach((chunk) => this.receive(chunk));
   }
 
   private fail(reason: string): void {
@@ -118,19 +143,23 @@ export class Connection {
   }
 
   private closeSocket(): void {
+    const { socket } = this;
     this.attempt += 1;
     this.retryTimer?.cancel();
-    if (!this.receiving) return;
     const disconnect = () => {
-      this.socketOpen = false;
+      this.socket = CLOSED;
       return this.link.disconnect();
     };
-    const lastWrites = this.host.beforeClose();
-    this.close(this.socketOpen ? lastWrites.then(disconnect) : disconnect());
+    if (socket.status === 'opening') this.awaitClose(disconnect());
+    if (socket.status !== 'open') return;
+    this.host.beforeClose();
+    this.socket = { ...socket, status: 'draining' };
+    this.host.onEnd();
+    this.awaitClose(socket.writer.drain().then(disconnect));
   }
 
   /** Holds the next attempt back until `closed` resolves. */
-  private close(closed: Promise<void>): void {
+  private awaitClose(closed: Promise<void>): void {
     this.closing = closed.then(() => {
       this.closing = null;
     });

@@ -12,8 +12,8 @@ export interface SerialLink {
   listPaired(): Promise<PairedDevice[]>;
   /** Resolves when the socket is open. Rejects on refusal, or after `CONNECT_TIMEOUT_MS`. */
   connect(address: string): Promise<void>;
-  /** Sends `text` as UTF-8. Success doesn't prove delivery, and a write can hang. */
-  write(text: string): Promise<void>;
+  /** Sends one byte for each character. Success doesn't prove delivery, and a write can hang. */
+  write(bytes: string): Promise<void>;
   /** Raw chunks, one character a byte, split anywhere. The first may precede `connect` resolving. */
   onData(listener: (chunk: string) => void): Unsubscribe;
   /** Fires once when an open link is lost, and never for `disconnect`. */

@@ -87,6 +87,15 @@ function axisFields(props: Range & { sendIdX: string; sendIdY: string }): ValueF
   ];
 }
 
+type Timing = Pick<ValueOutput, 'sendOnRelease' | 'repeatMs'>;
+
+/** A control that returns would send nothing but its rest value, if it sent only when let go. */
+function timingOf({ sendOnRelease, repeatMs }: Timing, returns: boolean): Timing {
+  return sendOnRelease && !returns
+    ? { sendOnRelease, repeatMs: null }
+    : { sendOnRelease: false, repeatMs };
+}
+
 /**
  * What each item type sends and listens for. Stops, subscriptions, previews and generated sketches
  * all read this table, and a type that is missing from it doesn't compile.
@@ -120,8 +129,7 @@ const ITEM_IO: { [Type in ItemType]: (props: PropsOf<Type>) => ItemIo } = {
       sampleMs: null,
       format: props.format,
       terminate: props.terminate,
-      sendOnRelease: !props.autoReturn && props.sendOnRelease,
-      repeatMs: props.repeatMs,
+      ...timingOf(props, props.autoReturn),
       followDevice: !props.autoReturn && props.followDevice,
     }),
   joystick: (props) =>
@@ -132,8 +140,7 @@ const ITEM_IO: { [Type in ItemType]: (props: PropsOf<Type>) => ItemIo } = {
       sampleMs: null,
       format: props.format,
       terminate: props.terminate,
-      sendOnRelease: !props.autoCenter && props.sendOnRelease,
-      repeatMs: props.repeatMs,
+      ...timingOf(props, props.autoCenter),
       followDevice: false,
     }),
   tilt: (props) =>

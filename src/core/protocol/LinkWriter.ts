@@ -1,181 +1,154 @@
-import type { Timer, Timers } from '../Timers';
-import type { PropsOf } from '../panel/itemSchema';
 import type { LinkSettings } from '../panel/schema';
-import type { Channel } from './channels';
-import {
-  buttonTerminatorOf,
-  type Command,
-  commandLine,
-  commandsOf,
-  frameButton,
-  frameCommands,
-  terminatorOf,
-} from './framing';
-import { buttonStops, channelStops, type Stop } from './PendingStops';
-import { SendQueue, type Wire } from './SendQueue';
+import type { Timer, Timers } from '../Timers';
+import { afterBareTerminator, type Command, type WireLine } from './commands';
+import { joinLines, terminatorOf } from './framing';
+import type { PendingStops, Target } from './PendingStops';
+import { type Outgoing, SendQueue, type SendQueueHost } from './SendQueue';
 import { StopRepeats } from './StopRepeats';
+import { toBytes } from './utf8';
 
-/** One touch of a control, from finger down to finger up. */
-export interface Touch {
-  /** Only continuous controls move. */
-  move?: (values: string[]) => void;
-  release: () => void;
+const HEARTBEAT = Symbol('heartbeat');
+/** A longer wait than this would be felt as a slow button. */
+const MAX_WAIT_MS = 100;
+
+export interface LinkWriterHost extends Pick<SendQueueHost, 'write' | 'onFailure'> {
+  onWritten(command: Command): void;
+  onLost(): void;
 }
 
-export interface LinkWriterHost extends Pick<Wire, 'write' | 'allStops' | 'onFailure'> {
-  settings(): LinkSettings;
-  /** A control has been used, and these stop what it started. */
-  onUse(stops: Stop[]): void;
-  onValuesWritten(channel: Channel, values: string[]): void;
-}
+/** A final value that is no stop need not go, once a newer command sets all that it would. */
+const supersedes = (newer: Command, older?: Command) =>
+  older?.kind === 'final' &&
+  older.lines.every(({ stop }) => !stop) &&
+  [...older.sets.keys()].every((id) => newer.sets.has(id));
 
-/** Turns touches into writes for the life of one open link. */
+/** Writes commands, the repeats of their stops and the heartbeat, for the life of one socket. */
 export class LinkWriter {
-  private readonly queue: SendQueue;
-  private readonly restRepeats: StopRepeats<Command>;
-  private readonly releaseRepeats: StopRepeats<string>;
-  /** The buttons that are held, each with its repeat if it has one. */
-  private readonly held = new Map<symbol, { release: string; repeat: Timer | null }>();
-  private heartbeat?: Timer;
-  private deviceTalks = false;
-  /** A device that talks has said nothing since the last stop, so it may be out of range. */
-  private stopInDoubt = false;
-  private onFinished?: (delivered: boolean) => void;
+  private readonly queue: SendQueue<Outgoing & { command?: Command }>;
+  private readonly repeats: StopRepeats;
+  private heartbeat?: { bytes: string; everyMs: number; timer: Timer };
+  private onNoneWaiting?: () => void;
+  private onDrained?: () => void;
 
   constructor(
+    readonly target: Target,
+    private baudRate: number,
     private readonly host: LinkWriterHost,
+    private readonly stops: PendingStops,
     private readonly timers: Timers,
   ) {
     this.queue = new SendQueue(
-      { ...host, baudRate: () => host.settings().baudRate, onEmpty: () => this.checkFinished() },
+      { ...host, baudRate: () => this.baudRate, onEmpty: () => this.checkDrained() },
       timers,
     );
-    this.restRepeats = new StopRepeats(timers);
-    this.releaseRepeats = new StopRepeats(timers);
-  }
-
-  sendStop(text: string, onWrite?: () => void): void {
-    this.queue.send({
-      text,
-      onWrite: () => {
-        this.stopInDoubt = this.deviceTalks;
-        onWrite?.();
-      },
-    });
-  }
-
-  deviceHeard(): void {
-    this.deviceTalks = true;
-    this.stopInDoubt = false;
-  }
-
-  hold(button: PropsOf<'button'>): Touch {
-    const { pressMsg, releaseMsg, repeatMs } = button;
-    const settings = this.host.settings();
-    const press = frameButton(pressMsg, settings);
-    const release = frameButton(releaseMsg, settings);
-    const key = Symbol();
-    const pressAgain = () =>
-      this.queue.offer(key, { text: press, onWrite: () => this.noteButtonMessage(pressMsg) });
-    const releaseAgain = () => {
-      if (this.held.size === 0) this.queue.send({ text: buttonTerminatorOf(settings) + release });
-    };
-    const repeat = repeatMs ? this.timers.every(repeatMs, pressAgain) : null;
-    // A Stop button must not be overruled by the next repeat of a button that is still held.
-    this.held.forEach(
-      (other, otherKey) => press && other.release === press && this.endRepeat(otherKey),
+    this.repeats = new StopRepeats(
+      (lines) => this.queue.send({ bytes: joinLines(afterBareTerminator(lines)) }),
+      timers,
     );
-    this.held.set(key, { release, repeat });
-    this.host.onUse(buttonStops(button, settings));
-    this.releaseRepeats.callOff();
-    this.noteButtonMessage(pressMsg);
-    this.queue.sendPress(press);
-    return {
-      release: () => {
-        this.endRepeat(key);
-        this.held.delete(key);
-        this.noteButtonMessage(releaseMsg);
-        if (repeat && release) this.releaseRepeats.schedule([release], releaseAgain);
-        this.sendStop(release);
-      },
-    };
   }
 
-  steer(channel: Channel): Touch {
-    const { key, ids, rest, periodMs } = channel;
-    const settings = this.host.settings();
-    const frame = (values: string[]) => frameCommands(commandsOf(ids, values), settings);
-    const drive = (values: string[]) => {
-      this.restRepeats.callOff(({ id }) => ids.includes(id));
-      return { text: frame(values), onWrite: () => this.host.onValuesWritten(channel, values) };
-    };
-    // The bare terminator in front ends any half line that an overflow left in the sketch.
-    const restAgain = (commands: Command[]) =>
-      this.queue.send({ text: terminatorOf(settings) + frameCommands(commands, settings) });
-    let latest: string[] | undefined;
-    return {
-      move: (values) => {
-        if (rest && !latest) this.host.onUse(channelStops(channel, settings));
-        latest = values;
-        this.queue.offer(key, drive(values), Math.max(settings.throttleMs, periodMs));
-      },
-      release: () => {
-        if (!latest) return;
-        this.queue.withdraw(key);
-        const { text, onWrite } = drive(rest ?? latest);
-        if (rest) this.restRepeats.schedule(commandsOf(ids, rest), restAgain);
-        this.sendStop(text, onWrite);
-      },
-    };
+  /** The commands that have not been handed to the link yet, moving values aside. */
+  get waiting(): Command[] {
+    return this.queue.waiting.flatMap(({ command }) => command ?? []);
   }
 
-  /** Starts the heartbeat of the current settings, if they have one, or stops it. */
-  setHeartbeat(beating: boolean): void {
-    this.heartbeat?.cancel();
-    this.queue.withdraw('heartbeat');
-    const settings = this.host.settings();
-    if (!beating || !settings.heartbeat) return;
-    const text =
-      settings.heartbeat.message + (settings.heartbeat.terminate ? terminatorOf(settings) : '');
-    const beat = () => this.queue.offer('heartbeat', { text });
-    this.heartbeat = this.timers.every(settings.heartbeat.everyMs, beat);
-    beat();
+  /** Sends next, in order. */
+  send(command: Command): void {
+    const outgoing = { ...this.prepare(command), command };
+    // A switch with an empty message changes its state and writes nothing.
+    if (outgoing.bytes === '') outgoing.onWrite();
+    else this.queue.send(outgoing, (older) => supersedes(command, older.command));
   }
 
-  /** Resolves once every stop and its repeats are written: to false if they may not have arrived. */
-  finish(): Promise<boolean> {
+  /** Sends what `build` gives when the item's turn comes, unless it is replaced or withdrawn first. */
+  offer(itemId: string, build: () => Command, intervalMs: number): void {
+    this.queue.offer(itemId, () => this.prepare(build()), intervalMs);
+  }
+
+  withdraw(itemId: string): void {
+    this.queue.withdraw(itemId);
+  }
+
+  /** Runs `action` as soon as no command is waiting, or after a short time. The newest action wins. */
+  afterWaitingWrites(action: () => void): void {
+    if (this.waiting.length === 0) return action();
+    const run = () => {
+      if (this.onNoneWaiting !== run) return;
+      this.onNoneWaiting = undefined;
+      action();
+    };
+    this.onNoneWaiting = run;
+    this.timers.after(MAX_WAIT_MS, run);
+  }
+
+  /** Follows the interface's settings. Its heartbeat is sent only while `inFront`. */
+  configure(settings: LinkSettings, inFront: boolean): void {
+    this.baudRate = settings.baudRate;
+    const { heartbeat } = settings;
+    if (!heartbeat || !inFront) return this.stopHeartbeat();
+    const { message, terminate, everyMs } = heartbeat;
+    const bytes = toBytes(message) + (terminate ? terminatorOf(settings) : '');
+    if (bytes === this.heartbeat?.bytes && everyMs === this.heartbeat.everyMs) return;
+    this.stopHeartbeat();
+    const offer = () => this.queue.offer(HEARTBEAT, () => ({ bytes }));
+    this.heartbeat = { bytes, everyMs, timer: this.timers.every(everyMs, offer) };
+    offer();
+  }
+
+  /** After an edit, ends the repeats of any line that is no longer a stop. */
+  keepRepeatsOf(isStop: (line: WireLine) => unknown): void {
+    this.repeats.update((lines) => lines.filter(isStop));
+  }
+
+  /** The user has closed the link. Resolves once every stop and its repeats are written. */
+  drain(): Promise<void> {
+    this.stops.linkEnded(this.target, 'closed');
+    this.stopHeartbeat();
     return new Promise((resolve) => {
-      this.onFinished = resolve;
-      this.setHeartbeat(false);
-      this.checkFinished();
+      this.onDrained = resolve;
+      this.checkDrained();
     });
   }
 
-  /** Drops all that is waiting. Nothing is written after this. */
-  close(): void {
+  /** The link is lost. Drops all that is waiting. */
+  abort(): void {
+    this.stops.linkEnded(this.target, 'lost');
+    this.host.onLost();
+    // A write in flight can't be taken back. If it gets through after all, the stops must follow it.
+    const stops = joinLines(this.stops.due(this.target).flat());
+    if (this.queue.inFlight && stops) this.host.write(stops).catch(() => {});
+    this.close();
+  }
+
+  private prepare(command: Command): Required<Outgoing> {
+    const { kind, lines } = command;
+    const cancelOlderStops = this.stops.add(this.target, command);
+    this.repeats.queued(command);
+    return {
+      bytes: joinLines(kind === 'resend' ? afterBareTerminator(lines) : lines),
+      onWrite: () => {
+        cancelOlderStops();
+        this.repeats.written(command);
+        this.host.onWritten(command);
+        if (this.waiting.length === 0) this.onNoneWaiting?.();
+      },
+    };
+  }
+
+  private stopHeartbeat(): void {
+    this.heartbeat?.timer.cancel();
+    this.heartbeat = undefined;
+    this.queue.withdraw(HEARTBEAT);
+  }
+
+  private checkDrained(): void {
+    if (this.onDrained && this.queue.empty && !this.repeats.pending) this.close();
+  }
+
+  private close(): void {
     this.queue.close();
-    this.setHeartbeat(false);
-    this.held.forEach(({ repeat }) => repeat?.cancel());
-    this.restRepeats.callOff();
-    this.releaseRepeats.callOff();
-    this.onFinished?.(false);
-  }
-
-  private endRepeat(key: symbol): void {
-    this.held.get(key)?.repeat?.cancel();
-    this.queue.withdraw(key);
-  }
-
-  /** A button that sends `sp 200` drives `sp` as much as a slider does. */
-  private noteButtonMessage(message: string): void {
-    this.restRepeats.callOff(
-      (rest) => message.startsWith(`${rest.id} `) && message !== commandLine(rest),
-    );
-  }
-
-  private checkFinished(): void {
-    if (this.queue.empty && !this.restRepeats.pending && !this.releaseRepeats.pending) {
-      this.onFinished?.(!this.stopInDoubt);
-    }
+    this.stopHeartbeat();
+    this.repeats.update(() => []);
+    this.onDrained?.();
   }
 }

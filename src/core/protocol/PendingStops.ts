@@ -1,75 +1,78 @@
-import type { Item, PropsOf } from '../panel/itemSchema';
-import type { LinkSettings, Panel } from '../panel/schema';
-import { type Channel, channelOf } from './channels';
-import { commandsOf, frameButton, frameCommands } from './framing';
+import { type Command, stopsLeftAfter, valuesIn, type WireLine } from './commands';
 
-export interface Stop {
-  /** What it stops: an id that was driven, or a message that was pressed. */
-  cause: string;
-  text: string;
-}
+/** A lost link is noticed late, so anything written this long before its end may not have arrived. */
+export const UNCERTAIN_MS = 30_000;
+/** How long after Back or Disconnect the next link still starts with the last stops. */
+const RESEND_AFTER_CLOSE_MS = 60_000;
 
-/** Only a button with both messages starts something that its release stops. */
-export const buttonStops = (
-  { pressMsg, releaseMsg }: PropsOf<'button'>,
-  settings: LinkSettings,
-): Stop[] =>
-  pressMsg && releaseMsg
-    ? [{ cause: `press ${pressMsg}`, text: frameButton(releaseMsg, settings) }]
-    : [];
-
-export const channelStops = ({ ids, start }: Channel, settings: LinkSettings): Stop[] =>
-  commandsOf(ids, start).map((rest) => ({ cause: rest.id, text: frameCommands([rest], settings) }));
-
-function stopsOf(item: Item, panel: Panel): Stop[] {
-  if (item.type === 'button') return buttonStops(item.props, panel);
-  const rests =
-    item.type === 'joystick' ||
-    item.type === 'tilt' ||
-    (item.type === 'slider' && item.props.autoReturn);
-  return rests ? channelStops(channelOf(item), panel) : [];
-}
-
-/** The stops of one control that was used. */
-interface PendingStop {
-  address: string;
+/** One interface driving one device. */
+export interface Target {
   panelId: string;
-  stops: Stop[];
+  address: string;
 }
 
-/**
- * Words a debt as `panel` would now, since the midpoint of an old range may be full speed in a new
- * one. What it has no word for goes as it was, unless it is another interface's: the firmware may
- * be another too.
- */
-function wordingOf(panel: Panel): (debt: PendingStop) => string {
-  const known = panel.items.flatMap((item) => stopsOf(item, panel));
-  const replacement = (stop: Stop) =>
-    known.find(({ text }) => text === stop.text) ?? known.find(({ cause }) => cause === stop.cause);
-  return ({ panelId, stops }) =>
-    stops
-      .map((stop) => replacement(stop)?.text ?? (panelId === panel.id ? stop.text : ''))
-      .join('');
+interface PendingStop extends Target {
+  lines: WireLine[];
+  madeAt: number;
 }
 
-/** For each device, the stops of every control used since a link to it last closed cleanly. */
+const keyOf = ({ panelId, address }: Target) => `${address} ${panelId}`;
+const belongsTo = (target: Target) => (stop: PendingStop) =>
+  stop.address === target.address && stop.panelId === target.panelId;
+
+/** The stops that may not have arrived. The next link of their interface and device starts with them. */
 export class PendingStops {
-  private readonly debts = new Map<string, PendingStop>();
+  /** Oldest first. */
+  private stops: PendingStop[] = [];
+  /** For each target whose link has ended, the time until which its stops are sent again. */
+  private readonly resendUntil = new Map<string, number>();
 
-  add(debt: PendingStop): void {
-    this.debts.set(JSON.stringify(debt), debt);
+  /**
+   * Records the stops in a command. Call the result once the command is written: only then does the
+   * rest of the command cancel older stops, those of other interfaces for this device included.
+   */
+  add(target: Target, command: Command): () => void {
+    const lines = command.lines.filter(({ stop }) => stop);
+    const older = this.stops.filter(({ address }) => address === target.address);
+    if (lines.length > 0) {
+      const stops = { lines, sets: valuesIn(lines), endedBy: new Set<string>() };
+      this.update(older.filter(belongsTo(target)), (old) => stopsLeftAfter(old, stops));
+      this.stops.push({ ...target, lines, madeAt: performance.now() });
+    }
+    return () => this.update(older, (old) => stopsLeftAfter(old, { ...command, lines: [] }));
   }
 
-  to(address: string, panel: Panel): string[] {
-    const owed = [...this.debts.values()].filter((debt) => debt.address === address);
-    return [...new Set(owed.map(wordingOf(panel)))].filter(Boolean);
-  }
-
-  /** Forgets those that `to` gives. */
-  settle(address: string, panel: Panel): void {
-    const word = wordingOf(panel);
-    this.debts.forEach(
-      (debt, key) => debt.address === address && word(debt) && this.debts.delete(key),
+  /** After an edit, `current` gives each stop as the interface now sends it, or nothing. */
+  revise(panelId: string, current: (stop: WireLine) => WireLine | undefined): void {
+    this.update(
+      this.stops.filter((stop) => stop.panelId === panelId),
+      (lines) => lines.flatMap((line) => current(line) ?? []),
     );
+  }
+
+  linkEnded(target: Target, how: 'lost' | 'closed'): void {
+    const now = performance.now();
+    this.resendUntil.set(keyOf(target), how === 'lost' ? Infinity : now + RESEND_AFTER_CLOSE_MS);
+    this.stops = this.stops.filter(
+      (stop) => !belongsTo(target)(stop) || now - stop.madeAt <= UNCERTAIN_MS,
+    );
+  }
+
+  /** The writes that would start a link now, in order. */
+  due(target: Target): WireLine[][] {
+    if (performance.now() > (this.resendUntil.get(keyOf(target)) ?? -Infinity)) return [];
+    return this.stops.filter(belongsTo(target)).map(({ lines }) => lines);
+  }
+
+  /** Gives what is due and forgets the target's stops. Sending them records them anew. */
+  take(target: Target): WireLine[][] {
+    const due = this.due(target);
+    this.stops = this.stops.filter((stop) => !belongsTo(target)(stop));
+    return due;
+  }
+
+  private update(stops: PendingStop[], change: (lines: WireLine[]) => WireLine[]): void {
+    stops.forEach((stop) => (stop.lines = change(stop.lines)));
+    this.stops = this.stops.filter(({ lines }) => lines.length > 0);
   }
 }

@@ -1,26 +1,21 @@
-import type { Timer, Timers } from '../Timers';
 import { messageOf } from '../errors';
+import type { Timer, Timers } from '../Timers';
 
 const STALL_MS = 2000;
-const STALE_PRESS_MS = 500;
-/** The share of the module's line rate that paced values may fill. */
+/** The share of the module's line rate that paced writes may fill. */
 const BUDGET = 0.8;
 /** A start bit, eight data bits and a stop bit. */
 const BITS_PER_BYTE = 10;
 
-const encoder = new TextEncoder();
-const bytesIn = (text: string) => encoder.encode(text).length;
-
-interface Outgoing {
-  text: string;
+export interface Outgoing {
+  bytes: string;
+  /** Runs just after the bytes have been handed to the link. */
   onWrite?: () => void;
 }
 
-export interface Wire {
-  write(text: string, bytes: number): Promise<void>;
+export interface SendQueueHost {
+  write(bytes: string): Promise<void>;
   baudRate(): number;
-  /** What stops every control that has been used. */
-  allStops(): string;
   /** A write failed or stalled. The queue is already closed. */
   onFailure(reason: string): void;
   /** Nothing is in flight or waiting. */
@@ -28,44 +23,48 @@ export interface Wire {
 }
 
 /**
- * The writes of one open link, one in flight at a time. Edges and final values go first, in order,
- * and wait for no timer. Continuous values take turns within a budget, so that the module's buffer
- * never holds a backlog ahead of a stop.
+ * The writes of one open link, one in flight at a time. Presses, releases and final values go first,
+ * in order, and wait for no timer. Moving values take turns within a budget, so that the module's
+ * buffer never holds a backlog ahead of a stop.
  */
-export class SendQueue {
-  private urgent: (Outgoing & { expiresAt: number })[] = [];
-  /** In order of turn. */
-  private readonly paced = new Map<unknown, Outgoing & { intervalMs: number }>();
+export class SendQueue<Urgent extends Outgoing> {
+  private urgent: Urgent[] = [];
+  /** In order of turn. Each is built when its turn comes, so that it carries the newest values. */
+  private readonly paced = new Map<unknown, { build: () => Outgoing; intervalMs: number }>();
   private readonly notBefore = new Map<unknown, number>();
   private budgetFreeAt = 0;
-  private inFlight = false;
+  private writing = false;
   private closed = false;
   /** The stall limit of the write in flight, or else the wait for the next turn. */
   private timer?: Timer;
 
   constructor(
-    private readonly wire: Wire,
+    private readonly host: SendQueueHost,
     private readonly timers: Timers,
   ) {}
 
-  get empty(): boolean {
-    return !this.inFlight && this.urgent.length === 0 && this.paced.size === 0;
+  /** The urgent writes that have not been handed to the link yet. */
+  get waiting(): readonly Urgent[] {
+    return this.urgent;
   }
 
-  /** Sends next, and is never dropped. */
-  send(outgoing: Outgoing, expiresAt = Infinity): void {
-    if (outgoing.text) this.urgent.push({ ...outgoing, expiresAt });
+  get inFlight(): boolean {
+    return this.writing;
+  }
+
+  get empty(): boolean {
+    return !this.writing && this.urgent.length === 0 && this.paced.size === 0;
+  }
+
+  /** Sends next. It takes the place of any waiting write that it `supersedes`. */
+  send(outgoing: Urgent, supersedes: (older: Urgent) => boolean = () => false): void {
+    this.urgent = [...this.urgent.filter((older) => !supersedes(older)), outgoing];
     this.pump();
   }
 
-  /** Sends next, unless it has to wait so long that it would surprise the driver. */
-  sendPress(text: string): void {
-    this.send({ text }, performance.now() + STALE_PRESS_MS);
-  }
-
-  /** Replaces whatever `key` has waiting, to go no sooner than `intervalMs` after its last. */
-  offer(key: unknown, outgoing: Outgoing, intervalMs = 0): void {
-    if (outgoing.text) this.paced.set(key, { ...outgoing, intervalMs });
+  /** Replaces whatever `key` has waiting, to go no sooner than `intervalMs` after its last write. */
+  offer(key: unknown, build: () => Outgoing, intervalMs = 0): void {
+    this.paced.set(key, { build, intervalMs });
     this.pump();
   }
 
@@ -79,24 +78,23 @@ export class SendQueue {
   }
 
   private pump(): void {
-    if (this.inFlight || this.closed) return;
+    if (this.writing || this.closed) return;
     this.timer?.cancel();
     const now = performance.now();
-    this.urgent = this.urgent.filter(({ expiresAt }) => expiresAt >= now);
     const next = this.urgent.shift() ?? this.takeTurn(now);
     if (next) this.write(next, now);
-    else if (this.empty) this.wire.onEmpty();
+    else if (this.empty) this.host.onEmpty();
   }
 
-  /** The paced value whose turn has come. If there is none yet, sets the timer for the first. */
+  /** The paced write whose turn has come. If there is none yet, sets the timer for the first. */
   private takeTurn(now: number): Outgoing | undefined {
     let firstDue = Infinity;
-    for (const [key, outgoing] of this.paced) {
+    for (const [key, { build, intervalMs }] of this.paced) {
       const due = Math.max(this.budgetFreeAt, this.notBefore.get(key) ?? 0);
       if (due <= now) {
         this.paced.delete(key);
-        if (outgoing.intervalMs > 0) this.notBefore.set(key, now + outgoing.intervalMs);
-        return outgoing;
+        if (intervalMs > 0) this.notBefore.set(key, now + intervalMs);
+        return build();
       }
       firstDue = Math.min(firstDue, due);
     }
@@ -104,32 +102,27 @@ export class SendQueue {
     return undefined;
   }
 
-  private write({ text, onWrite }: Outgoing, now: number): void {
-    const bytes = bytesIn(text);
-    const costMs = (bytes * BITS_PER_BYTE * 1000) / (this.wire.baudRate() * BUDGET);
+  private write({ bytes, onWrite }: Outgoing, now: number): void {
+    const costMs = (bytes.length * BITS_PER_BYTE * 1000) / (this.host.baudRate() * BUDGET);
     this.budgetFreeAt = Math.max(this.budgetFreeAt, now) + costMs;
-    this.inFlight = true;
-    this.timer = this.timers.after(STALL_MS, () => this.giveUp());
-    onWrite?.();
-    this.wire.write(text, bytes).then(
+    this.writing = true;
+    this.timer = this.timers.after(STALL_MS, () => this.fail('The module stopped taking data.'));
+    this.host.write(bytes).then(
       () => {
-        this.inFlight = false;
+        this.writing = false;
         this.pump();
       },
-      (error: unknown) => this.fail(messageOf(error)),
+      (error: unknown) => {
+        this.writing = false;
+        this.fail(messageOf(error));
+      },
     );
-  }
-
-  /** A stalled write can't be taken back. If it gets through after all, stops must follow it. */
-  private giveUp(): void {
-    const stops = this.wire.allStops();
-    if (stops) this.wire.write(stops, bytesIn(stops)).catch(() => {});
-    this.fail('The module stopped taking data.');
+    onWrite?.();
   }
 
   private fail(reason: string): void {
     if (this.closed) return;
     this.close();
-    this.wire.onFailure(reason);
+    this.host.onFailure(reason);
   }
 }

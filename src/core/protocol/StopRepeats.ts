@@ -1,4 +1,5 @@
 import type { Timer, Timers } from '../Timers';
+import { type Command, stopsLeftAfter, type WireLine } from './commands';
 
 /**
  * A sketch that reads slowly overflows its 64-byte buffer while it is driven, and loses the first
@@ -6,33 +7,59 @@ import type { Timer, Timers } from '../Timers';
  */
 const DELAYS_MS = [250, 1500];
 
-/** Stops that are still to be sent again. Each is a list of parts that can be called off singly. */
-export class StopRepeats<Part> {
-  private readonly stops = new Set<{ parts: Part[]; timers: Timer[] }>();
+/** Whether the user has driven on with `command` in a way that ends this stop's repeats. */
+function endsRepeats({ kind, lines }: Command, { stop, drives }: WireLine): boolean {
+  const driving = lines.filter((line) => !line.stop);
+  if (driving.length === 0) return false;
+  if (stop === 'untilPress') return kind === 'message';
+  const drivenAgain = (id: string) => driving.some((line) => line.drives.includes(id));
+  return stop === 'untilDriving' || drives.every(drivenAgain);
+}
 
-  constructor(private readonly timers: Timers) {}
+/** The stops that are still to be repeated on one link. */
+export class StopRepeats {
+  private readonly stops = new Map<Command, { lines: WireLine[]; timers: Timer[] }>();
+
+  constructor(
+    private readonly send: (lines: WireLine[]) => void,
+    private readonly timers: Timers,
+  ) {}
 
   get pending(): boolean {
     return this.stops.size > 0;
   }
 
-  schedule(parts: Part[], send: (parts: Part[]) => void): void {
-    const timers = DELAYS_MS.map((delay) =>
-      this.timers.after(delay, () => {
-        if (delay === DELAYS_MS.at(-1)) this.stops.delete(stop);
-        send(stop.parts);
-      }),
+  /** Takes each command as it joins the queue, so that no older stop can join the queue behind it. */
+  queued(command: Command): void {
+    this.update((lines) =>
+      stopsLeftAfter(lines, command).filter((line) => !endsRepeats(command, line)),
     );
-    const stop = { parts, timers };
-    this.stops.add(stop);
+    const lines = command.lines.filter(({ stop }) => stop && stop !== 'never');
+    if (lines.length > 0) this.stops.set(command, { lines, timers: [] });
   }
 
-  callOff(matches: (part: Part) => boolean = () => true): void {
-    for (const stop of this.stops) {
-      stop.parts = stop.parts.filter((part) => !matches(part));
-      if (stop.parts.length > 0) continue;
-      stop.timers.forEach((timer) => timer.cancel());
-      this.stops.delete(stop);
-    }
+  /** Starts the delays, which count from a stop's first write. */
+  written(command: Command): void {
+    const stop = this.stops.get(command);
+    if (!stop) return;
+    stop.timers = DELAYS_MS.map((delay) =>
+      this.timers.after(delay, () => {
+        if (delay === DELAYS_MS.at(-1)) this.remove(command);
+        this.send(stop.lines);
+      }),
+    );
+  }
+
+  /** Replaces the lines of each stop. A stop that is left with none is not repeated. */
+  update(change: (lines: WireLine[]) => WireLine[]): void {
+    this.stops.forEach((stop, key) => {
+      stop.lines = change(stop.lines);
+      if (stop.lines.length === 0) this.remove(key);
+    });
+  }
+
+  private remove(key: Command): void {
+    this.stops.get(key)?.timers.forEach((timer) => timer.cancel());
+    this.stops.delete(key);
   }
 }

@@ -1,25 +1,44 @@
+import { bytesFromHex } from '../format/hexBytes';
 import type { LinkSettings } from '../panel/schema';
+import { toBytes } from './utf8';
 
-export interface Command {
-  id: string;
-  value: string;
+type Endings = Pick<LinkSettings, 'terminator' | 'terminateButtons'>;
+
+/** One line as it is written. Both parts have one character for each byte. */
+export interface FramedLine {
+  bytes: string;
+  /** The terminator that follows the line. It is empty if none does. */
+  ending: string;
 }
 
 const TERMINATORS = { LF: '\n', CR: '\r', CRLF: '\r\n' };
 
-export const terminatorOf = (settings: LinkSettings) => TERMINATORS[settings.terminator];
+export const terminatorOf = ({ terminator }: Pick<Endings, 'terminator'>) =>
+  TERMINATORS[terminator];
 
-export const buttonTerminatorOf = (settings: LinkSettings) =>
-  settings.terminateButtons ? terminatorOf(settings) : '';
+export const joinLines = (lines: readonly FramedLine[]) =>
+  lines.map(({ bytes, ending }) => bytes + ending).join('');
 
-export const commandsOf = (ids: string[], values: string[]): Command[] =>
-  ids.map((id, index) => ({ id, value: values[index] ?? '' }));
+/** A button's message as its lines. An empty message has none, so it sends no terminator either. */
+export function splitMessage(
+  message: string,
+  { hex }: { hex: boolean },
+  settings: Endings,
+): FramedLine[] {
+  if (message === '') return [];
+  const lineBreaks = message.match(/\r?\n/g);
+  return message
+    .split(/\r?\n/)
+    .map((text, index) => {
+      if (hex) return { bytes: bytesFromHex(text), ending: '' };
+      const ending = settings.terminateButtons ? terminatorOf(settings) : lineBreaks?.[index];
+      return { bytes: toBytes(text), ending: ending ?? '' };
+    })
+    .filter(({ bytes, ending }) => bytes + ending !== '');
+}
 
-export const commandLine = ({ id, value }: Command) => `${id} ${value}`;
-
-export const frameCommands = (commands: Command[], settings: LinkSettings) =>
-  commands.map((command) => commandLine(command) + terminatorOf(settings)).join('');
-
-/** An empty message sends nothing, not even the terminator. */
-export const frameButton = (message: string, settings: LinkSettings) =>
-  message && message + buttonTerminatorOf(settings);
+/** A line that the user typed. A single character goes as a button's would, for one-letter sketches. */
+export function splitTypedText(text: string, settings: Endings): FramedLine[] {
+  const terminateButtons = settings.terminateButtons || text.length > 1;
+  return splitMessage(text, { hex: false }, { ...settings, terminateButtons });
+}

@@ -31,7 +31,9 @@ export function axisValue(range: Range, position: number): string {
   const unit = 10 ** decimals;
   const lowest = Math.ceil(range.min * unit - NOISE) / unit;
   const highest = Math.floor(range.max * unit + NOISE) / unit;
-  return plainDecimal(clamp(position, lowest, highest), decimals);
+  // A half rounds up, so the midpoint of 0..255 is 128 and that of −128..127 is 0.
+  const rounded = Math.floor(position * unit + 0.5 + NOISE) / unit;
+  return plainDecimal(clamp(rounded, lowest, highest), decimals);
 }
 
 /** What an axis sends when deflected from −1 (min) through 0 (the midpoint) to 1 (max). */

@@ -1,7 +1,7 @@
 import { type Input, ioOf, type MessageOutput, type ValueField } from '../panel/itemIo';
 import type { Item } from '../panel/itemSchema';
 import type { LinkSettings, Panel } from '../panel/schema';
-import { frameButton } from '../protocol/framing';
+import { joinLines, splitMessage } from '../protocol/framing';
 import { patternIdsOf } from '../protocol/linePattern';
 
 export type Heartbeat = NonNullable<LinkSettings['heartbeat']>;
@@ -86,8 +86,8 @@ function sortItems(panel: Panel): Contents {
     } else if (sends?.hex || `${sends?.press}${sends?.release}`.includes('\0')) {
       leaveOut('Raw bytes are for a sketch that exists already.');
     } else if (sends) {
-      const press = frameButton(sends.press, panel);
-      const release = frameButton(sends.release, panel);
+      const press = joinLines(splitMessage(sends.press, sends, panel));
+      const release = joinLines(splitMessage(sends.release, sends, panel));
       contents.buttons.push({
         ...sends,
         item,

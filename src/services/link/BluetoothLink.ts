@@ -66,9 +66,9 @@ export class BluetoothLink implements SerialLink {
   }
 
   /** Reaches the library before it returns, so that a stop leaves inside the event that caused it. */
-  write(text: string): Promise<void> {
+  write(bytes: string): Promise<void> {
     const socket = this.attempt?.socket;
-    return socket?.isOpen ? socket.write(text) : Promise.reject(new Error(REASONS.notConnected));
+    return socket?.isOpen ? socket.write(bytes) : Promise.reject(new Error(REASONS.notConnected));
   }
 
   disconnect(): Promise<void> {

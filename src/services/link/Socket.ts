@@ -55,9 +55,9 @@ export class Socket {
     return this.state === 'open';
   }
 
-  async write(text: string): Promise<void> {
+  async write(bytes: string): Promise<void> {
     try {
-      await Classic.writeToDevice(this.address, text, 'utf8');
+      await Classic.writeToDevice(this.address, bytes, 'latin1');
     } catch (cause) {
       const reason = reasonFor(cause, REASONS.lost);
       this.lose(reason);

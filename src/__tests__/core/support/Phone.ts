@@ -3,7 +3,8 @@ import { FakeLifecycle } from '../../../../dev/FakeLifecycle';
 import { FakeSerialLink, LOOPBACK } from '../../../../dev/FakeSerialLink';
 import { FakeTiltSensor } from '../../../../dev/FakeTiltSensor';
 import { Session } from '../../../core/connection/Session';
-import { channelOf } from '../../../core/protocol/channels';
+import { finger } from './finger';
+import { memoryStorage } from './memoryStorage';
 import { panelWith } from './panels';
 
 export const wait = (ms) => jest.advanceTimersByTimeAsync(ms);
@@ -19,10 +20,12 @@ export class Phone {
   lifecycle = new FakeLifecycle();
   sensor = new FakeTiltSensor(this.display);
 
-  constructor(link = new FakeSerialLink()) {
+  constructor(link = new FakeSerialLink(), storage = memoryStorage()) {
     const { display, lifecycle, sensor } = this;
     this.link = link;
-    this.session = new Session({ link, display, lifecycle, tilt: sensor });
+    this.storage = storage;
+    this.session = new Session({ link, display, lifecycle, storage, tilt: sensor });
+    this.controls = this.session.controls;
     this.connection = this.session.connection;
     this.stop = this.session.start();
   }
@@ -65,15 +68,21 @@ export class Phone {
   }
 
   press(name) {
-    return this.session.controls.hold(this.item(name).props);
+    return finger(this.controls, name);
+  }
+
+  tap(name) {
+    this.press(name).release();
   }
 
   /** Puts a finger on a slider or joystick and moves it to `values`. */
   steer(name, ...values) {
-    const grip = this.session.controls.steer(channelOf(this.item(name)));
-    const move = (...to) => grip.move?.(to.map(String));
-    move(...values);
-    return { move, release: grip.release };
+    return finger(this.controls, name, ...values);
+  }
+
+  /** The state that the control's view would show. */
+  shown(name) {
+    return this.controls.states.of(name).get();
   }
 
   switchTiltOn() {

@@ -1,66 +1,73 @@
-import { useMemo } from 'react';
+import { use, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { useSession } from '../../../context/SessionContext';
-import type { PropsOf } from '../../../core/panel/itemSchema';
-import type { Sender } from '../../../core/protocol/Sender';
-import type { Touch } from '../../../core/protocol/LinkWriter';
-import { ACTION_HOLD_MS, useFinger } from '../../../hooks/useFinger';
+import { CanvasScaleContext } from '../../../context/CanvasScaleContext';
+import { SWITCH_ON } from '../../../core/controls/Control';
+import { overlaps, type Point } from '../../../core/panel/geometry';
+import type { ItemOf } from '../../../core/panel/itemSchema';
+import { useControlAction, useControlState } from '../../../hooks/useControl';
+import { useFinger } from '../../../hooks/useFinger';
 import { pressTintOn } from '../../common/contrast';
 import type { ItemViewProps } from '../definition';
-import { CentredLabel } from '../parts/CentredLabel';
+import { UNCONFIRMED_HINT, UnconfirmedMark } from '../parts/ControlMarks';
 import { ItemCard, useCardCorners } from '../parts/ItemCard';
 import { TouchArea } from '../parts/TouchArea';
+import { ButtonFace, fillOf } from './ButtonFace';
 
-function holding(controls: Sender, props: PropsOf<'button'>) {
-  let touch: Touch | null = null;
-  return {
-    begin: () => {
-      touch ??= controls.hold(props);
-    },
-    end: () => {
-      touch?.release();
-      touch = null;
-    },
-  };
-}
+/** A finger that lifts further than this from a switch, in dp, has changed its mind. */
+const SWITCH_MARGIN = 16;
 
-export function ButtonView({ item, mode }: ItemViewProps<'button'>) {
-  const { props, w, h } = item;
-  const { controls } = useSession();
-  const handlers = useMemo(() => holding(controls, props), [controls, props]);
-  const { gesture, origin } = useFinger(handlers);
-  const pressed = useAnimatedStyle(() => ({ opacity: origin.get() ? 0.25 : 0 }));
+function LiveButton({ item }: { item: ItemOf<'button'> }) {
+  const { id, props, w, h } = item;
+  const isSwitch = props.mode === 'switch';
+  const scale = use(CanvasScaleContext);
+  const on = useControlState(id, ({ values }) => values[0] === SWITCH_ON);
+  const notes = useControlState(id, ({ otherLines }) => otherLines.join(', '));
+  const unconfirmed = useControlState(id, (state) => state.unconfirmed);
+
+  const liftCounts = useCallback(
+    ({ x, y }: Point) =>
+      !isSwitch ||
+      overlaps({ x: x / scale, y: y / scale, w: 0, h: 0 }, { x: 0, y: 0, w, h }, SWITCH_MARGIN),
+    [isSwitch, scale, w, h],
+  );
+  const { gesture, finger } = useFinger(id, { liftCounts });
+  const pressed = useAnimatedStyle(() => ({ opacity: finger.get() ? 0.25 : 0 }));
+  const act = useControlAction(id, !isSwitch);
   const corners = useCardCorners();
-
-  const activate = () => {
-    if (mode !== 'run') return;
-    handlers.begin();
-    setTimeout(handlers.end, ACTION_HOLD_MS);
-  };
+  const fill = fillOf({ item, on });
 
   return (
     <ItemCard
-      accessible={mode === 'run'}
-      role={mode === 'run' ? 'button' : undefined}
+      accessible
+      role={isSwitch ? 'switch' : 'button'}
+      aria-checked={isSwitch ? on : undefined}
       aria-label={item.label || props.pressMsg || 'button'}
+      accessibilityHint={unconfirmed ? UNCONFIRMED_HINT : undefined}
       accessibilityActions={[{ name: 'activate' }]}
-      onAccessibilityAction={activate}
-      style={{ backgroundColor: props.fillColor }}
+      onAccessibilityAction={() => act()}
+      style={{ backgroundColor: fill }}
     >
+      {unconfirmed && <UnconfirmedMark itemId={id} />}
       <Animated.View
         testID="pressed"
-        style={[
-          StyleSheet.absoluteFill,
-          corners,
-          { backgroundColor: pressTintOn(props.fillColor) },
-          pressed,
-        ]}
+        style={[StyleSheet.absoluteFill, corners, { backgroundColor: pressTintOn(fill) }, pressed]}
       />
-      <TouchArea rect={{ x: 0, y: 0, w, h }} mode={mode} gesture={gesture}>
-        <CentredLabel item={item} />
+      <TouchArea rect={{ x: 0, y: 0, w, h }} gesture={gesture}>
+        <ButtonFace item={item} on={on} filled={on && !unconfirmed} notes={notes} />
       </TouchArea>
+    </ItemCard>
+  );
+}
+
+export function ButtonView({ item, mode }: ItemViewProps<'button'>) {
+  if (mode === 'run') return <LiveButton item={item} />;
+  // A preview shows a switch on, since only then are its colours in use.
+  const on = mode === 'preview';
+  return (
+    <ItemCard style={{ backgroundColor: fillOf({ item, on }) }}>
+      <ButtonFace item={item} on={on} filled={on} />
     </ItemCard>
   );
 }

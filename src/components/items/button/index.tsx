@@ -3,7 +3,7 @@ import { Rect } from 'react-native-svg';
 import { itemColours } from '../../../constants/colours';
 import { RADIUS } from '../../../constants/layout';
 import type { ItemDefinition } from '../definition';
-import { ButtonForm } from './ButtonForm';
+import { ButtonForm, ButtonMoreForm } from './ButtonForm';
 import { ButtonView } from './ButtonView';
 
 export const button: ItemDefinition<'button'> = {
@@ -22,5 +22,6 @@ export const button: ItemDefinition<'button'> = {
   }),
   View: ButtonView,
   Form: ButtonForm,
+  MoreForm: ButtonMoreForm,
   Thumbnail: ({ w, h, props }) => <Rect width={w} height={h} rx={RADIUS} fill={props.fillColor} />,
 };

@@ -1,5 +1,7 @@
-import { ColourField, NumberField, Section, SwitchField, TextField } from '../../form';
+import { ColourField, MoreOptions, NumberField, Section, SwitchField, TextField } from '../../form';
 import type { ItemFormProps } from '../definition';
+import { axesFormatHelp, FormatSection } from '../parts/FormatSection';
+import { TimingSection } from '../parts/TimingSection';
 
 export function JoystickForm({ props }: ItemFormProps<'joystick'>) {
   return (
@@ -19,5 +21,23 @@ export function JoystickForm({ props }: ItemFormProps<'joystick'>) {
         <ColourField label="Joystick colour" field={props.at('color')} />
       </Section>
     </>
+  );
+}
+
+export function JoystickMoreForm({ props }: ItemFormProps<'joystick'>) {
+  const { autoCenter, format, sendOnRelease, repeatMs } = props.value;
+  return (
+    <MoreOptions inUse={format !== null || sendOnRelease || repeatMs !== null}>
+      <FormatSection
+        format={props.at('format')}
+        terminate={props.at('terminate')}
+        {...axesFormatHelp(props.value)}
+      />
+      <TimingSection
+        sendOnRelease={props.at('sendOnRelease')}
+        repeatMs={props.at('repeatMs')}
+        returns={autoCenter}
+      />
+    </MoreOptions>
   );
 }

@@ -1,7 +1,7 @@
 import { itemColours } from '../../../constants/colours';
 import type { ItemDefinition } from '../definition';
 import { ThumbnailDisc } from '../parts/thumbnails';
-import { JoystickForm } from './JoystickForm';
+import { JoystickForm, JoystickMoreForm } from './JoystickForm';
 import { JoystickView } from './JoystickView';
 
 export const joystick: ItemDefinition<'joystick'> = {
@@ -20,6 +20,7 @@ export const joystick: ItemDefinition<'joystick'> = {
   }),
   View: JoystickView,
   Form: JoystickForm,
+  MoreForm: JoystickMoreForm,
   Thumbnail: (item) => (
     <>
       <ThumbnailDisc item={item} color={item.props.color} share={0.82} faint />

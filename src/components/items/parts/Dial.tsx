@@ -1,10 +1,11 @@
-import { Circle, G, Path } from 'react-native-svg';
-
-import type { Rect } from '../../../core/panel/geometry';
+import type { Point, Rect } from '../../../core/panel/geometry';
 import type { ItemOf } from '../../../core/panel/itemSchema';
 import { deflectedValue } from '../../../core/protocol/values';
-import { Drawing } from './Drawing';
-import { layOutCaption, squareIn, widest } from './layout';
+import { Box } from './Box';
+import { Disc, faded } from './Disc';
+import { barIn, layOutCaption, squareIn, widest } from './layout';
+
+export const CENTRE: Point = { x: 0, y: 0 };
 
 export const describeAxes = ([x, y]: string[]) => `x ${x} · y ${y}`;
 
@@ -22,15 +23,14 @@ interface Props {
 
 /** The still face under a joystick's thumb or a tilt control's bubble. */
 export function Dial({ rect, color }: Props) {
-  const middle = rect.w / 2;
-  const radius = Math.max(0, middle - 1);
+  const line = faded(color, 0.28);
+  const hair = { backgroundColor: line };
   return (
-    <Drawing rect={rect}>
-      <G stroke={color} strokeOpacity={0.28} fill="none">
-        <Circle cx={middle} cy={middle} r={radius} fill={color} fillOpacity={0.1} />
-        <Circle cx={middle} cy={middle} r={radius * 0.66} />
-        <Path d={`M1 ${middle}h${radius * 2}M${middle} 1v${radius * 2}`} />
-      </G>
-    </Drawing>
+    <>
+      <Disc within={rect} fill={faded(color, 0.1)} stroke={line} />
+      <Disc within={rect} share={0.66} stroke={line} />
+      <Box rect={barIn(rect, false, 1)} style={hair} />
+      <Box rect={barIn(rect, true, 1)} style={hair} />
+    </>
   );
 }

@@ -2,21 +2,20 @@ import type { PropsWithChildren } from 'react';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 
 import type { Rect } from '../../../core/panel/geometry';
-import type { ItemMode } from '../definition';
 import { Box } from './Box';
 
 interface Props {
   rect: Rect;
-  mode: ItemMode;
   gesture: PanGesture;
 }
 
-/** The part of a control that takes a finger, on Run and nowhere else. */
-export function TouchArea({ rect, mode, gesture, children }: PropsWithChildren<Props>) {
-  const area = (
-    <Box rect={rect} collapsable={false} testID="touch-area">
-      {children}
-    </Box>
+/** The part of a control that takes a finger. */
+export function TouchArea({ rect, gesture, children }: PropsWithChildren<Props>) {
+  return (
+    <GestureDetector gesture={gesture}>
+      <Box rect={rect} collapsable={false} testID="touch-area">
+        {children}
+      </Box>
+    </GestureDetector>
   );
-  return mode === 'run' ? <GestureDetector gesture={gesture}>{area}</GestureDetector> : area;
 }

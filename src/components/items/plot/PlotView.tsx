@@ -18,15 +18,13 @@ interface Props {
 function OnRun({ item }: Props) {
   const navigation = useNavigation<ScreenProps<'Run'>['navigation']>();
   const { panelId } = useRoute<ScreenProps<'Run'>['route']>().params;
-  const { controls } = useSession();
+  const session = useSession();
   const inspection = useInspection(item);
   const ids = item.props.listenIds.join();
   // A pause holds only the ids that were plotted when it began.
   useEffect(() => () => endInspection(item.id), [item.id, ids]);
-  const expand = () => {
-    controls.letGo();
-    navigation.navigate('Plot', { panelId, itemId: item.id });
-  };
+  const expand = () =>
+    session.leaveRun(() => navigation.navigate('Plot', { panelId, itemId: item.id }));
   const actions = { ...inspection, expand };
   return <PlotCard item={item} subject={inspection} offline={!useConnected()} actions={actions} />;
 }

@@ -1,7 +1,7 @@
 import { itemColours } from '../../../constants/colours';
 import type { ItemDefinition } from '../definition';
 import { ThumbnailBar, ThumbnailDisc } from '../parts/thumbnails';
-import { SliderForm } from './SliderForm';
+import { SliderForm, SliderMoreForm } from './SliderForm';
 import { SliderView } from './SliderView';
 
 export const slider: ItemDefinition<'slider'> = {
@@ -25,6 +25,7 @@ export const slider: ItemDefinition<'slider'> = {
   }),
   View: SliderView,
   Form: SliderForm,
+  MoreForm: SliderMoreForm,
   Thumbnail: (item) => (
     <>
       <ThumbnailBar

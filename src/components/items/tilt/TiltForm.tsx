@@ -1,5 +1,6 @@
-import { ChoiceField, NumberField, Section, TextField } from '../../form';
+import { ChoiceField, MoreOptions, NumberField, Section, TextField } from '../../form';
 import type { ItemFormProps } from '../definition';
+import { axesFormatHelp, FormatSection } from '../parts/FormatSection';
 
 const AXES = [
   { value: 'roll', label: 'Roll' },
@@ -32,5 +33,17 @@ export function TiltForm({ props }: ItemFormProps<'tilt'>) {
         <NumberField label="Rate" hint="5 to 50" unit="Hz" field={props.at('rateHz')} />
       </Section>
     </>
+  );
+}
+
+export function TiltMoreForm({ props }: ItemFormProps<'tilt'>) {
+  return (
+    <MoreOptions inUse={props.value.format !== null}>
+      <FormatSection
+        format={props.at('format')}
+        terminate={props.at('terminate')}
+        {...axesFormatHelp(props.value)}
+      />
+    </MoreOptions>
   );
 }

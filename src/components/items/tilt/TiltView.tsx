@@ -1,63 +1,98 @@
 import { useEffect, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { Circle } from 'react-native-svg';
 
 import { colours } from '../../../constants/colours';
 import { useSession } from '../../../context/SessionContext';
-import { type Point, withinUnitCircle } from '../../../core/panel/geometry';
-import { leanOf, tiltValues } from '../../../core/tilt/pose';
-import { useObservable } from '../../../hooks/useObservable';
+import { type Rect, withinUnitCircle } from '../../../core/panel/geometry';
+import type { ItemOf } from '../../../core/panel/itemSchema';
+import { FLAT, leanOf, type Pose, tiltValues } from '../../../core/tilt/pose';
+import { useControlState } from '../../../hooks/useControl';
 import { useTiltAvailable } from '../../../hooks/useTiltAvailable';
 import type { ItemViewProps } from '../definition';
-import { describeAxes, Dial, layOutDial } from '../parts/Dial';
-import { ItemCard } from '../parts/ItemCard';
-import { ItemText } from '../parts/ItemText';
+import { CENTRE, describeAxes, Dial, layOutDial } from '../parts/Dial';
+import { Disc, faded } from '../parts/Disc';
 import { squareIn } from '../parts/layout';
+import type { Position } from '../parts/Moving';
 import { Thumb } from '../parts/Thumb';
+import { ValueCard } from '../parts/ValueCard';
 
 const BUBBLE_SHARE = 0.32;
 /** The bubble follows every sample, but figures are only readable at about this pace. */
 const READOUT_MS = 100;
 
 /** A bubble level. Like a real one, its bubble floats toward the edge that is higher. */
-export function TiltView({ item }: ItemViewProps<'tilt'>) {
-  const { props } = item;
+function Level({ dial, on, position }: { dial: Rect; on: boolean; position: Position | null }) {
+  const color = on ? colours.action : colours.faint;
+  const rect = squareIn(dial, BUBBLE_SHARE);
+  const shine = { x: rect.w * 0.26, y: rect.w * 0.24, w: rect.w * 0.2, h: rect.w * 0.2 };
+  return (
+    <>
+      <Dial rect={dial} color={on ? colours.action : colours.muted} />
+      {position && (
+        <Thumb rect={rect} position={position} travel={(dial.w - rect.w) / 2}>
+          <Disc
+            within={rect.w}
+            fill={faded(color, 0.4)}
+            stroke={color}
+            strokeWidth={rect.w * 0.07}
+          />
+          <Disc within={shine} fill={faded(colours.card, 0.85)} />
+        </Thumb>
+      )}
+    </>
+  );
+}
+
+function LiveTilt({ item }: { item: ItemOf<'tilt'> }) {
+  const { id, props } = item;
   const { tilt } = useSession();
-  const on = useObservable(tilt.on);
   const available = useTiltAvailable();
-  const position = useSharedValue<Point>({ x: 0, y: 0 });
-  const [values, setValues] = useState('');
+  /** While tilt is off, the values that other controls have given its ids. Null while it is on. */
+  const held = useControlState(id, ({ touched, values }) => (touched ? null : values.join(' ')));
+  const on = held === null;
+  const position = useSharedValue(CENTRE);
+  const [tilted, setTilted] = useState('');
 
   useEffect(() => {
     let shownAt = -Infinity;
-    return tilt.pose.subscribe((pose) => {
+    const show = (pose: Pose) => {
       const { x, y } = leanOf(pose, props.rangeDeg);
       position.set(withinUnitCircle({ x: -x, y: -y }));
       if (performance.now() - shownAt < READOUT_MS) return;
       shownAt = performance.now();
-      setValues(describeAxes(tiltValues(props, pose)));
-    });
-  }, [tilt, props, position]);
+      setTilted(describeAxes(tiltValues(props, pose)));
+    };
+    if (on) return tilt.pose.subscribe(show);
+    position.set(CENTRE);
+    return undefined;
+  }, [tilt, on, props, position]);
 
-  const { label, readout, dial } = layOutDial(item);
-  const idle = available ? 'Off' : 'No sensor';
-  const state = on ? values : idle;
-  const color = on ? colours.action : colours.faint;
+  const layout = layOutDial(item);
+  const atRest = !held || held === tiltValues(props, FLAT).join(' ');
+  const off = available ? 'Off' : 'No sensor';
+  const idle = atRest ? off : describeAxes(held.split(' '));
+  const readout = on ? tilted : idle;
   return (
-    <ItemCard accessible role="img" aria-label={`${item.label || 'Tilt'}: ${state}`}>
-      <ItemText {...label} text={item.label} color={item.labelColor} />
-      <ItemText {...readout} text={state} dimmed />
-      <Dial rect={dial} color={on ? colours.action : colours.muted} />
-      {available && (
-        <Thumb
-          rect={squareIn(dial, BUBBLE_SHARE)}
-          position={position}
-          travel={(dial.w * (1 - BUBBLE_SHARE)) / 2}
-        >
-          <Circle r={45} fill={color} fillOpacity={0.4} stroke={color} strokeWidth={7} />
-          <Circle cx={-14} cy={-16} r={10} fill={colours.card} fillOpacity={0.85} />
-        </Thumb>
-      )}
-    </ItemCard>
+    <ValueCard
+      item={item}
+      mode="run"
+      layout={layout}
+      readout={readout}
+      accessible
+      role="img"
+      aria-label={`${item.label || 'Tilt'}: ${readout}`}
+    >
+      <Level dial={layout.dial} on={on} position={available ? position : null} />
+    </ValueCard>
+  );
+}
+
+export function TiltView({ item, mode }: ItemViewProps<'tilt'>) {
+  if (mode === 'run') return <LiveTilt item={item} />;
+  const layout = layOutDial(item);
+  return (
+    <ValueCard item={item} mode={mode} layout={layout} readout="Off">
+      <Level dial={layout.dial} on={false} position={CENTRE} />
+    </ValueCard>
   );
 }

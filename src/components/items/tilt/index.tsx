@@ -1,7 +1,7 @@
 import { colours } from '../../../constants/colours';
 import type { ItemDefinition } from '../definition';
 import { ThumbnailDisc } from '../parts/thumbnails';
-import { TiltForm } from './TiltForm';
+import { TiltForm, TiltMoreForm } from './TiltForm';
 import { TiltView } from './TiltView';
 
 export const tilt: ItemDefinition<'tilt'> = {
@@ -22,6 +22,7 @@ export const tilt: ItemDefinition<'tilt'> = {
   }),
   View: TiltView,
   Form: TiltForm,
+  MoreForm: TiltMoreForm,
   Thumbnail: (item) => (
     <>
       <ThumbnailDisc item={item} color={colours.muted} share={0.8} faint />

@@ -1,0 +1,67 @@
+import { StyleSheet, View } from 'react-native';
+
+import { space } from '../../../constants/layout';
+import { floatingPlace, type Obstacle } from '../../../core/panel/floatingPlace';
+import { canvasOf, scaleToFit, type Size } from '../../../core/panel/geometry';
+import { ioOf } from '../../../core/panel/itemIo';
+import type { Item, ItemOf } from '../../../core/panel/itemSchema';
+import type { Panel } from '../../../core/panel/schema';
+import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
+import { useSize } from '../../../hooks/useSize';
+import { ExactValueStrip } from './ExactValueStrip';
+
+const WIDTH = 360;
+
+/** How bad it is to cover an item. Any button may be the one that stops the machine. */
+function weightOf(item: Item, slider: Item): number {
+  const { sends, listensFor } = ioOf(item);
+  if (sends?.kind === 'messages') return sends.mode === 'stop' ? 10_000 : 100;
+  if (listensFor.some(({ plotted }) => plotted)) return 20;
+  return item.id === slider.id ? 10 : 1;
+}
+
+function obstaclesIn(area: Size, panel: Panel, slider: Item): Obstacle[] {
+  const canvas = canvasOf(panel);
+  const scale = scaleToFit(canvas, area);
+  return panel.items.map((item) => ({
+    x: area.w / 2 + (item.x - canvas.w / 2) * scale,
+    y: area.h / 2 + (item.y - canvas.h / 2) * scale,
+    w: item.w * scale,
+    h: item.h * scale,
+    weight: weightOf(item, slider),
+  }));
+}
+
+interface Props {
+  panel: Panel;
+  slider: ItemOf<'slider'>;
+  onClose: () => void;
+}
+
+/** Floats the strip over the canvas, above the keyboard, where it hides the least. It is not a modal. */
+export function ExactValue({ panel, slider, onClose }: Props) {
+  const [area, measureArea] = useSize();
+  const [size, measureStrip] = useSize();
+  const keyboard = useKeyboardHeight();
+  const place =
+    area &&
+    size &&
+    floatingPlace(size, { ...area, h: area.h - keyboard }, obstaclesIn(area, panel, slider));
+  return (
+    <View style={styles.layer} onLayout={measureArea}>
+      <View
+        collapsable={false}
+        style={[styles.floating, place ? { left: place.x, top: place.y } : styles.unplaced]}
+        onLayout={measureStrip}
+      >
+        <ExactValueStrip key={slider.id} panel={panel} slider={slider} onClose={onClose} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+  floating: { position: 'absolute', width: WIDTH, maxWidth: '100%', padding: space.xs },
+  unplaced: { opacity: 0 },
+});

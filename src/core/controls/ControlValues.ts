@@ -1,0 +1,60 @@
+import { Emitter } from '../Emitter';
+import type { Values } from '../protocol/commands';
+import type { SentValues } from '../storage/SentValues';
+
+/**
+ * - `current`: it was commanded or reported since the link opened.
+ * - `edited`: it was current, and then a control on its id was edited.
+ * - `remembered`: the device was sent it on an earlier link, and may have been reset since.
+ * - `doubted`: it was sent on an earlier link, and may never have arrived.
+ */
+export type ValueStatus = 'current' | 'edited' | 'remembered' | 'doubted';
+
+export interface KnownValue {
+  value: string;
+  status: ValueStatus;
+}
+
+/** Each id's one current value, whatever set it. Until it is set, it is what the device was last sent. */
+export class ControlValues {
+  /** Gives the id whose value or status has changed. */
+  readonly changed = new Emitter<string>();
+
+  private readonly values = new Map<string, KnownValue>();
+  private device: string | null = null;
+
+  constructor(private readonly sent: SentValues) {}
+
+  /** The address of the device whose values these are. */
+  get address(): string | null {
+    return this.device;
+  }
+
+  /** Goes back to what the device at `address` was last sent. It notifies nobody. */
+  reset(address: string | null): void {
+    this.device = address;
+    this.values.clear();
+  }
+
+  readonly get = (id: string): KnownValue | undefined => {
+    const sent = this.device === null ? undefined : this.sent.get(this.device, id);
+    return (
+      this.values.get(id) ??
+      (sent && { value: sent.value, status: sent.doubted ? 'doubted' : 'remembered' })
+    );
+  };
+
+  set(values: Values): void {
+    const changes = [...values].filter(([id, value]) => {
+      const known = this.values.get(id);
+      return known?.value !== value || known.status !== 'current';
+    });
+    changes.forEach(([id, value]) => this.values.set(id, { value, status: 'current' }));
+    changes.forEach(([id]) => this.changed.emit(id));
+  }
+
+  markEdited(id: string): void {
+    const known = this.values.get(id);
+    if (known) this.values.set(id, { ...known, status: 'edited' });
+  }
+}

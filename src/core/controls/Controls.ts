@@ -1,0 +1,221 @@
+import { Emitter } from '../Emitter';
+import type { Panel } from '../panel/schema';
+import type { Command, WireLine } from '../protocol/commands';
+import type { LinkWriter } from '../protocol/LinkWriter';
+import type { PendingStops } from '../protocol/PendingStops';
+import type { ReceivedLine } from '../protocol/Receiver';
+import type { SentValues } from '../storage/SentValues';
+import type { Timers } from '../Timers';
+import {
+  canResend,
+  type Control,
+  isSwitch,
+  startValuesOf,
+  staysPut,
+  SWITCH_OFF,
+  SWITCH_ON,
+} from './Control';
+import { ControlStates } from './ControlStates';
+import { ControlValues } from './ControlValues';
+import { DeviceReports } from './DeviceReports';
+import { Driver } from './Driver';
+import type { PanelProtocol, SendingPanel } from './PanelProtocol';
+import { reportedValues, takesReport } from './reportedValues';
+import { NO_PANEL, Sender } from './Sender';
+import { shownValuesOf } from './shownValues';
+
+/** The open interface's controls, by item id. Views call these methods and subscribe to `states`. */
+export class Controls {
+  readonly states = new ControlStates();
+  /** A control was used with no link. */
+  readonly usedOffline = new Emitter();
+  /** The system has taken a touch away from a control. */
+  readonly cancelled = new Emitter();
+
+  private readonly values: ControlValues;
+  private readonly sender: Sender;
+  private readonly driver: Driver;
+  private readonly reports: DeviceReports;
+
+  constructor(
+    private readonly host: { readonly writer: LinkWriter | null; readonly inFront: boolean },
+    stops: PendingStops,
+    sent: SentValues,
+    timers: Timers,
+  ) {
+    this.values = new ControlValues(sent);
+    this.sender = new Sender(host, this.values, stops);
+    this.driver = new Driver(this.sender, this.values, timers);
+    this.reports = new DeviceReports(
+      {
+        isBusy: (id) =>
+          this.driver.touches.driving(new Set([id])).length > 0 || this.sender.isWaiting(id),
+        apply: (values) => {
+          if (host.writer) sent.record(host.writer.target.address, values);
+          this.values.set(values);
+        },
+      },
+      timers,
+    );
+    this.values.changed.subscribe((id) => this.protocol.controlsOn(id).forEach(this.publish));
+    this.driver.touchChanged.subscribe(this.publish);
+  }
+
+  get protocol(): PanelProtocol {
+    return this.sender.protocol;
+  }
+
+  /** A finger is down. One can be reported after Run has gone, and no release would follow it. */
+  begin(itemId: string): void {
+    if (!this.host.inFront || this.driver.touches.get(itemId)) return;
+    const control = this.use(itemId);
+    if (!control) return;
+    const flipped = this.shown(control).values[0] === SWITCH_ON ? SWITCH_OFF : SWITCH_ON;
+    this.driver.begin({ control, values: isSwitch(control) ? [flipped] : null });
+  }
+
+  /** A touch's first values go even if they are on show already, since the device may hold others. */
+  move(itemId: string, values: string[]): void {
+    const touch = this.driver.touches.get(itemId);
+    if (touch?.control.kind !== 'values') return;
+    const unchanged = touch.control.sampleMs === null && touch.values?.join() === values.join();
+    if (!unchanged) this.driver.move(touch, touch.control, values);
+  }
+
+  /** The finger has lifted. */
+  end(itemId: string): void {
+    const touch = this.driver.touches.get(itemId);
+    if (touch) this.driver.end(touch);
+  }
+
+  /** Ends one control's touch, or every touch. The stops are on their way when it returns. */
+  letGo(itemId?: string): void {
+    const { all } = this.driver.touches;
+    this.driver.letGo(all.filter(({ control }) => !itemId || control.itemId === itemId));
+  }
+
+  cancel(): void {
+    this.letGo();
+    this.cancelled.emit();
+  }
+
+  /** Sends exact values, with no touch. */
+  set(itemId: string, values: string[]): void {
+    const control = this.use(itemId);
+    if (control) this.driver.set(control, values);
+  }
+
+  /** Sends a line that the user typed. False if there is no link. */
+  sendText(text: string): boolean {
+    if (this.sender.online) this.driver.sendLines(this.protocol.typedLines(text));
+    return this.sender.online;
+  }
+
+  /** Sends what each of these controls shows. An id that several of them share is sent once. */
+  sendShownValues(itemIds: string[]): void {
+    this.sendEach(itemIds, (control) => {
+      const { values, otherLines } = this.shown(control);
+      if (otherLines.length > 0) this.sendText(otherLines.join('\n'));
+      else this.set(control.itemId, values);
+    });
+  }
+
+  sendStartValues(itemIds: string[]): void {
+    this.sendEach(itemIds, (control) => this.set(control.itemId, startValuesOf(control)));
+  }
+
+  /** The lines that set each slider that stays put to the value that it shows. */
+  sliderLines(): WireLine[] {
+    return this.protocol.valueControls
+      .filter((control) => staysPut(control) && control.ids.length === 1 && !control.problem)
+      .flatMap((control) => this.sender.valueLines(control, control.ids));
+  }
+
+  /** Takes on the interface that is open: at first, and after each edit. */
+  configure(panel: SendingPanel & Pick<Panel, 'lastDeviceAddress'>): void {
+    const before = this.protocol;
+    if (panel.items !== before.panel.items) this.letGo();
+    if (panel.id !== before.panel.id) this.values.reset(panel.lastDeviceAddress);
+    this.sender.configure(panel);
+    for (const { itemId, signature, ids } of this.protocol.controls.values()) {
+      const edited = signature !== before.controls.get(itemId)?.signature;
+      if (edited) ids.forEach((id) => this.values.markEdited(id));
+    }
+    for (const itemId of before.controls.keys()) {
+      if (!this.protocol.controls.has(itemId)) this.states.publish(itemId);
+    }
+    this.publishAll();
+  }
+
+  close(): void {
+    this.configure({ ...NO_PANEL, lastDeviceAddress: null });
+  }
+
+  /** What was done with no link is forgotten, and the controls show what this device was last sent. */
+  linkOpened(address: string): void {
+    this.values.reset(address);
+    this.sender.resendStops();
+    this.publishAll();
+  }
+
+  linkEnded(): void {
+    this.letGo();
+    this.reports.clear();
+    this.publishAll();
+  }
+
+  written({ sets }: Command): void {
+    this.reports.written(sets);
+  }
+
+  received(line: ReceivedLine): void {
+    const taken = [...reportedValues(line, this.protocol)].filter(([id, value]) =>
+      this.protocol
+        .controlsOn(id)
+        .some((control) => takesReport(control, this.shown(control).values, id, value)),
+    );
+    if (taken.length > 0) this.reports.add(new Map(taken));
+  }
+
+  publishAll(): void {
+    this.protocol.controls.forEach(this.publish);
+  }
+
+  private readonly publish = (control: Control): void => {
+    const touch = this.driver.touches.get(control.itemId);
+    const { values, unconfirmed, otherLines } = this.shown(control);
+    this.states.publish(control.itemId, {
+      values: (control.kind === 'values' && touch?.values) || values,
+      unconfirmed: unconfirmed && this.sender.online && !control.problem,
+      otherLines,
+      touched: touch !== undefined,
+      problem: control.problem,
+    });
+  };
+
+  private shown(control: Control) {
+    return shownValuesOf(control, this.values.get);
+  }
+
+  /** The item's control, if it can send. Using it with no link is reported. */
+  private use(itemId: string): Control | undefined {
+    const control = this.protocol.controls.get(itemId);
+    if (!control || control.problem) return undefined;
+    if (!this.sender.online) this.usedOffline.emit();
+    return control;
+  }
+
+  /** Those that stay put go first, since a returning control on the same id follows them. */
+  private sendEach(itemIds: string[], send: (control: Control) => void): void {
+    const done = new Set<string>();
+    const controls = [...this.protocol.controls.values()]
+      .filter((control) => itemIds.includes(control.itemId) && canResend(control))
+      .sort((a, b) => Number(staysPut(b)) - Number(staysPut(a)));
+    for (const control of controls) {
+      const ids = control.ids.filter((id) => control.ids.length === 1 || !id.includes(' '));
+      const driven = this.driver.touches.driving(new Set(ids)).length > 0;
+      if (!driven && !ids.every((id) => done.has(id))) send(control);
+      ids.forEach((id) => done.add(id));
+    }
+  }
+}

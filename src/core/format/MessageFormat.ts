@@ -1,0 +1,111 @@
+import { clamp, plainDecimal } from '../numbers';
+import type { ValueField } from '../panel/itemIo';
+import { wireValue } from '../protocol/values';
+import type { Encoding, ValueRange } from './encodings';
+import { type FormatError, parseFormat, type Placeholder, placeholdersIn } from './parseFormat';
+
+interface Slot {
+  id: string;
+  range: ValueRange;
+  encoding: Encoding;
+}
+
+/** A control's own value can be named by its placeholder, such as `{v}`, or by its id. */
+const ownField = (fields: ValueField[], name: string) =>
+  fields.find(({ placeholder }) => placeholder === name) ?? fields.find(({ id }) => id === name);
+
+/** Those of a control's `fields` that its format writes. */
+export function fieldsInFormat(format: string, fields: ValueField[]): ValueField[] {
+  const named = placeholdersIn(format).map(({ name }) => ownField(fields, name));
+  return fields.filter((field) => named.includes(field));
+}
+
+function rangeError({ source, encoding }: Placeholder, range: ValueRange): string | null {
+  const limit = encoding.limitFor(range);
+  const values = `from ${plainDecimal(range.min)} to ${plainDecimal(range.max)}`;
+  const decimals = range.decimals > 0 ? ', with decimals' : '';
+  return limit && `can’t hold every value ${values}${decimals}. ${source} holds only ${limit}`;
+}
+
+/** What is wrong with a format, as far as the control's own values can tell. */
+export function formatError(format: string, fields: ValueField[]): string | null {
+  const parts = parseFormat(format);
+  if ('error' in parts) return parts.error;
+  if (fieldsInFormat(format, fields).length === 0) {
+    return `must contain ${fields.map(({ placeholder }) => `{${placeholder}}`).join(' or ')}`;
+  }
+  const errors = placeholdersIn(format).map((placeholder) => {
+    const field = ownField(fields, placeholder.name);
+    return field && rangeError(placeholder, field);
+  });
+  return errors.find(Boolean) ?? null;
+}
+
+/** A control's message format, bound to the ids of its interface. */
+export class MessageFormat {
+  /** Every id whose value it writes. */
+  readonly ids: string[];
+
+  private constructor(
+    readonly source: string,
+    private readonly parts: (string | Slot)[],
+  ) {
+    this.ids = [...new Set(parts.flatMap((part) => (typeof part === 'string' ? [] : part.id)))];
+  }
+
+  /** `others` holds the values that each id of the interface can take. */
+  static compile(
+    format: string,
+    fields: ValueField[],
+    others: ReadonlyMap<string, ValueRange>,
+  ): MessageFormat | FormatError {
+    const parts = parseFormat(format);
+    if ('error' in parts) return parts;
+    const bound: (string | Slot)[] = [];
+    for (const part of parts) {
+      if (typeof part === 'string') {
+        bound.push(part);
+        continue;
+      }
+      const own = ownField(fields, part.name);
+      const range = own ?? others.get(part.name);
+      if (!range) return { error: `has ${part.source}, but no control sends the id ${part.name}` };
+      const error = rangeError(part, range);
+      if (error) return { error };
+      bound.push({ id: own?.id ?? part.name, range, encoding: part.encoding });
+    }
+    return new MessageFormat(format, bound);
+  }
+
+  /**
+   * The bytes for the given values, and the values that those bytes carry. A button or a device can
+   * give an id any value, so each is first brought into the range that the format was checked for.
+   */
+  write(valueOf: (id: string) => string): { bytes: string; values: Map<string, string> } {
+    const values = new Map<string, string>();
+    const pieces = this.parts.map((part) => {
+      if (typeof part === 'string') return part;
+      const { min, max, decimals } = part.range;
+      const value = wireValue(clamp(Number(valueOf(part.id)), min, max), decimals);
+      values.set(part.id, value);
+      return part.encoding.write(value);
+    });
+    return { bytes: pieces.join(''), values };
+  }
+
+  /** The values for which the format writes `bytes`, or null if there are none within its ranges. */
+  read(bytes: string): Map<string, string> | null {
+    const values = new Map<string, string>();
+    let rest = bytes;
+    for (const part of this.parts) {
+      const piece = typeof part === 'string' ? part : part.encoding.pattern.exec(rest)?.[0];
+      if (piece === undefined || !rest.startsWith(piece)) return null;
+      rest = rest.slice(piece.length);
+      if (typeof part === 'string') continue;
+      const value = part.encoding.read(piece, part.range);
+      if (!(value >= part.range.min && value <= part.range.max)) return null;
+      values.set(part.id, wireValue(value));
+    }
+    return rest === '' ? values : null;
+  }
+}
