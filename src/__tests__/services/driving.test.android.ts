@@ -57,7 +57,7 @@ test('a failed write is one loss, and the retry starts with the stop', async () 
   expect(phone.state).toMatchObject({ phase: 'error', retry: 1, reason: REASONS.lost });
   radio.writes = 'pass';
   await wait(2000);
-  await answer('write A S\n');
+  await answer('write A \nS\n');
 });
 
 test('behind a write that blocks the native thread go the stops, and retries run on', async () => {
@@ -72,5 +72,5 @@ test('behind a write that blocks the native thread go the stops, and retries run
   expect(phone.state).toMatchObject({ phase: 'error', retry: 2, reason: REASONS.timedOut });
   await wait(4000);
   radio.writes = 'pass';
-  await answer('write A S\n', 'write A th 0\n');
+  await answer('write A \nS\n', 'write A \nth 0\n');
 });
