@@ -29,12 +29,11 @@ test.each([
   ['with lower-case colours', EXPORTED.replace(/#\w{6}/g, (colour) => colour.toLowerCase())],
   ['with whole numbers as decimals', EXPORTED.replace(/(": \d+),/g, '$1.0,')],
 ])('a file of schema 1 imports whole, %s', async (_, text) => {
-  expect(await read(text)).toMatchObject({ ok: true, panel: JSON.parse(EXPORTED) });
+  expect(await read(text)).toMatchObject({ ok: true, panel: JSON.parse(EXPORTED), warnings: [] });
 });
 
 test.each([
   ['empty', [' \r\n'], 'It is empty'],
-  ['cut short', [EXPORTED.slice(0, 900)], 'Its JSON is cut short or has a mistake in it'],
   ['prose', ['Dear diary'], 'It is not JSON'],
   ['other JSON', ['{"name":"tillerpad"}'], 'schemaVersion is missing'],
   ['null', ['null'], 'schemaVersion is missing'],
@@ -73,9 +72,15 @@ test("an export is named after the interface, and doesn't name the device", () =
 
 test('any valid interface is exported and imported unchanged', () =>
   fc.assert(
-    fc.asyncProperty(anyPanel, async (panel) => {
-      const { text } = exportPanel(panelSchema.parse(panel));
-      expect(await read(text)).toEqual({ ok: true, panel: { ...panel, lastDeviceAddress: null } });
+    fc.asyncProperty(anyPanel, async (fields) => {
+      const panel = panelSchema.parse(fields);
+      expect(panel).toMatchObject(fields);
+      const { text } = exportPanel(panel);
+      expect(await read(text)).toEqual({
+        ok: true,
+        panel: { ...panel, lastDeviceAddress: null },
+        warnings: [],
+      });
     }),
     { seed: 1, numRuns: 100 },
   ));

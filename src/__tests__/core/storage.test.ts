@@ -57,7 +57,11 @@ test('deleting the last interface lasts across a restart', async () => {
 });
 
 test.each([
-  ['cut short', STORED.slice(0, 99), { cause: 'Its JSON is cut short or has a mistake in it' }],
+  [
+    'cut short',
+    STORED.slice(0, 199),
+    { name: JSON.parse(STORED).name, cause: 'Line 1: the text is cut short. Its end is missing' },
+  ],
   ['invalid', '{"schemaVersion":1,"name":"Arm"}', { name: 'Arm', cause: 'id is missing' }],
   ['from a newer version', '{"schemaVersion":2,"name":"Arm"}', { name: 'Arm', newer: true }],
   ['unreadable', new Error('Row too big'), { cause: 'Storage could not read it: Row too big' }],

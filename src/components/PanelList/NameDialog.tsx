@@ -12,18 +12,25 @@ import { Row } from '../form/Row';
 interface Props extends OverlayProps {
   title: string;
   name: string;
+  /** These names are refused. */
+  takenNames?: string[];
   confirmLabel: string;
   onConfirm: (name: string) => void;
 }
 
 export function NameDialog({
   name,
+  takenNames = [],
   confirmLabel,
   onConfirm,
   children,
   ...dialog
 }: PropsWithChildren<Props>) {
-  const { root, lastValid, problems, changed } = useDraft(nameSchema, name);
+  const schema = nameSchema.refine(
+    (typed) => !takenNames.includes(typed),
+    'another interface already has this name',
+  );
+  const { root, lastValid, problems, changed } = useDraft(schema, name);
   const error = changed ? root.error : undefined;
   const action = { label: confirmLabel, disabled: problems > 0, run: () => onConfirm(lastValid) };
   const input = useRef<TextInput>(null);

@@ -39,6 +39,7 @@ export function RecordCard({ record, actions }: Props) {
       <ListRow
         lead="file-alert-outline"
         title={name}
+        wholeTitle
         detail={record.cause}
         badge={badge}
         onPress={() => actions.explain(record)}
@@ -51,6 +52,7 @@ export function RecordCard({ record, actions }: Props) {
     <ListRow
       lead={<Thumbnail panel={record} />}
       title={name}
+      wholeTitle
       detail={`${itemCount(record)} · ${lastEdited(record)}`}
       onPress={() => actions.open(record)}
     >

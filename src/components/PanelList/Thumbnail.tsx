@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import { colours } from '../../constants/colours';
@@ -8,14 +8,22 @@ import type { Panel } from '../../core/panel/schema';
 import { backToFront } from '../../core/panel/stacking';
 import { definitionOf } from '../items/registry';
 
+/** In a narrower window the thumbnail is smaller, to leave room for the name beside it. */
+const NARROW_WINDOW = 360;
+
 interface Props {
   panel: Panel;
   large?: boolean;
 }
 
 export const Thumbnail = memo(function Thumbnail({ panel, large }: Props) {
+  const narrow = useWindowDimensions().width < NARROW_WINDOW;
   return (
-    <View aria-hidden testID="thumbnail" style={[styles.frame, large && styles.large]}>
+    <View
+      aria-hidden
+      testID="thumbnail"
+      style={[styles.frame, narrow && styles.small, large && styles.large]}
+    >
       <Svg width="100%" height="100%" viewBox={`0 0 ${panel.canvasWidth} ${panel.canvasHeight}`}>
         <Rect
           width={panel.canvasWidth}
@@ -45,5 +53,6 @@ const styles = StyleSheet.create({
     borderRadius: 8,
     backgroundColor: colours.page,
   },
+  small: { width: 60, height: 60 },
   large: { width: '100%', height: 148, padding: space.sm },
 });

@@ -4,12 +4,13 @@ import { messageOf } from '../../core/errors';
 import { copyPanel, emptyPanel, unusedName } from '../../core/panel/create';
 import { exportPanel, readPanelFile, sharedPanelText } from '../../core/panel/file';
 import type { Orientation, Panel } from '../../core/panel/schema';
+import { enlargeTinyItems } from '../../core/panel/tinyItems';
 import { isPanel, type StoredRecord, type UnreadableRecord } from '../../core/storage/PanelStore';
 import { useOverlay } from '../../hooks/useOverlay';
 import { useRunArea } from '../../hooks/useRunArea';
 import { useShare } from '../../hooks/useShare';
 import { Dialog } from '../common/Dialog';
-import { nameOf } from './describe';
+import { nameOf, tinyItemWarnings } from './describe';
 import { ExamplesSheet } from './ExamplesSheet';
 import { ImportPreview } from './ImportPreview';
 import { NameDialog, NewDialog } from './NameDialog';
@@ -29,23 +30,26 @@ export function useListActions({ onOpen, onCreated, onSketch }: ListNavigation) 
   const runArea = useRunArea();
   const share = useShare();
 
-  const freeName = (name: string, owner?: Panel) =>
-    unusedName(name, records.filter((record) => record !== owner).map(nameOf));
+  const names = records.map(nameOf);
+  const freeName = (name: string) => unusedName(name, names);
   const copyOf = (panel: Panel) => copyPanel(panel, freeName(panel.name), newId);
   const tell = (title: string, message: string) =>
     open((overlay) => <Dialog {...overlay} title={title} message={message} dismissLabel="OK" />);
 
-  const preview = (imported: Panel) => {
+  const preview = (imported: Panel, warnings: string[] = []) => {
     const panel = { ...copyOf(imported), lastDeviceAddress: null };
-    open((overlay) => <ImportPreview {...overlay} panel={panel} onConfirm={save} />);
+    open((overlay) => (
+      <ImportPreview {...overlay} panel={panel} warnings={warnings} onConfirm={save} />
+    ));
   };
 
   const importFile = async () => {
     const file = await files.pick();
     if (!file) return;
     const parsed = await readPanelFile(file);
-    if (parsed.ok) preview(parsed.panel);
-    else tell('File is not a valid interface', parsed.cause);
+    if (!parsed.ok) return tell('File is not a valid interface', parsed.cause);
+    const { panel, warnings } = parsed;
+    preview(enlargeTinyItems(panel), [...warnings, ...tinyItemWarnings(panel)]);
   };
 
   const create = (name: string, orientation: Orientation) => {
@@ -55,8 +59,7 @@ export function useListActions({ onOpen, onCreated, onSketch }: ListNavigation) 
   };
 
   const rename = (panel: Panel, name: string) => {
-    if (name !== panel.name)
-      save({ ...panel, name: freeName(name, panel), updatedAt: new Date().toISOString() });
+    if (name !== panel.name) save({ ...panel, name, updatedAt: new Date().toISOString() });
   };
 
   return {
@@ -78,6 +81,7 @@ export function useListActions({ onOpen, onCreated, onSketch }: ListNavigation) 
           {...overlay}
           title="Rename interface"
           name={panel.name}
+          takenNames={names.filter((name) => name !== panel.name)}
           confirmLabel="Rename"
           onConfirm={(name) => rename(panel, name)}
         />
@@ -87,13 +91,13 @@ export function useListActions({ onOpen, onCreated, onSketch }: ListNavigation) 
         <Dialog
           {...overlay}
           title={`Delete “${nameOf(record)}”?`}
-          message="Its items go with it, and this can’t be undone. Export it first to keep a copy."
+          message="This also deletes its items, and it can’t be undone. To keep a copy, export it first."
           action={{ label: 'Delete', destructive: true, run: () => remove(record.id) }}
         />
       )),
     explain: ({ cause, newer, text }: UnreadableRecord) => {
       const repair = text
-        ? ' You can export it, mend it in a text editor and import it again.'
+        ? ' You can export it, repair it in a text editor and import it again.'
         : '';
       tell(
         'This interface can’t be opened',

@@ -10,6 +10,8 @@ import { Icon, type IconName } from './Icon';
 
 interface Props {
   title: string;
+  /** Shows the whole title. Otherwise it is cut off after two lines. */
+  wholeTitle?: boolean;
   detail: string;
   /** An icon's name, or a picture to take its place. */
   lead: IconName | ReactElement;
@@ -21,6 +23,7 @@ interface Props {
 /** A card that opens something. Its children are buttons of their own, at its end. */
 export function ListRow({
   title,
+  wholeTitle,
   detail,
   lead,
   badge,
@@ -40,7 +43,7 @@ export function ListRow({
             lead
           )}
           <View style={styles.words}>
-            <Text numberOfLines={2} style={typography.heading}>
+            <Text numberOfLines={wholeTitle ? undefined : 2} style={typography.heading}>
               {title}
             </Text>
             <Text style={typography.caption}>{detail}</Text>

@@ -2,18 +2,21 @@ import type { z } from 'zod';
 
 import type { PickedFile, SharedFile } from '../device/Files';
 import { safeFileName } from '../fileName';
+import { fileWarnings } from './fileWarnings';
+import { describeSyntaxError } from './jsonSyntax';
 import { LIMITS } from './limits';
 import { type Panel, panelSchema, SCHEMA_VERSION } from './schema';
 
-export type ParsedPanel =
-  | { ok: true; panel: Panel }
-  | {
-      ok: false;
-      cause: string;
-      /** It may be sound, but a later release wrote it. */
-      newer?: boolean;
-      name?: string;
-    };
+interface Refusal {
+  ok: false;
+  cause: string;
+  /** It may be valid, but a later release wrote it. */
+  newer?: boolean;
+  name?: string;
+}
+
+export type ParsedPanel = { ok: true; panel: Panel } | Refusal;
+export type ImportedPanel = { ok: true; panel: Panel; warnings: string[] } | Refusal;
 
 const fieldOf = (value: unknown, key: PropertyKey): unknown =>
   typeof value === 'object' && value !== null ? Reflect.get(value, key) : undefined;
@@ -30,19 +33,22 @@ function describe({ path, message }: z.core.$ZodIssue, data: unknown): string {
   return [`Item ${index + 1}${type}:`, ...name(keys), message].join(' ');
 }
 
+/** Removes a byte-order mark and other blanks from both ends, and keeps the line numbers. */
+const trimBlanks = (text: string) =>
+  text.trimEnd().replace(/^\s+/, (blanks) => blanks.replace(/[^\r\n]/g, ''));
+
+/** Finds the name in text that is not valid JSON, so that the list can say which record is damaged. */
+const nameInDamaged = (text: string) => /"name"\s*:\s*"([^"\\\r\n]{1,40})/.exec(text)?.[1];
+
 /** Reads an exported file or a stored record, which have the same form. */
 export function parsePanel(text: string): ParsedPanel {
-  // Trimming also takes a byte-order mark off.
-  const json = text.trim();
+  const json = trimBlanks(text);
   if (json === '') return { ok: false, cause: 'It is empty' };
   let data: unknown;
   try {
     data = JSON.parse(json);
   } catch {
-    const cause = json.startsWith('{')
-      ? 'Its JSON is cut short or has a mistake in it'
-      : 'It is not JSON';
-    return { ok: false, cause };
+    return { ok: false, cause: describeSyntaxError(json), name: nameInDamaged(json) };
   }
   const version = fieldOf(data, 'schemaVersion');
   const title = fieldOf(data, 'name');
@@ -60,21 +66,22 @@ export function parsePanel(text: string): ParsedPanel {
   return { ok: false, cause: describe(result.error.issues[0]!, data), name };
 }
 
-export async function readPanelFile(file: PickedFile): Promise<ParsedPanel> {
+export async function readPanelFile(file: PickedFile): Promise<ImportedPanel> {
   if (file.size > LIMITS.fileBytes) return { ok: false, cause: 'It is larger than 1 MB' };
   const text = await file.text();
-  // Other encodings arrive as these characters. A label's ° would be lost without a word.
+  // Other encodings arrive as these characters. A label's ° would silently be lost.
   if (/[\0\uFFFD]/.test(text)) {
     const cause = 'It is not UTF-8 text. If it came from a text editor, save it again as UTF-8';
     return { ok: false, cause };
   }
-  return parsePanel(text);
+  const parsed = parsePanel(text);
+  return parsed.ok ? { ...parsed, warnings: fileWarnings(trimBlanks(text), parsed.panel) } : parsed;
 }
 
 export const sharedPanelText = (name: string, text: string): SharedFile => ({
   name: safeFileName(name, '.rrui.json'),
   mimeType: 'application/json',
-  // Escaped, a U+FFFD that the user pasted can't be taken for a wrong encoding.
+  // A U+FFFD that the user pasted is escaped, so that Import doesn't take it for a wrong encoding.
   text: text.replaceAll('\uFFFD', '\\ufffd'),
 });
 
