@@ -15,10 +15,11 @@ interface Props extends OverlayProps {
   dismissLabel?: string;
   keepOpen?: boolean;
   onShown?: () => void;
-  /** The dialog closes as it runs. */
+  /** Pressing it also closes the dialog. */
   action?: { label: string; run: () => void; destructive?: boolean; disabled?: boolean };
 }
 
+/** Its content scrolls if the window is too small, and its buttons always stay in view. */
 export function Dialog({
   message,
   dismissLabel = 'Cancel',
@@ -30,16 +31,18 @@ export function Dialog({
   const insets = { marginTop: top + space.sm, marginBottom: bottom + space.sm };
   return (
     <Overlay {...overlay} from="centre">
-      <ScrollView
-        style={[styles.dialog, insets]}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-      >
-        <Text role="heading" style={typography.title}>
-          {overlay.title}
-        </Text>
-        {message !== undefined && <Text style={styles.message}>{message}</Text>}
-        {children}
+      <View style={[styles.dialog, insets]}>
+        <ScrollView
+          style={styles.scroll}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+        >
+          <Text role="heading" style={typography.title}>
+            {overlay.title}
+          </Text>
+          {message !== undefined && <Text style={styles.message}>{message}</Text>}
+          {children}
+        </ScrollView>
         <View style={styles.buttons}>
           <Button kind="quiet" label={dismissLabel} onPress={overlay.onClose} />
           {action && (
@@ -54,27 +57,31 @@ export function Dialog({
             />
           )}
         </View>
-      </ScrollView>
+      </View>
     </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
   dialog: {
-    flexGrow: 0,
+    flexShrink: 1,
+    overflow: 'hidden',
     width: '92%',
     maxWidth: 420,
     alignSelf: 'center',
     borderRadius: 20,
     backgroundColor: colours.card,
   },
-  content: { gap: space.md, padding: 20, paddingBottom: space.lg },
+  scroll: { flexGrow: 0 },
+  content: { gap: space.md, padding: 20, paddingBottom: space.sm },
   message: { ...typography.body, lineHeight: 22, color: colours.muted },
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
     gap: space.sm,
-    marginTop: space.xs,
+    paddingHorizontal: 20,
+    paddingTop: space.sm,
+    paddingBottom: space.lg,
   },
 });
