@@ -1,1 +1,5 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: ['babel-preset-expo'],
+  // This plugin leaves the unused components of Paper out of the bundle.
+  plugins: ['react-native-paper/babel'],
+};

@@ -50,6 +50,12 @@ const plainTouchables = ['react-native', 'react-native-paper'].map((name) => ({
   message: 'Use Tap: a finger on a control swallows ordinary touches.',
 }));
 
+const wholeLibrary = {
+  name: 'date-fns',
+  message:
+    'Import one function, such as date-fns/format. The index puts all of them in the bundle.',
+};
+
 const restrictImports = (...paths) => ({
   'no-restricted-imports': ['error', { patterns: [deviceLibraries], paths }],
 });
@@ -70,6 +76,7 @@ module.exports = defineConfig([
     rules: {
       ...Object.assign({}, ...typescript.configs.recommendedTypeChecked.map(({ rules }) => rules)),
       'import/no-restricted-paths': ['error', { zones }],
+      '@typescript-eslint/no-restricted-imports': ['error', wholeLibrary],
     },
   },
   {

@@ -5,8 +5,19 @@ import { expo, ROOT } from './project';
 
 const PLATFORMS = ['android', 'ios'] as const;
 
-/** Its absence means a wrong entry, or paths of another form, among which dev/ would go unseen. */
-const REAL_LINK = '/src/services/link/BluetoothLink.ts';
+const REQUIRED = [
+  // If this is missing, the entry is wrong, or the paths have a form that FORBIDDEN wouldn't match.
+  '/src/services/link/BluetoothLink.ts',
+  // Without our patch, Metro silently leaves this out, and the app crashes as it starts.
+  '/node_modules/jsonc-parser/lib/esm/impl/scanner.js',
+];
+
+const FORBIDDEN = [
+  /^\/dev\//,
+  // Each of these brings in a whole library, of which the app uses a small part.
+  /\/date-fns\/index\./,
+  /\/react-native-paper\/(src|lib\/\w+)\/index\./,
+];
 
 /** Linux has the Hermes compiler for x64 only. */
 const BYTECODE = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
@@ -25,9 +36,11 @@ export function bundleProblems(output: string): string[] {
 
   return PLATFORMS.flatMap((platform) => {
     const { sources } = read<{ sources: string[] }>(`${fileMetadata[platform].bundle}.map`);
-    if (!sources.includes(REAL_LINK)) return [`The ${platform} bundle lacks ${REAL_LINK}.`];
-    return sources
-      .filter((source) => source.startsWith('/dev/'))
-      .map((source) => `The ${platform} bundle holds ${source}.`);
+    const missing = REQUIRED.filter((source) => !sources.includes(source));
+    const surplus = sources.filter((source) => FORBIDDEN.some((pattern) => pattern.test(source)));
+    return [
+      ...missing.map((source) => `The ${platform} bundle lacks ${source}.`),
+      ...surplus.map((source) => `The ${platform} bundle holds ${source}.`),
+    ];
   });
 }

@@ -4,8 +4,9 @@ import { join } from 'node:path';
 
 import { bundleProblems } from './bundles';
 import { androidLibraries, linkingProblems } from './linking';
-import { backupProblems, permissionProblems } from './manifests';
+import { permissionProblems } from './manifests';
 import { prebuild } from './project';
+import { settingProblems } from './settings';
 
 function report(claim: string, problems: string[]): void {
   console.log(`${problems.length > 0 ? 'FAIL' : 'ok  '} ${claim}`);
@@ -23,8 +24,11 @@ async function checkNative(): Promise<void> {
       'Permissions are exactly those needed',
       await permissionProblems(app, androidLibraries()),
     );
-    report('Backup is off', await backupProblems(app));
-    report('The bundles hold nothing from dev/', bundleProblems(join(scratch, 'dist')));
+    report('The Android project has every setting', settingProblems(join(scratch, 'android')));
+    report(
+      'The bundles hold all that they need, and nothing from dev/',
+      bundleProblems(join(scratch, 'dist')),
+    );
   } finally {
     rmSync(scratch, { recursive: true });
   }

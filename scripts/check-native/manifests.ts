@@ -45,9 +45,3 @@ export async function permissionProblems(app: string, libraries: string[]): Prom
   }
   return problems;
 }
-
-export async function backupProblems(app: string): Promise<string[]> {
-  const manifest = await readManifest(manifestPath(app, 'main'));
-  const { $ } = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
-  return $['android:allowBackup'] === 'false' ? [] : ['android:allowBackup is not false.'];
-}

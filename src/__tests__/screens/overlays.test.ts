@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { KeyboardAvoidingView } from 'react-native';
 
-import { openRun, pass } from '../support/app';
+import { openRun, pass, startApp } from '../support/app';
 import { everyItem } from '../support/everyItem';
+import { tap } from '../support/touches';
 
 it('opens a sheet whose button is tapped twice before the next render', async () => {
   await openRun(everyItem);
@@ -12,4 +14,11 @@ it('opens a sheet whose button is tapped twice before the next render', async ()
   });
   await pass(500);
   expect(screen.getByText('Bytes in')).toBeOnTheScreen();
+});
+
+it('keeps a dialog in one native view as it arrives, so that its field keeps the keyboard', async () => {
+  await startApp();
+  await tap('New');
+  const view = screen.UNSAFE_getByType(KeyboardAvoidingView).findByType('View');
+  expect(view).toHaveProp('collapsable', false);
 });
