@@ -14,7 +14,7 @@ test('a level clamps its bar and readout, and marks a reading out of range', asy
   await expect(level).toHaveText('Battery6.6 V');
   expect(await barWidth()).toBeCloseTo(full / 4);
   await app.push('bat -5\r');
-  await expect(level).toHaveText('Battery▼ 6 V');
+  await expect(level).toHaveText('Battery▼ 6.0 V');
   expect(await barWidth()).toBe(0);
 });
 
@@ -45,4 +45,17 @@ test('the last value stays, dimmed, when the sensor fails or the link ends', asy
   await expect(app.text('19 cm')).not.toHaveCSS('color', DIMMED);
   await app.button('Disconnect').tap();
   await expect(app.text('19 cm')).toHaveCSS('color', DIMMED);
+});
+
+test('after a reconnect, each indicator is stale until its own id is heard', async ({ app }) => {
+  await app.drive(everyItem);
+  await app.push('d 18\nt 10\nbat 700\na 253\n');
+  await expect(app.text('18 cm')).toBeVisible();
+  await expect(app.testId('stale')).toHaveCount(0);
+  await app.drop();
+  await expect(app.testId('stale')).toHaveCount(4);
+  await expect(app.state).toHaveText(/^Connected/);
+  await app.push('d 19\nbat 700\na 253\n');
+  await expect(app.testId('stale')).toHaveCount(1);
+  await expect(app.item('led').getByRole('img')).toHaveAccessibleName(/off, stale$/);
 });

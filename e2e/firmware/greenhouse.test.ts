@@ -21,7 +21,7 @@ test('each sensor reaches its item, and a dead one is a failed reading', async (
 
   rig.uno.analog[0] = 0;
   await rig.run(300);
-  expect(rig.session.readings.latest('inside')).toMatchObject({ value: 28.1, failed: true });
+  expect(rig.session.readings.latest('inside')).toMatchObject({ value: 28.1, stale: true });
 });
 
 test('the pump runs while its button is held', async () => {

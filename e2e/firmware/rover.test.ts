@@ -36,8 +36,10 @@ test('a voltage on A0 arrives as a plot sample', async () => {
     await rig.run(300);
   }
   // The sketch doubles what it measures, to undo the divider.
-  const { values, length } = rig.session.readings.past('battery').points();
-  expect([...values.subarray(length - 6, length)]).toEqual([7.5, 7.5, 7.5, 5, 5, 5]);
+  const history = rig.session.readings.history('battery');
+  expect([6, 5, 4, 3, 2, 1].map((back) => history.valueAt(history.end - back))).toEqual([
+    7.5, 7.5, 7.5, 5, 5, 5,
+  ]);
 });
 
 test('the stick mixes steering and throttle into the two motors', async () => {

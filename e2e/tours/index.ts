@@ -4,5 +4,6 @@ export * from './examples';
 export * from './extremes';
 export * from './list';
 export * from './picker';
+export * from './plots';
 export * from './properties';
 export * from './run';

@@ -1,10 +1,10 @@
 import { colours, swatches } from './colours';
 
-/** A new plot's lines, in order. They stay apart under the common kinds of colour blindness. */
+/** A new plot's lines, in order. Each has a hue of its own. */
 export const LINE_COLOURS = [
   swatches.Vermilion,
   swatches.Blue,
-  swatches.Navy,
+  swatches.Jade,
   swatches.Pink,
 ] as const;
 

@@ -4,21 +4,18 @@ import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useSession } from '../context/SessionContext';
 import { unsubscribeAll } from '../core/Emitter';
 import { Observable } from '../core/Observable';
-import { Metronome } from '../core/readings/Metronome';
 
-const metronome = new Metronome();
-
-/** Numbers that change faster than this, five times a second, can't be read. */
-export const NUMBER_BEATS = 6;
+/** A number that changes more often than this can't be read. */
+export const NUMBER_INTERVAL_MS = 200;
 
 export interface FeedPlan<Value> {
-  /** The ids whose samples call for a new value. */
+  /** The value is read again when one of these ids has a new reading or becomes stale. */
   ids: readonly string[];
-  /** The least time between values, in thirtieths of a second. */
-  beats: number;
+  /** The least time between two values. */
+  intervalMs: number;
   read: () => Value;
-  /** Whether `value` goes out of date by itself, with no new sample. */
-  drifts?: (value: Value) => boolean;
+  /** Whether `value` goes out of date by itself, with no new reading. */
+  needsRefresh?: (value: Value) => boolean;
 }
 
 /** A value that is kept fresh while its screen is in front. `plan` has to be memoised. */
@@ -28,23 +25,28 @@ export function useFeed<Value>(plan: FeedPlan<Value>): Observable<Value> {
   const feed = useMemo(() => new Observable(plan.read()), [plan]);
 
   useEffect(() => {
-    if (!inFront) return;
+    const { ids, intervalMs, read, needsRefresh } = plan;
+    if (!inFront || (ids.length === 0 && !needsRefresh?.(feed.get()))) return;
+    const { scheduler } = readings;
     const task = {
-      beats: plan.beats,
+      intervalMs,
       run: () => {
-        feed.set(plan.read());
-        return plan.drifts?.(feed.get()) ?? false;
+        const now = performance.now();
+        feed.set(read());
+        if (needsRefresh?.(feed.get())) return scheduler.schedule(task);
+        const staleTimes = ids.map((id) => readings.staleAt(id)).filter((time) => time > now);
+        scheduler.schedule(task, Math.min(...staleTimes));
       },
     };
-    const wake = () => metronome.wake(task);
-    const subscriptions = plan.ids.map((id) => readings.subscribe(id, wake));
-    wake();
-    return unsubscribeAll([...subscriptions, () => metronome.cancel(task)]);
+    const refresh = () => scheduler.schedule(task);
+    const subscriptions = ids.map((id) => readings.subscribe(id, refresh));
+    refresh();
+    return unsubscribeAll([...subscriptions, () => scheduler.cancel(task)]);
   }, [plan, feed, inFront, readings]);
 
   return feed;
 }
 
-/** Renders again only when the part of `feed` that `select` gives is another. */
-export const usePart = <Value, Part>(feed: Observable<Value>, select: (value: Value) => Part) =>
+/** Renders again only when the part of `feed` that `select` returns has changed. */
+export const useSelector = <Value, Part>(feed: Observable<Value>, select: (value: Value) => Part) =>
   useSyncExternalStore(feed.subscribe, () => select(feed.get()));

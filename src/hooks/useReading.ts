@@ -1,37 +1,34 @@
 import { useMemo } from 'react';
 
 import { useSession } from '../context/SessionContext';
-import { useFeed, usePart } from './useFeed';
-import { useConnected } from './useConnection';
+import { NO_READING, type Reading } from '../core/readings/Readings';
+import { useFeed, useSelector } from './useFeed';
 
 interface Options {
-  /** The least time between renders, in thirtieths of a second. */
-  beats: number;
+  mode: 'run' | 'edit' | 'preview';
+  /** The least time between renders. */
+  intervalMs: number;
   /** What a preview shows in place of the reading. */
-  sample: number | undefined;
+  example: number;
   /** Makes readings that look alike equal, so that they cause no render. */
   coarsen?: (value: number) => number;
 }
 
-interface ShownReading {
-  value: number | null;
-  /** The value is old: the link is down, or the sensor has failed since. */
-  dimmed: boolean;
-}
-
-/** The latest reading of `id`. */
-export function useReading(id: string, { beats, sample, coarsen = Number }: Options): ShownReading {
+/** The latest reading of `id`. An item in the Editor has none. */
+export function useReading(id: string, options: Options): Reading {
+  const { mode, intervalMs, example, coarsen = Number } = options;
   const { readings } = useSession();
   const plan = useMemo(
-    () => ({ ids: [id], beats, read: () => readings.latest(id) }),
-    [readings, id, beats],
+    () =>
+      mode === 'run'
+        ? { ids: [id], intervalMs, read: () => readings.latest(id) }
+        : { ids: [], intervalMs, read: () => NO_READING },
+    [readings, id, intervalMs, mode],
   );
   const feed = useFeed(plan);
-  const value = usePart(feed, (reading) =>
+  const value = useSelector(feed, (reading) =>
     reading.value === null ? null : coarsen(reading.value),
   );
-  const failed = usePart(feed, (reading) => reading.failed);
-  const connected = useConnected();
-  if (sample !== undefined) return { value: sample, dimmed: false };
-  return { value, dimmed: failed || !connected };
+  const stale = useSelector(feed, (reading) => reading.stale);
+  return { value: mode === 'preview' ? example : value, stale };
 }

@@ -1,13 +1,22 @@
+import { useCallback } from 'react';
+
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 import type { SharedFile } from '../core/device/Files';
 import { messageOf } from '../core/errors';
 
-/** Opens the share sheet for a file, and says so if that fails. */
+/** Tells the user why an export failed. */
+export function useExportFailure() {
+  const toast = useToast();
+  return useCallback(
+    (error: unknown) => void toast(`Couldn’t export: ${messageOf(error)}`),
+    [toast],
+  );
+}
+
+/** Opens the share sheet for a file, and says so if that fails. The promise never rejects. */
 export function useShare() {
   const { files } = useServices();
-  const toast = useToast();
-  return (file: SharedFile) => {
-    files.share(file).catch((error: unknown) => toast(`Couldn’t export: ${messageOf(error)}`));
-  };
+  const showFailure = useExportFailure();
+  return (file: SharedFile) => files.share(file).catch(showFailure);
 }

@@ -24,12 +24,28 @@ export const files: Files = {
     };
   },
 
-  async share({ name, mimeType, text }) {
+  async share({ text, ...file }) {
+    const draft = files.draft(file);
+    await draft.append(text);
+    await draft.share();
+  },
+
+  draft({ name, mimeType }) {
     // Given the name as a segment, File leaves [ and ] unescaped, which java.net.URI refuses.
     const file = new File(`${Paths.cache.uri}/${encodeURIComponent(name)}`);
-    await orFailWith("The file couldn't be written. The phone's storage may be full.", () =>
-      file.write(text),
-    );
-    await orFailWith("The share sheet didn't open.", () => shareAsync(file.uri, { mimeType }));
+    // The first part replaces any earlier file of the same name.
+    let append = false;
+    return {
+      append: (text) =>
+        orFailWith("The file couldn't be written. The phone's storage may be full.", () => {
+          file.write(text, { append });
+          append = true;
+        }),
+      share: () =>
+        orFailWith("The share sheet didn't open.", () => shareAsync(file.uri, { mimeType })),
+      discard() {
+        if (file.exists) file.delete();
+      },
+    };
   },
 };

@@ -167,7 +167,7 @@ test('a retry that fell due while timers were frozen starts on return, once', as
   expect(phone.state.phase).toBe('connected');
 });
 
-test('the link and plot history survive the Editor, and end with the interface', async () => {
+test('the link survives the Editor, and readings survive Back too', async () => {
   const items = [item('plot', 'plot', { listenIds: ['t', 'u'] })];
   await phone.drive({ items });
   phone.link.push('t 30\nt 31\nT 32\n');
@@ -176,7 +176,7 @@ test('the link and plot history survive the Editor, and end with the interface',
   await wait(60_000);
   expect(phone.state.phase).toBe('connected');
   expect(phone.session.readings.latest('t').value).toBe(31);
-  expect(phone.session.readings.past('t').points()).toHaveLength(2);
+  expect(phone.session.readings.history('t').sampleCount).toBe(2);
   expect([...phone.session.traffic.unheardIds]).toEqual(['T']);
 
   phone.back();
@@ -184,7 +184,7 @@ test('the link and plot history survive the Editor, and end with the interface',
   phone.open();
   expect(phone.link.connected).toBe(false);
   expect(phone.state).toMatchObject({ phase: 'disconnected', device: null });
-  expect(phone.session.readings.latest('t').value).toBeNull();
+  expect(phone.session.readings.latest('t')).toEqual({ value: 31, stale: true });
   expect(phone.session.traffic.bytesIn).toBe(0);
 });
 

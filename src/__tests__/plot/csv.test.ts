@@ -1,48 +1,158 @@
+import { range } from 'd3-array';
 import * as fc from 'fast-check';
 
-import { coverageOf, csvOf } from '../../core/plot/csv';
-import { coverageLabel } from '../../core/plot/figures';
+import { seededRandom } from '../../../dev/random';
+import { countSamples, coverageLabel, coverageOf } from '../../core/plot/coverage';
 import { holds } from '../core/support/holds';
-import { Recording } from './support/Recording';
+import { Recorder } from './support/Recorder';
 
-const IDS = ['a', 'b'];
-const noteOf = ({ store }) => coverageLabel(coverageOf(store, IDS));
+const pairsOf = (recorder) => recorder.rows().map(([, a, b]) => `${a},${b}`);
+const fullRows = (...span) => range(...span).map((pass) => `${pass},${pass}`);
 
-function columnOf({ store }, column) {
-  const rows = csvOf(store, IDS).split('\r\n').slice(1, -1);
-  return rows.flatMap((row) => row.split(',')[column] || []).map(Number);
-}
-
-test('samples of one moment share a row, and a failed reading leaves its cell empty', () => {
-  const recording = new Recording()
-    .chunk(0, { a: [1.5], b: [-2] })
-    .chunk(250, { a: [NaN], b: [4e9] })
-    .chunk(1250, { a: [0.0001] });
-  expect(csvOf(recording.store, IDS)).toBe(
-    'Time (s),a (raw),b (raw)\r\n0.0000,1.5,-2\r\n0.2500,,4000000000\r\n1.5000,0.0001,\r\n',
+test('a file has raw values, clock times, converted values and marks, and a row for a failure', () => {
+  const recorder = new Recorder(0).chunk(0, { a: [253], b: [-2] });
+  recorder.store.mark('kp 30.4', 100);
+  recorder.chunk(250, { a: [NaN], b: [4e9] }).chunk(250, { a: [NaN] });
+  recorder.sleptMs = 3_600_000;
+  recorder.chunk(1000, { a: [3] });
+  expect(recorder.csv({ labelExpr: '{v}*0.1 °C', lineNames: ['Air'] }).split('\r\n')).toEqual([
+    '\uFEFFTime (s),a (raw),b (raw),Clock time,Air (°C),Sent',
+    '0.0000,253,-2,2027-01-08 14:00:00.000,25.3,',
+    '0.1000,,,2027-01-08 14:00:00.100,,kp 30.4',
+    '0.2500,,4000000000,2027-01-08 14:00:00.250,,',
+    '0.5000,,,2027-01-08 14:00:00.500,,',
+    '1.5000,3,,2027-01-08 15:00:01.500,0.3,',
+    '',
+  ]);
+  expect(recorder.csv()).toMatch(/^Time \(s\),a \(raw\),b \(raw\),Clock time,Sent\r\n/);
+  const model = recorder.model();
+  expect(coverageLabel(coverageOf(model), countSamples(model))).toBe(
+    'CSV covers 1.5 s · 4 samples',
   );
-  expect(noteOf(recording)).toBe('CSV covers 1.5 s · 4 samples');
+});
+
+test.each([
+  ['=SUM(A1)', "'=SUM(A1)"],
+  ['-5', "'-5"],
+  ['007', "'007"],
+  ['@a,"b"', `"'@a,""b"""`],
+  ['S\nsp 0\n', '"S; sp 0"'],
+])('the text %j stays text', (text, cell) => {
+  const recorder = new Recorder().chunk(0, { a: [1] });
+  recorder.store.mark(text, recorder.now);
+  expect(recorder.csv().endsWith(`,${cell}\r\n`)).toBe(true);
+});
+
+test('a line’s name stays text', () => {
+  const recorder = new Recorder().chunk(0, { a: [1] });
+  expect(recorder.csv({ labelExpr: '{v}*2', lineNames: ['=1,2'] })).toContain(
+    `,"'=1,2 (readout)",`,
+  );
+});
+
+test('a spike 40 s back at 100 Hz is in the file, and a view holds only its own rows', () => {
+  const recorder = new Recorder(0).chunk(0, { a: [1] });
+  recorder.stream(6000, 10, (index) => (index === 1999 ? 900 : 1));
+  expect(recorder.rows()).toHaveLength(6001);
+  expect(recorder.rows()[2000].slice(0, 2)).toEqual(['20.0000', '900']);
+  const view = recorder.rows({}, { from: 19_990, to: 20_010 });
+  expect(view.map(([time, a]) => `${time} ${a}`)).toEqual(['0.0000 1', '0.0100 900', '0.0200 1']);
 });
 
 test('every good sample comes out exactly and in order, however it arrived', () => {
   const values = fc.array(fc.oneof(fc.double({ min: 1e-30, max: 1e30 }), fc.constant(NaN)));
   const chunks = fc.array(fc.tuple(fc.nat(700), fc.record({ a: values, b: values })));
   holds(100, chunks, (arrivals) => {
-    const recording = new Recording();
-    arrivals.forEach((arrival) => recording.chunk(...arrival));
-    IDS.forEach((id, index) => {
+    const recorder = new Recorder();
+    arrivals.forEach((arrival) => recorder.chunk(...arrival));
+    const column = (index) =>
+      recorder
+        .rows()
+        .flatMap((row) => row[index] || [])
+        .map(Number);
+    ['a', 'b'].forEach((id, index) => {
       const sent = arrivals.flatMap(([, chunk]) => chunk[id]).filter(Number.isFinite);
-      expect(columnOf(recording, index + 1)).toEqual(sent);
+      expect(column(index + 1)).toEqual(sent);
     });
-    const times = columnOf(recording, 0);
-    expect(times).toEqual([...times].sort((a, b) => a - b));
+    expect(column(0)).toEqual(column(0).sort((a, b) => a - b));
   });
 });
 
-test('a fast line gives its newest 2,000 samples, and the note says how long that is', () => {
-  const recording = new Recording();
-  expect(noteOf(recording)).toBe('No samples to export yet');
-  recording.chunk(0, { b: [1] }).stream(6000, 5, (index) => index);
-  expect(columnOf(recording, 1)).toEqual(Array.from({ length: 2000 }, (_, index) => 4000 + index));
-  expect(noteOf(recording)).toBe('CSV covers 10 s to 30 s, by line · 2,001 samples');
+describe('readings from one pass of a loop share a row', () => {
+  test('wherever the radio cuts the bytes', () => {
+    const text = range(900)
+      .map((pass) => `a ${pass}\nb ${pass}\n`)
+      .join('');
+    holds(
+      30,
+      fc.nat(),
+      fc.constantFrom(8, 40, 300),
+      fc.constantFrom(5, 70),
+      (seed, most, gapMs) => {
+        const random = seededRandom(seed);
+        const recorder = new Recorder();
+        for (let at = 0, pending = ''; at < text.length;) {
+          const lines = (pending + text.slice(at, (at += Math.ceil(random() * most)))).split('\n');
+          pending = lines.pop();
+          const readings = lines.map((line) => [line[0], Number(line.slice(2))]);
+          recorder.lines(random() * gapMs, readings, pending !== '');
+        }
+        expect(pairsOf(recorder)).toEqual(fullRows(900));
+      },
+    );
+  });
+
+  test.each([
+    [[1], 10],
+    [[3], 30],
+    [[1, 2, 3], 50],
+    [[25, 24, 7], 250],
+  ])('in chunks of %j lines, %d ms apart', (sizes, gapMs) => {
+    const lines = range(900).flatMap((pass) => [
+      ['a', pass],
+      ['b', pass],
+    ]);
+    const recorder = new Recorder();
+    for (let chunk = 0; lines.length > 0; chunk += 1) {
+      recorder.lines(gapMs, lines.splice(0, sizes[chunk % sizes.length]));
+    }
+    expect(pairsOf(recorder)).toEqual(fullRows(900));
+  });
+
+  test.each([
+    [100, 1],
+    [20, 18],
+  ])('when the link opens in the middle of a %d ms pass, from pass %d on', (passMs, first) => {
+    const recorder = new Recorder().chunk(0, { b: [0] });
+    range(1, 50).forEach((pass) => recorder.chunk(passMs, { a: [pass], b: [pass] }));
+    expect(pairsOf(recorder).slice(first - 50)).toEqual(fullRows(first, 50));
+  });
+
+  test('after a line is lost', () => {
+    const lines = range(4).flatMap((pass) => [
+      ['a', pass],
+      ['b', pass],
+    ]);
+    lines.splice(2, 1);
+    expect(pairsOf(new Recorder().lines(0, lines))).toEqual(['0,0', ',1', '2,2', '3,3']);
+  });
+
+  test('when a slow sensor is read between them', () => {
+    const recorder = new Recorder();
+    range(5).forEach((pass) => recorder.chunk(2000, { a: [pass] }).chunk(250, { b: [pass] }));
+    expect(pairsOf(recorder).slice(2)).toEqual(fullRows(1, 5));
+  });
+});
+
+test('readings that are printed at different times keep their own rows', () => {
+  const recorder = new Recorder();
+  range(3).forEach((pass) => recorder.chunk(200, { a: [pass] }).chunk(200, { b: [pass] }));
+  expect(pairsOf(recorder)).toEqual(['0,', ',0', '1,', ',1', '2,', ',2']);
+});
+
+test('one line is one row, unless it repeats an id', () => {
+  const recorder = new Recorder();
+  const line = (...pairs) => pairs.map((pair) => ({ id: pair[0], value: Number(pair[1]) }));
+  recorder.store.addChunk([line('b0'), line('a1', 'b1'), line('a2', 'a3')], recorder.now, false);
+  expect(pairsOf(recorder)).toEqual([',0', '1,1', '2,', '3,']);
 });

@@ -1,32 +1,32 @@
 import { max, min, pairs } from 'd3-array';
 
 import { Plotter } from '../../core/plot/Plotter';
-import { readPicture } from './support/readPicture';
-import { Recording } from './support/Recording';
+import { readFrame } from './support/readFrame';
+import { Recorder } from './support/Recorder';
 
 const SURFACE = { w: 600, h: 200, textSize: 11, labelled: true, density: 2 };
 
 /** Gives a function that lets some time pass and then looks at the plot. */
-function watch(recording, spanMs = 10_000, bounds = {}) {
-  const plotter = new Plotter(SURFACE, { yMin: null, yMax: null, ...bounds });
+function watch(recording, spanMs = 10_000, props = {}) {
+  const plotter = new Plotter(SURFACE, recording.model(props));
   return (afterMs = 0) => {
     const now = (recording.now += afterMs);
-    const picture = plotter.draw([recording.past], spanMs, now, now);
-    return { ...picture, ...readPicture(picture, SURFACE, spanMs, now), until: now, picture };
+    const frame = plotter.draw(spanMs, now, now);
+    return { ...frame.layers[0], ...readFrame(frame, SURFACE), until: now, frame };
   };
 }
 
 const valuesOf = (points) => points.map(({ value }) => value);
 
 test.each([0.2, 10, 200, 1000])('a 120 s window is drawn from end to end at %d Hz', (rate) => {
-  const recording = new Recording();
+  const recording = new Recorder();
   recording.stream(135 * rate, 1000 / rate, (index) => index % 7);
   const { hasLineAt, until } = watch(recording, 120_000)();
   for (let age = 119_876; age > 0; age -= 2345) expect(hasLineAt(until - age)).toBe(true);
 });
 
 test('a lone sample is a dot in the middle, which scrolls away with time', () => {
-  const recording = new Recording().chunk(0, { a: [253] });
+  const recording = new Recorder().chunk(0, { a: [253] });
   const arrival = recording.now;
   const look = watch(recording);
   for (const afterMs of [0, 4000, 5000]) {
@@ -35,11 +35,11 @@ test('a lone sample is a dot in the middle, which scrolls away with time', () =>
     expect(Math.abs(dots[0].time - arrival)).toBeLessThan(msPerDp);
     expect((range.min + range.max) / 2).toBeCloseTo(253);
   }
-  expect(look(1100)).toMatchObject({ empty: true, strips: [] });
+  expect(look(1100)).toMatchObject({ empty: true, tiles: [] });
 });
 
 test('a one-sample spike at 1 kHz keeps its height until it scrolls out', () => {
-  const recording = new Recording();
+  const recording = new Recorder();
   const look = watch(recording, 60_000);
   recording.stream(1000, 1, (index) => (index === 500 ? 900 : 1));
   for (let second = 1; second <= 60; second += 1) {
@@ -52,11 +52,11 @@ test('a one-sample spike at 1 kHz keeps its height until it scrolls out', () => 
 describe('a gap', () => {
   const interruptions = {
     'a failed reading': (recording) => recording.chunk(500, { a: [NaN] }),
-    'a lost link': (recording) => recording.store.breakLines((recording.now += 500)),
+    'a lost link': (recording) => recording.store.linkEnded((recording.now += 500)),
   };
 
   test.each(Object.entries(interruptions))('is left by %s, however old', (_, interrupt) => {
-    const recording = new Recording();
+    const recording = new Recorder();
     recording.stream(2000, 1, (index) => index % 5);
     interrupt(recording);
     const gapAt = recording.now;
@@ -69,8 +69,22 @@ describe('a gap', () => {
     }
   });
 
+  test('is left where a steady sensor fell silent, but not between rare readings', () => {
+    const recording = new Recorder(0).chunk(0, { a: [5] }).chunk(12_000, { a: [7] });
+    recording.stream(50, 100, () => 1);
+    recording.chunk(12_000, { a: [9] }).stream(20, 100, () => 9);
+    const { hasLineAt } = watch(recording, 60_000)();
+    expect([6001, 16_951, 17_500, 28_500, 30_001].map((time) => hasLineAt(time))).toEqual([
+      true,
+      true,
+      false,
+      false,
+      true,
+    ]);
+  });
+
   test('on both sides of a sample leaves a dot', () => {
-    const recording = new Recording();
+    const recording = new Recorder();
     recording.stream(7, 500, (index) => [1, 2, NaN, 5, NaN, 2, 1][index]);
     expect(valuesOf(watch(recording)().dots)).toEqual([expect.closeTo(5, 1)]);
   });
@@ -78,7 +92,7 @@ describe('a gap', () => {
 
 test('a sine that arrives in bursts of several chunks is still a sine', () => {
   const sine = (ms) => Math.sin((ms / 1000) * Math.PI);
-  const recording = new Recording(0).chunk(0, { a: [0] });
+  const recording = new Recorder(0).chunk(0, { a: [0] });
   const look = watch(recording, 4000);
   for (let start = 0; start < 4000; start += 250) {
     const burst = Array.from({ length: 25 }, (_, index) => sine(start + (index + 1) * 10));
@@ -96,7 +110,7 @@ describe('the range', () => {
     recording.stream(20, 100, (index) => (index % 2 ? high : low));
 
   test('is what can be seen plus 5%, growing at once and shrinking smoothly', () => {
-    const recording = new Recording();
+    const recording = new Recorder();
     const look = watch(recording, 3000);
     zigzag(recording, 0, 10);
     expect(look().range).toEqual({ min: -0.5, max: 10.5 });
@@ -117,7 +131,7 @@ describe('the range', () => {
     [{ yMax: 0 }, { min: -105, max: 0 }, [-100]],
     [{ yMin: -20, yMax: 20 }, { min: -20, max: 20 }, []],
   ])('keeps to %j, and clips what lies beyond', (bounds, expected, seen) => {
-    const recording = new Recording();
+    const recording = new Recorder();
     zigzag(recording, -100, 100);
     const { range, points, hasLineAt, until } = watch(recording, 3000, bounds)();
     expect(range).toEqual(expected);
@@ -125,33 +139,106 @@ describe('the range', () => {
     expect(hasLineAt(until - 150)).toBe(true);
   });
 
-  test('keeps strips small when a value is far past a bound', () => {
-    const recording = new Recording();
+  test('keeps tiles small when a value is far past a bound', () => {
+    const recording = new Recorder();
     zigzag(recording, -1e30, 4e9);
-    const { strips } = watch(recording, 3000, { yMin: 0, yMax: 1 })();
-    expect(max(strips, ({ height }) => height)).toBeLessThan(SURFACE.h * 1.25);
-    strips.forEach(({ paths }) => expect(paths[0]).toMatch(/^([ML]-?\d+ -?\d{1,7})+$/));
+    const { tiles } = watch(recording, 3000, { yMin: 0, yMax: 1 })();
+    expect(max(tiles, ({ height }) => height)).toBeLessThan(SURFACE.h * 1.25);
+    tiles.forEach(({ paths }) => expect(paths[0]).toMatch(/^([ML]-?\d+ -?\d{1,7})+$/));
+  });
+});
+
+test.each([
+  [[150], '', ['a'], []],
+  [[-1, 50], '', [], ['a']],
+  [[0, 100], '', [], []],
+  [[150], '100-{v}', [], ['a']],
+])(
+  '%j between 0 and 100, read as %j, is marked at the edge that it passes',
+  (a, labelExpr, top, bottom) => {
+    const recording = new Recorder().chunk(0, { a, b: [50] });
+    const { aboveTop, belowBottom } = watch(recording, 3000, {
+      yMin: 0,
+      yMax: 100,
+      labelExpr,
+      otherLabelExprs: [labelExpr],
+    })();
+    expect([aboveTop, belowBottom].map((lines) => lines.map(({ id }) => id))).toEqual([
+      top,
+      bottom,
+    ]);
+  },
+);
+
+describe('axes', () => {
+  /** The title of each axis, and what its first line's points read against its labels. */
+  function readAxes(props) {
+    const recording = new Recorder().chunk(0, { a: [100, 900], b: [-2, 2] });
+    const { frame } = watch(recording, 3000, props)();
+    return frame.layers.map(({ axis: { title, ticks } }, layer) => {
+      const [low, high] = [ticks[0], ticks.at(-1)];
+      const read = ({ y }) =>
+        low.value + ((low.y - y) / (low.y - high.y)) * (high.value - low.value);
+      const values = readFrame(frame, SURFACE, layer).points.map(read);
+      return [title, ...new Set(values.map((value) => Number(value.toPrecision(1))))];
+    });
+  }
+
+  const TWO = { lineAxes: ['left', 'right'] };
+  test.each([
+    [
+      { ...TWO, labelExpr: '{v} rpm', otherLabelExprs: ['{v}°'] },
+      [
+        ['rpm', 100, 900],
+        ['°', -2, 2],
+      ],
+    ],
+    [{ labelExpr: '{v}/10 °C', otherLabelExprs: ['Out {v}*0.1 °C'] }, [['°C', 10, 90]]],
+    [{ labelExpr: '{v}/10 °C' }, [['raw', 100, 900]]],
+    [
+      { ...TWO, labelExpr: '(1000-{v})/10 %', otherLabelExprs: ['1/{v} Hz'] },
+      [
+        ['%', 90, 10],
+        ['raw', -2, 2],
+      ],
+    ],
+  ])('%j reads %j', (props, axes) => {
+    expect(readAxes(props)).toEqual(axes);
+  });
+
+  test('each has its own bounds', () => {
+    const { frame } = watch(new Recorder(), 3000, {
+      ...TWO,
+      yMin: 0,
+      yMax: 5000,
+      rightMin: -2,
+      rightMax: 2,
+    })();
+    expect(frame.layers.map(({ range }) => range)).toEqual([
+      { min: 0, max: 5000 },
+      { min: -2, max: 2 },
+    ]);
   });
 });
 
 describe('work is not done twice', () => {
-  test('new samples change the newest strips alone, and scrolling changes none', () => {
-    const recording = new Recording();
+  test('new samples change the newest tiles alone, and scrolling changes none', () => {
+    const recording = new Recorder();
     const look = watch(recording);
-    const madeSince = ({ strips }, next) => next.strips.filter((strip) => !strips.includes(strip));
+    const madeSince = ({ tiles }, next) => next.tiles.filter((strip) => !tiles.includes(strip));
     recording.stream(3000, 5, (index) => index % 8);
     const live = Array.from({ length: 100 }, () => {
       recording.stream(8, 5, (index) => index);
       return look();
     });
-    expect(min(live, ({ strips }) => strips.length)).toBeGreaterThan(10);
+    expect(min(live, ({ tiles }) => tiles.length)).toBeGreaterThan(10);
     expect(max(pairs(live, madeSince), ({ length }) => length)).toBe(2);
     const silent = Array.from({ length: 100 }, () => look(33));
     expect(pairs(silent, madeSince).flat()).toEqual([]);
   });
 
-  test('an empty plot is the same picture as time passes', () => {
-    const look = watch(new Recording());
-    expect(look().picture).toBe(look(5000).picture);
+  test('an empty plot keeps its axis as time passes', () => {
+    const look = watch(new Recorder());
+    expect(look().axis).toBe(look(5000).axis);
   });
 });

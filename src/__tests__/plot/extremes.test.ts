@@ -3,12 +3,11 @@ import * as fc from 'fast-check';
 
 import { seededRandom } from '../../../dev/random';
 import { Plotter } from '../../core/plot/Plotter';
-import { COLUMN_WIDTH } from '../../core/plot/Ribbon';
+import { COLUMN_WIDTH } from '../../core/plot/TileCache';
 import { holds } from '../core/support/holds';
-import { readPicture } from './support/readPicture';
-import { Recording } from './support/Recording';
+import { readFrame } from './support/readFrame';
+import { Recorder } from './support/Recorder';
 
-const AUTO = { yMin: null, yMax: null };
 const between = (min, max) => fc.integer({ min, max });
 const surfaces = fc.record({
   w: between(80, 1200),
@@ -31,10 +30,10 @@ function signal(seed, oneIn) {
 }
 
 /** Begins with a failed reading, so that the first chunk has a time to be spread back to. */
-const recordingAt = (clock) => new Recording(clock).chunk(0, { a: [NaN] });
+const recordingAt = (clock) => new Recorder(clock).chunk(0, { a: [NaN] });
 
-function expectTrueExtremes(picture, surface, spanMs, until, samples) {
-  const { points, msPerDp, valuePerDp } = readPicture(picture, surface, spanMs, until);
+function expectTrueExtremes(frame, surface, spanMs, until, samples) {
+  const { points, msPerDp, valuePerDp } = readFrame(frame, surface);
   // Positions are rounded, to a quarter of a dp and to a pixel.
   const column = (COLUMN_WIDTH + 0.7) * msPerDp;
   const slack = valuePerDp / 4;
@@ -57,13 +56,13 @@ describe('the drawn extremes are the data’s, to within a column at the edge', 
     const cases = fc.tuple(surfaces, between(2000, 120_000), clocks, fc.nat(), stretches);
     holds(60, cases, ([surface, spanMs, clock, seed, parts]) => {
       const recording = recordingAt(clock);
-      const plotter = new Plotter(surface, AUTO);
+      const plotter = new Plotter(surface, recording.model());
       const valueAt = signal(seed, 60);
       const samples = [];
       for (const [count, everyMs] of parts) {
         samples.push(...recording.stream(Math.min(count, 30_000 / everyMs), everyMs, valueAt));
-        const { past, now } = recording;
-        expectTrueExtremes(plotter.draw([past], spanMs, now, now), surface, spanMs, now, samples);
+        const { now } = recording;
+        expectTrueExtremes(plotter.draw(spanMs, now, now), surface, spanMs, now, samples);
       }
     });
   });
@@ -73,13 +72,13 @@ describe('the drawn extremes are the data’s, to within a column at the edge', 
     holds(30, surfaces, clocks, fc.nat(), fc.array(view), (surface, clock, seed, views) => {
       const recording = recordingAt(clock);
       const samples = recording.stream(3000, 5, signal(seed, 100));
-      const { past, now } = recording;
-      const plotter = new Plotter(surface, AUTO);
+      const { now } = recording;
+      const plotter = new Plotter(surface, recording.model());
       for (const [spanMs, ageMs] of views) {
         for (const nudge of [0, 0.02, -0.02, 0.3]) {
           const until = now - ageMs + spanMs * nudge;
-          const picture = plotter.draw([past], spanMs, until, now);
-          expectTrueExtremes(picture, surface, spanMs, until, samples);
+          const frame = plotter.draw(spanMs, until, now);
+          expectTrueExtremes(frame, surface, spanMs, until, samples);
         }
       }
     });
@@ -88,10 +87,10 @@ describe('the drawn extremes are the data’s, to within a column at the edge', 
   test('in any window over minutes at 1 kHz, far beyond the raw samples', () => {
     const recording = recordingAt(1e6);
     const samples = recording.stream(150_000, 1, signal(1, 3000));
-    const { past, now } = recording;
+    const { now } = recording;
     holds(25, surfaces, between(2000, 120_000), (surface, spanMs) => {
-      const picture = new Plotter(surface, AUTO).draw([past], spanMs, now, now);
-      expectTrueExtremes(picture, surface, spanMs, now, samples);
+      const frame = new Plotter(surface, recording.model()).draw(spanMs, now, now);
+      expectTrueExtremes(frame, surface, spanMs, now, samples);
     });
   });
 });

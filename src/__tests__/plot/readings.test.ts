@@ -1,38 +1,35 @@
-import { max, mean, min } from 'd3-array';
+import { range } from 'd3-array';
 
-import { statisticsOf } from '../../core/plot/measure';
+import { BLOCK_SIZE } from '../../core/readings/Block';
+import { RECORDING_SAMPLES, SAMPLES_PER_ID } from '../../core/readings/Recording';
 import { Topics } from '../../core/readings/Topics';
-import { pointsOf, Recording } from './support/Recording';
+import { PANEL, Recorder, samplesOf } from './support/Recorder';
 
-test('only ids that are listened for are kept, and only plotted ones have a past', () => {
-  const { store } = new Recording().chunk(0, { a: [1], lamp: [2] });
-  expect([store.add('lamp', 3), store.add('other', 4)]).toEqual([true, false]);
+test('only ids that are listened for are kept, and only plotted ones have a history', () => {
+  const { store } = new Recorder().chunk(0, { a: [1], lamp: [3], other: [4] });
   expect(['a', 'lamp', 'other'].map((id) => store.latest(id).value)).toEqual([1, 3, null]);
-  expect([store.past('lamp'), store.past('other')]).toEqual([undefined, undefined]);
+  expect([store.history('lamp'), store.history('other')]).toEqual([undefined, undefined]);
 });
 
-test('an edit keeps the past of the ids that stay', () => {
-  const { store } = new Recording(0).chunk(0, { a: [1], b: [2] });
-  store.listenFor(['a'], ['a']);
-  store.listenFor(['a', 'b'], ['a', 'b']);
-  expect([pointsOf(store.past('a')), pointsOf(store.past('b'))]).toEqual([[[0, 1]], []]);
+test('samples, marks, a pause and hidden lines last until another interface is opened', () => {
+  const { store } = new Recorder(0).chunk(0, { a: [1] });
+  const state = { snapshot: store.snapshot(['a']), hiddenIds: ['b'] };
+  const held = () => [samplesOf(store.history('a')), store.marks, store.plotState('plot').get()];
+  store.plotState('plot').set(state);
+  store.mark('kp 3', 0);
+  store.configure({ ...PANEL, items: [] });
+  store.configure(PANEL);
+  expect(held()).toEqual([[[0, 1]], [{ time: 0, text: 'kp 3' }], state]);
+  store.configure({ ...PANEL, id: 'boat' });
+  expect(held()).toEqual([[], [], { snapshot: null, hiddenIds: [] }]);
 });
 
-test('a failed reading marks the last good one until the next', () => {
-  const recording = new Recording().chunk(0, { a: [7, NaN] });
-  expect(recording.store.latest('a')).toEqual({ value: 7, failed: true });
-  expect(recording.chunk(50, { a: [8] }).store.latest('a')).toEqual({ value: 8, failed: false });
-});
-
-test('a listener hears of its own id, once a frame, and a repeated value is the same reading', () => {
-  const recording = new Recording();
-  const [a, b] = [jest.fn(() => recording.store.latest('a')), jest.fn()];
-  recording.store.subscribe('a', a);
-  recording.store.subscribe('b', b);
-  for (const values of [[1, 2, 3], [3]]) {
-    recording.chunk(1, { a: values }).chunk(1, { a: values });
-    jest.runAllTimers();
-  }
+test('a listener hears of its own id once a chunk, and a repeated value is the same reading', () => {
+  const recorder = new Recorder();
+  const [a, b] = [jest.fn(() => recorder.store.latest('a')), jest.fn()];
+  recorder.store.subscribe('a', a);
+  recorder.store.subscribe('b', b);
+  recorder.chunk(1, { a: [1, 2, 3] }).chunk(1, { a: [3] });
   expect([a, b].map(({ mock }) => mock.calls.length)).toEqual([2, 0]);
   expect(a.mock.results[1].value).toBe(a.mock.results[0].value);
 });
@@ -50,46 +47,36 @@ test.each([
   ['back to the sample before', 100, [25, 50, 75, 100]],
   ['over 500 ms at most', 3000, [2625, 2750, 2875, 3000]],
 ])('samples that arrive together are spread %s', (_, afterMs, times) => {
-  const { past } = new Recording(0).chunk(0, { a: [0] }).chunk(afterMs, { a: [1, 2, 3, 4] });
-  expect(pointsOf(past).map(([time]) => time)).toEqual([0, ...times]);
+  const { history } = new Recorder(0).chunk(0, { a: [0] }).chunk(afterMs, { a: [1, 2, 3, 4] });
+  expect(samplesOf(history).map(([time]) => time)).toEqual([0, ...times]);
 });
 
-test('a snapshot stands while the buffer wraps and is cleared', () => {
-  const recording = new Recording();
-  recording.stream(20_000, 1, (index) => index);
-  const snapshot = recording.store.snapshot(['a'], recording.now);
-  const seen = () => [pointsOf(snapshot.past('a')), statisticsOf(snapshot.past('a'), 0, Infinity)];
-  const before = seen();
-  recording.stream(130_000, 1, () => -1);
-  recording.store.clear(['a']);
-  expect(seen()).toEqual(before);
-  expect(snapshot.latest('a').value).toBe(19_999);
-  expect([pointsOf(recording.past), recording.store.latest('a').value]).toEqual([[], -1]);
+test('a flood within one instant keeps every sample, each with a time of its own', () => {
+  const recorder = new Recorder(3e9);
+  range(500).forEach((chunk) => recorder.chunk(0, { a: range(chunk * 20, chunk * 20 + 20) }));
+  const samples = samplesOf(recorder.history);
+  expect(samples.map(([, value]) => value)).toEqual(range(10_000));
+  expect(samples.every(([time], at) => at === 0 || time > samples[at - 1][0])).toBe(true);
+  expect(samples.at(-1)[0]).toBe(recorder.store.endTime());
 });
 
-test('statistics count every sample, also of the part that is summarised', () => {
-  const recording = new Recording();
-  const values = recording
-    .stream(100_000, 1, (index) => (index % 997 === 0 ? NaN : (index % 100) ** 2))
-    .map(({ value }) => value);
-  expect(recording.past.points().length).toBeLessThan(20_000);
-  expect(statisticsOf(recording.past, 0, recording.now)).toEqual({
-    min: min(values),
-    max: max(values),
-    mean: expect.closeTo(mean(values), 6),
-  });
-});
+test('a full recording drops its oldest samples, but not from a slow id or a snapshot', () => {
+  const recorder = new Recorder().chunk(0, { a: range(5000), b: range(5000) });
+  const { store } = recorder;
+  const snapshot = store.snapshot(['a']);
+  const before = samplesOf(snapshot.history('a'));
+  const lines = Array(1000).fill(['a', -1]);
+  range(1010).forEach(() => recorder.lines(100, lines));
 
-test.each([
-  ['1 kHz', 20, (index) => index % 13],
-  ['1 kHz with every other reading failed', 20, (index) => (index % 2 ? NaN : index % 13)],
-  ['a flood within one instant', 0, (index) => index % 13],
-])('what is held stays bounded and in order under %s', (_, everyMs, valueAt) => {
-  const recording = new Recording();
-  const a = Array.from({ length: 20 }, (_, index) => valueAt(index));
-  for (let chunk = 0; chunk < 15_000; chunk += 1) recording.chunk(everyMs, { a });
-  const points = pointsOf(recording.past);
-  expect(recording.past.points().values.length).toBeLessThanOrEqual(32_768);
-  expect(points.every(([time], at) => at === 0 || time >= points[at - 1][0])).toBe(true);
-  expect(points.slice(-2000).map(([, value]) => value)).toEqual(Array(100).fill(a).flat());
+  const [a, b] = [store.history('a'), store.history('b')];
+  expect(a.totals(a.start, a.end).max).toBe(-1);
+  expect(b.sampleCount).toBeGreaterThanOrEqual(SAMPLES_PER_ID);
+  expect(b.sampleCount).toBeLessThan(SAMPLES_PER_ID + BLOCK_SIZE);
+  expect(a.sampleCount + b.sampleCount).toBeGreaterThanOrEqual(RECORDING_SAMPLES);
+  expect(a.sampleCount + b.sampleCount).toBeLessThan(RECORDING_SAMPLES + BLOCK_SIZE);
+
+  store.clear(['a']);
+  expect([recorder.history, store.latest('a').value]).toEqual([undefined, -1]);
+  expect(samplesOf(snapshot.history('a'))).toEqual(before);
+  expect(snapshot.latest('a').value).toBe(4999);
 });

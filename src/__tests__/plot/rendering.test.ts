@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
 import * as box from '../../components/items/parts/Box';
@@ -30,13 +30,13 @@ afterEach(() => jest.restoreAllMocks());
 async function workFor(link, chunk) {
   await pass(500);
   Object.values(spies).forEach((spy) => spy.mockClear());
-  link.push(chunk);
+  act(() => link.push(chunk));
   await pass(500);
   return {
     boxes: spies.box.mock.calls.length,
     texts: [...new Set(spies.text.mock.calls.map(([props]) => props.text))],
     strokes: [...new Set(spies.path.mock.contexts.map(({ props }) => props.stroke))],
-    moving: new Set(spies.lines.mock.calls.map(([props]) => props.pictures)).size,
+    moving: new Set(spies.lines.mock.calls.map(([props]) => props.frames)).size,
     drawing: new Set(spies.draw.mock.contexts).size,
   };
 }
@@ -47,8 +47,8 @@ test('a reading renders only the numbers and lines that listen for it', async ()
   const { link } = await drive(panelWith([...everyItem.items, plotOf('z', '#7048E8')]));
   expect(await workFor(link, 'nobody 5\n')).toEqual(NO_WORK);
   expect(await workFor(link, 'z 253\n')).toEqual({
-    boxes: 2,
-    texts: ['25.3', '253'],
+    boxes: 1,
+    texts: ['25.3'],
     strokes: ['#7048E8'],
     moving: 1,
     drawing: 1,
@@ -68,9 +68,9 @@ test('a paused plot does nothing with what arrives', async () => {
   const { link } = await drive(panelWith([plotOf('a', '#7048E8')]));
   await workFor(link, 'a 1\na 2\n');
   await tap('Pause');
-  expect(await workFor(link, 'a 30\n')).toEqual(NO_WORK);
+  expect(await workFor(link, 'a 357\n')).toEqual(NO_WORK);
   await tap('Resume');
-  expect(screen.getByText('30')).toBeOnTheScreen();
+  expect(screen.getByText('35.7')).toBeOnTheScreen();
 });
 
 test('plots under another screen do nothing', async () => {

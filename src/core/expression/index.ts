@@ -1,6 +1,7 @@
 import { NO_VALUE, paddedDecimal } from '../numbers';
+import { RecentMax } from '../RecentMax';
 import { findAmbiguity } from './ambiguity';
-import { decimalsNeeded, RecentDecimals } from './decimals';
+import { decimalsNeeded } from './decimals';
 import { type NumberPart, parseTemplate } from './template';
 import { ExpressionError, PLACEHOLDER } from './tokens';
 
@@ -8,6 +9,9 @@ export { PLACEHOLDER };
 
 /** The text for a value, or for null before the first reading. */
 export type Label = (value: number | null) => string;
+
+/** A live label keeps decimals until it has changed this many times without needing them. */
+const CHANGES_REMEMBERED = 20;
 
 type DecimalsRule = (part: NumberPart) => (result: number) => number;
 
@@ -33,7 +37,7 @@ export const compileLabel = (template: string): Label =>
  */
 export const compileLiveLabel = (template: string): Label =>
   compile(template, (part) => {
-    const recent = new RecentDecimals();
+    const recent = new RecentMax(CHANGES_REMEMBERED);
     return (result) => recent.next(result, decimalsNeeded(result, part.computed));
   });
 

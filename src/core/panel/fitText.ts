@@ -9,7 +9,7 @@ const WORD = / *(?:[\u2E80-\u9FFF]|[^ \u2E80-\u9FFF]+)/g;
 function widthOf(character: string): number {
   if (" iljI.,:;'|!·".includes(character)) return 0.3;
   if ('frt()/-°'.includes(character)) return 0.4;
-  if ('MWmw@%—ЖШЩЮМФЫжшщюмфы'.includes(character)) return 0.92;
+  if ('MWmw@%—…ЖШЩЮМФЫжшщюмфы'.includes(character)) return 0.92;
   if (character > '\u2300') return 1.25;
   return character === character.toLowerCase() ? 0.59 : 0.7;
 }

@@ -30,3 +30,10 @@ export const withLines = (props: PlotProps, lines: PlotLine[]): PlotProps => ({
   otherLabelExprs: lines.slice(1).map(({ labelExpr }) => labelExpr),
   lineAxes: lines.map(({ axis }) => axis),
 });
+
+export const shownNameOf = ({ name, id }: PlotLine) => name.replace(/\s+/g, ' ').trim() || id;
+
+export const boundsOf = (props: PlotProps, axis: PlotLine['axis']) =>
+  axis === 'left'
+    ? { min: props.yMin, max: props.yMax }
+    : { min: props.rightMin, max: props.rightMax };

@@ -1,21 +1,13 @@
 import type { Range } from '../numbers';
-import { textWidth } from '../panel/fitText';
-import type { Size } from '../panel/geometry';
-import { depthOf } from './range';
-import { longest, multiplesIn, valueLabels, valueStep } from './ticks';
+import { LINE_HEIGHT, textWidth } from '../panel/fitText';
+import type { AxisModel } from './model';
+import { valueToY } from './range';
+import { sameItems, type Surface, toPixel } from './surface';
+import { longest, multiplesIn, valueLabels, valueStep } from './valueTicks';
 
-/** Labels that would take more of the width than this are left out. */
-const WIDEST_GUTTER = 0.45;
 const FEWEST_CHARACTERS = 3;
-
-/** Where a plot is drawn, in screen dp. Its width includes the value axis. */
-export interface Surface extends Size {
-  textSize: number;
-  /** The value axis has numbers. */
-  labelled: boolean;
-  /** Device pixels in a dp. */
-  density: number;
-}
+/** A title is left out if the axis would then take more than this share of its widest gutter. */
+const TITLED_SHARE = 0.8;
 
 export interface Tick {
   value: number;
@@ -23,57 +15,67 @@ export interface Tick {
   y: number;
 }
 
-export interface Axis {
-  /** The width that the labels take, to the left of the lines. */
+export interface AxisLayout {
+  /** The width that the labels and the title take beside the lines. */
   gutter: number;
+  /** It is empty if there is no room for it. */
+  title: string;
   ticks: Tick[];
 }
 
-export const toPixel = (dp: number, density: number) => Math.round(dp * density) / density;
-
-export const sameItems = <Item>(a: readonly Item[], b: readonly Item[]) =>
-  a.length === b.length && a.every((item, index) => item === b[index]);
-
-/** Lays out the value axis as its range moves, changing no more of it than it must. */
+/** Lays out a value axis as its range moves, and changes no more of it than it must. */
 export class ValueAxis {
-  private axis: Axis = { gutter: 0, ticks: [] };
+  private layout: AxisLayout = { gutter: 0, title: '', ticks: [] };
   private step = NaN;
   private values: number[] = [];
   private labels: string[] = [];
   private characters = 0;
   private gutter = 0;
+  private title = '';
 
-  constructor(private readonly surface: Surface) {}
+  /** Labels that need more room than `widestGutter` are left out. */
+  constructor(
+    private readonly surface: Surface,
+    private readonly units: Pick<AxisModel, 'linear' | 'title'>,
+    private readonly widestGutter: number,
+  ) {}
 
-  /** The same object for as long as it looks the same. */
-  layOut(range: Range): Axis {
+  /** Takes a range in the device's units. Returns the same object for as long as it looks the same. */
+  layOut(raw: Range): AxisLayout {
     const { h, textSize, density } = this.surface;
+    const { slope, offset } = this.units.linear;
+    const ends = [raw.min * slope + offset, raw.max * slope + offset];
+    const range = { min: Math.min(...ends), max: Math.max(...ends) };
     this.step = valueStep(range, h, textSize, this.step);
     const values = multiplesIn(range, this.step);
     if (!sameItems(values, this.values)) this.relabel(values);
     const ticks = values.map((value, index) => {
-      const last = this.axis.ticks[index];
+      const last = this.layout.ticks[index];
       const label = this.labels[index] ?? '';
-      const y = toPixel(depthOf(value, range, h), density);
+      const y = toPixel(valueToY(value, range, h), density);
       const same = last?.value === value && last.label === label && last.y === y;
       return same ? last : { value, label, y };
     });
-    if (this.gutter !== this.axis.gutter || !sameItems(ticks, this.axis.ticks)) {
-      this.axis = { gutter: this.gutter, ticks };
+    if (this.gutter !== this.layout.gutter || !sameItems(ticks, this.layout.ticks)) {
+      this.layout = { gutter: this.gutter, title: this.title, ticks };
     }
-    return this.axis;
+    return this.layout;
   }
 
   private relabel(values: number[]): void {
-    const { w, textSize, labelled } = this.surface;
+    const { h, textSize, labelled } = this.surface;
+    const { title } = this.units;
     const labels = valueLabels(values);
     const needed = Math.max(FEWEST_CHARACTERS, longest(labels));
-    // A new gutter means drawing every line again, so one spare character is let be.
+    // A new gutter means drawing every line again, so it doesn't shrink for one spare character.
     if (needed !== this.characters - 1) this.characters = needed;
-    const gutter = Math.ceil(textWidth('0', textSize) * (this.characters + 1));
-    const shown = labelled && gutter <= w * WIDEST_GUTTER;
+    const plain = Math.ceil(textWidth('0', textSize) * (this.characters + 1));
+    const titled = plain + Math.ceil(textSize * LINE_HEIGHT);
+    const shown = labelled && plain <= this.widestGutter;
+    const titleFits = titled <= this.widestGutter * TITLED_SHARE && textWidth(title, textSize) <= h;
     this.values = values;
     this.labels = shown ? labels : [];
-    this.gutter = shown ? gutter : 0;
+    this.title = shown && titleFits ? title : '';
+    this.gutter = this.title ? titled : shown ? plain : 0;
   }
 }

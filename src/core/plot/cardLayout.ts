@@ -3,13 +3,15 @@ import { fitText, LINE_HEIGHT, textWidth } from '../panel/fitText';
 import type { Rect } from '../panel/geometry';
 import type { ItemOf } from '../panel/itemSchema';
 import { layOutLegend, TARGET } from './legendLayout';
+import { type Wording, WORDINGS } from './readouts';
 
-// All in the interface's reference dp.
+// These are in the interface's reference dp.
 export const AXIS_TEXT = 11;
 const NARROW_TARGET = 40;
 const GAP = 8;
 const READOUT_SCALE = 1.5;
 const SMALL_TEXT = 10;
+const READABLE_NUMBER = 13;
 const NARROW_HEADING = 96;
 const TIME_AXIS = 18;
 
@@ -23,7 +25,7 @@ function layOutButtons({ w, h }: Plot) {
   return { expand: at(1), pause: at(2), width: width * count };
 }
 
-/** The label and the readout: side by side, unless the label reads clearly better above. */
+/** Puts the label beside the readout, unless it is clearly easier to read above it. */
 function layOutHeading({ label, textSize, h }: Plot, area: Omit<Rect, 'h'>, lowest: number) {
   const tallest = Math.max(lowest, h * 0.26);
   const size = Math.min(Math.max(14, textSize * READOUT_SCALE), tallest / LINE_HEIGHT);
@@ -49,7 +51,38 @@ function layOutHeading({ label, textSize, h }: Plot, area: Omit<Rect, 'h'>, lowe
   };
 }
 
-/** Where the parts of a plot's card go. Smaller cards shed the least needed first. */
+export type HeadingLayout = ReturnType<typeof layOutHeading>;
+
+/**
+ * Shares the heading for a readout that is `ems` wide. The number comes first: a label beside it
+ * gets smaller, and then is left out, before the number becomes hard to read.
+ */
+function shareHeading({ label, readout }: HeadingLayout, ems: number) {
+  const missing = Math.ceil(ems * Math.min(readout.size, READABLE_NUMBER)) - readout.rect.w;
+  if (missing <= 0 || label.rect.y !== readout.rect.y) return { label, readout };
+  const labelSize = (label.size * (label.rect.w - missing - 1)) / label.rect.w;
+  const keepsLabel = labelSize >= SMALL_TEXT;
+  const taken = keepsLabel ? missing : readout.rect.x - label.rect.x;
+  const { rect } = readout;
+  return {
+    label: keepsLabel
+      ? { rect: { ...label.rect, w: label.rect.w - taken }, size: labelSize }
+      : null,
+    readout: { ...readout, rect: { ...rect, x: rect.x - taken, w: rect.w + taken } },
+  };
+}
+
+/** Fits the heading to the longest wording of the readout that can be shown whole. */
+export function fitHeading(layout: HeadingLayout, widths: Record<Wording, number>) {
+  const options = WORDINGS.map((wording) => {
+    const { label, readout } = shareHeading(layout, widths[wording]);
+    const size = Math.min(readout.size, Math.floor(readout.rect.w / widths[wording]));
+    return { wording, label, readout: { ...readout, size } };
+  });
+  return options.find(({ readout }) => readout.size >= SMALL_TEXT) ?? options.at(-1)!;
+}
+
+/** Places the parts of a plot's card. A smaller card leaves out the least needed parts first. */
 export function layOutCard(item: Plot) {
   const { w, h } = item;
   const buttons = layOutButtons(item);
@@ -67,7 +100,7 @@ export function layOutCard(item: Plot) {
   // An imported item may be smaller than the Editor would make it.
   const chart = { x: margin, y: top, w: Math.max(1, w - margin * 2), h: Math.max(1, bottom - top) };
   return {
-    ...heading,
+    heading,
     buttons,
     legend: legend.cells,
     chart,

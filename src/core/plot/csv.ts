@@ -1,59 +1,123 @@
-import { RAW_SAMPLES } from '../readings/History';
-import type { Readings } from '../readings/Readings';
-import { Series } from '../readings/Series';
+import { lightFormat } from 'date-fns/lightFormat';
 
-function rawPart(readings: Readings, id: string) {
-  const past = readings.past(id);
-  const { times, values, length } = past?.points() ?? new Series();
-  let first = Math.max(0, length - RAW_SAMPLES);
-  let end = length;
-  while (first < end && Number.isNaN(values[first])) first += 1;
-  while (first < end && Number.isNaN(values[end - 1])) end -= 1;
-  return {
-    times: times.subarray(first, end),
-    values: values.subarray(first, end),
-    count: past?.total(first, end).count ?? 0,
-    overflowed: length > RAW_SAMPLES,
+import type { FilePart } from '../FileExport';
+import type { ReadonlyHistory } from '../readings/History';
+import type { TimeRange } from '../readings/Readings';
+import { ALL_TIME, coverageOf } from './coverage';
+import { marksIn } from './marks';
+import type { Line, PlotModel } from './model';
+
+const ROWS_PER_PART = 200;
+/** A command that was sent this long before the first sample may be its cause, so it is kept. */
+const MARK_LEAD_MS = 60_000;
+/** Without this mark, Excel reads `°C` as `Â°C`. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** A cell of the user's text. The apostrophe keeps a spreadsheet from reading a formula or number. */
+function textCell(text: string): string {
+  const safe = /^\p{L}/u.test(text) ? text : `'${text}`;
+  return /[",;\t\r\n]/.test(safe) ? `"${safe.replaceAll('"', '""')}"` : safe;
+}
+
+const numberCell = (value: number) => (Number.isFinite(value) ? String(value) : '');
+
+/** Twelve digits leave out the binary noise of a result such as 0.30000000000000004. */
+const convertedCell = (result: number) => numberCell(Number(result.toPrecision(12)));
+
+/** Formats local times with milliseconds. It formats each second only once, which is much faster. */
+function clockFormatter() {
+  let second = NaN;
+  let prefix = '';
+  return (clockTime: number) => {
+    const ms = Math.round(clockTime);
+    if (Math.floor(ms / 1000) !== second) {
+      second = Math.floor(ms / 1000);
+      prefix = lightFormat(ms, 'yyyy-MM-dd HH:mm:ss.');
+    }
+    return prefix + String(ms - second * 1000).padStart(3, '0');
   };
 }
 
-export interface Coverage {
-  samples: number;
-  spanMs: number;
-  /** The span of the shortest line that has lost older samples, or else the whole span. */
-  shortestMs: number;
-}
+/** Reads one line's samples in time order. */
+class ColumnReader {
+  /** The value in the current row. It is NaN if the line has no good sample there. */
+  value = NaN;
+  nextTime = Infinity;
+  private index: number;
+  private readonly end: number;
 
-/** What `csvOf` would hold. */
-export function coverageOf(readings: Readings, ids: readonly string[]): Coverage {
-  const parts = ids.map((id) => rawPart(readings, id)).filter(({ count }) => count > 0);
-  const starts = parts.map(({ times }) => times[0]!);
-  const ends = parts.map(({ times }) => times[times.length - 1]!);
-  const spanMs = Math.max(0, Math.max(...ends) - Math.min(...starts));
-  const spans = parts.map(({ overflowed }, at) => (overflowed ? ends[at]! - starts[at]! : spanMs));
-  const samples = parts.reduce((sum, { count }) => sum + count, 0);
-  return { samples, spanMs, shortestMs: Math.min(spanMs, ...spans) };
+  constructor(
+    readonly line: Line,
+    private readonly history: ReadonlyHistory | undefined,
+    times: TimeRange,
+  ) {
+    this.index = (history?.indexAt(times.from) ?? 0) - 1;
+    this.end = history?.indexAfter(times.to) ?? 0;
+    this.advance();
+  }
+
+  get remaining(): number {
+    return this.end - this.index;
+  }
+
+  moveToRow(time: number): void {
+    this.value = this.nextTime === time ? this.history!.valueAt(this.index) : NaN;
+    // A break has the time of the sample before it, and is passed over here.
+    while (this.nextTime === time) this.advance();
+  }
+
+  private advance(): void {
+    this.index += 1;
+    this.nextTime = this.index < this.end ? this.history!.timeAt(this.index) : Infinity;
+  }
 }
 
 /**
- * Every raw sample of `ids`, a column each, against seconds since the first. Ids hold nothing that
- * needs quoting, and the word after each keeps a spreadsheet from taking `007` for a number.
+ * Writes every sample within `times` as CSV, a few rows at a time. The model's readings have to be
+ * a snapshot. Samples that were printed together share a row, and each mark is in the row of its time.
  */
-export function csvOf(readings: Readings, ids: readonly string[]): string {
-  const samples = ids
-    .flatMap((id, column) => {
-      const { times, values } = rawPart(readings, id);
-      return Array.from(values, (value, order) => ({ time: times[order]!, order, column, value }));
-    })
-    .filter(({ value }) => !Number.isNaN(value))
-    .sort((a, b) => a.time - b.time || a.order - b.order);
+export function* csvParts(model: PlotModel, times = ALL_TIME): Generator<FilePart> {
+  const { readings, lines } = model;
+  const columns = lines.map((line) => new ColumnReader(line, readings.history(line.id), times));
+  const converted = columns.filter(({ line }) => line.conversion.computed);
+  const start = coverageOf(model, times).from;
+  const marksFrom = Math.max(times.from, start - MARK_LEAD_MS);
+  const marks = marksIn(readings.marks, { from: marksFrom, to: times.to });
+  const remaining = () => columns.reduce((sum, column) => sum + column.remaining, 0);
+  const total = remaining();
+  const clockCell = clockFormatter();
 
-  const rows = [['Time (s)', ...ids.map((id) => `${id} (raw)`)]];
-  for (const { time, column, value } of samples) {
-    const seconds = ((time - samples[0]!.time) / 1000).toFixed(4);
-    const last = rows.at(-1)!;
-    if (last[0] !== seconds || last[column + 1] !== '') rows.push([seconds, ...ids.map(() => '')]);
-    rows.at(-1)![column + 1] = String(value);
+  const header = [
+    'Time (s)',
+    // An id needs no quotes, and the word after it keeps `007` from being read as a number.
+    ...lines.map(({ id }) => `${id} (raw)`),
+    'Clock time',
+    ...converted.map(({ line }) => textCell(`${line.name} (${line.conversion.unit || 'readout'})`)),
+    'Sent',
+  ].join(',');
+  const isAscii = [header, ...marks.map(({ text }) => text)].every((text) => /^[ -~]*$/.test(text));
+  let rows = [`${isAscii ? '' : BYTE_ORDER_MARK}${header}\r\n`];
+
+  for (let markIndex = 0; ;) {
+    const mark = marks[markIndex];
+    let time = mark?.time ?? Infinity;
+    for (const { nextTime } of columns) if (nextTime < time) time = nextTime;
+    if (time === Infinity) break;
+    let row = ((time - start) / 1000).toFixed(4);
+    for (const column of columns) {
+      column.moveToRow(time);
+      row += `,${numberCell(column.value)}`;
+    }
+    row += `,${clockCell(readings.clockTimeOf(time))},`;
+    for (const { line, value } of converted)
+      row += `${convertedCell(line.conversion.formula(value))},`;
+    if (mark?.time === time) {
+      row += textCell(mark.text);
+      markIndex += 1;
+    }
+    if (rows.push(`${row}\r\n`) < ROWS_PER_PART) continue;
+    yield { text: rows.join(''), progress: 1 - remaining() / total };
+    rows = [];
   }
-  return rows.map((row) => `${row.join(',')}\r\n`).join('');
+  yield { text: rows.join(''), progress: 1 };
 }

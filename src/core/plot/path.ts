@@ -1,4 +1,4 @@
-import type { Series } from '../readings/Series';
+import type { Points } from './Points';
 
 /** Paths are written in whole quarters of a dp, which print and parse faster than decimals. */
 export const UNITS_PER_DP = 4;
@@ -16,7 +16,7 @@ export interface Projection {
 }
 
 /** The SVG path of all of the line between two times. A point with no neighbour is a dot. */
-export function pathOf(points: Series, from: number, to: number, projection: Projection): string {
+export function pathOf(points: Points, from: number, to: number, projection: Projection): string {
   const { times, values } = points;
   const { leftTime, unitsPerMs, topValue, unitsPerValue } = projection;
   const { round } = Math;

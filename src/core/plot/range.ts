@@ -1,8 +1,11 @@
 import { clamp, type Range } from '../numbers';
-import type { PropsOf } from '../panel/itemSchema';
-import { isEmpty } from './measure';
+import { isEmpty } from './extent';
 
-export type Bounds = Pick<PropsOf<'plot'>, 'yMin' | 'yMax'>;
+/** The fixed ends of an axis, in the device's units. A null one follows the samples. */
+export interface Bounds {
+  min: number | null;
+  max: number | null;
+}
 
 const PADDING = 0.05;
 /** Beyond this size, or within its reciprocal, arithmetic on a span overflows. */
@@ -10,7 +13,7 @@ const LARGEST = 1e300;
 /** A span that is less of its values than this is rounding noise. */
 const FINEST = 1e-13;
 const SHRINK_MS = 220;
-/** In spans of the target: how far off a shrinking bound starts at most, and when it has arrived. */
+/** A shrinking bound starts at most `FURTHEST` spans from its target, and stops within `ARRIVED`. */
 const FURTHEST = 40;
 const ARRIVED = 0.002;
 
@@ -21,7 +24,7 @@ function roomAround(value: number): number {
 }
 
 /** The range that shows `extent`, within whichever bounds are fixed. */
-export function rangeFor(extent: Range, { yMin, yMax }: Bounds): Range {
+export function rangeFor(extent: Range, { min: yMin, max: yMax }: Bounds): Range {
   if (yMin !== null && yMax !== null) return { min: yMin, max: yMax };
   const free = (value: number) =>
     isEmpty(extent) ? (yMin ?? yMax ?? 0) : clamp(value, yMin ?? -LARGEST, yMax ?? LARGEST);
@@ -32,7 +35,7 @@ export function rangeFor(extent: Range, { yMin, yMax }: Bounds): Range {
   return { min: yMin ?? min - room, max: yMax ?? max + room };
 }
 
-/** `shown`, moved toward `target`: outward at once, and inward smoothly. */
+/** Moves `shown` toward `target`: outward at once, and inward smoothly. */
 export function approach(shown: Range, target: Range, elapsedMs: number): Range {
   const span = target.max - target.min;
   const remaining = (excess: number) => {
@@ -48,5 +51,5 @@ export function approach(shown: Range, target: Range, elapsedMs: number): Range 
 export const sameRange = (a: Range, b: Range) => a.min === b.min && a.max === b.max;
 
 /** How far below the top of a plot `value` lies. */
-export const depthOf = (value: number, { min, max }: Range, height: number) =>
+export const valueToY = (value: number, { min, max }: Range, height: number) =>
   ((max - value) / (max - min)) * height;

@@ -1,43 +1,49 @@
 import { clamp } from '../numbers';
-import type { Past } from '../readings/History';
-import { endOf, type Readings } from '../readings/Readings';
-import { sampleNear } from './measure';
+import type { Readings, TimeRange } from '../readings/Readings';
+import { coverageOf } from './coverage';
+import type { PlotModel } from './model';
 
 export const SHORTEST_SPAN_MS = 50;
-/** Off the end of a line, a cursor finds samples within this share of the view. */
-const CURSOR_REACH = 0.02;
+/** A view that ends within this share of its span from the newest time follows that time. */
+const FOLLOW_SHARE = 0.005;
 
-/** The stretch of time on show: how long it is, and how long before the readings' end it stops. */
+/** The stretch of time that a plot shows. */
 export interface TimeView {
   spanMs: number;
-  ageMs: number;
+  /** The time at the right edge. It is null while that edge follows the end of the readings. */
+  to: number | null;
 }
 
-export const wholeWindow = (windowSec: number): TimeView => ({
-  spanMs: windowSec * 1000,
-  ageMs: 0,
-});
+export const newestView = (spanMs: number): TimeView => ({ spanMs, to: null });
 
-/** The age at a `place` across the plot, from 0 at its left edge to 1 at its right. */
-export const ageAt = ({ spanMs, ageMs }: TimeView, place: number) => ageMs + spanMs * (1 - place);
-
-export const placeOf = ({ spanMs, ageMs }: TimeView, age: number) => 1 - (age - ageMs) / spanMs;
-
-/** The view of about `spanMs` that has `age` at `place`, or is as near to it as `reachMs` allows. */
-export function viewAround(age: number, place: number, spanMs: number, reachMs: number): TimeView {
-  const span = clamp(spanMs, SHORTEST_SPAN_MS, reachMs);
-  return { spanMs: span, ageMs: clamp(age - span * (1 - place), 0, reachMs - span) };
+export function timesOf(view: TimeView, readings: Readings): TimeRange {
+  const to = view.to ?? readings.endTime();
+  return { from: to - view.spanMs, to };
 }
 
-/** How far back a plot can be taken: to its oldest sample, and at least over its own window. */
-export function reachOf(readings: Readings, ids: readonly string[], windowSec: number): number {
-  const ages = ids.map((id) => {
-    const points = readings.past(id)?.points();
-    return points?.length ? endOf(readings) - points.times[0]! : 0;
-  });
-  return Math.max(windowSec * 1000, ...ages);
+/** The time at a `place` across the plot, from 0 at its left edge to 1 at its right. */
+export const timeAt = ({ from, to }: TimeRange, place: number) => to - (to - from) * (1 - place);
+
+export const placeOf = ({ from, to }: TimeRange, time: number) => (time - from) / (to - from);
+
+/** The times that a view can move within: all that is recorded, and at least the plot's window. */
+export function limitsOf(model: PlotModel): TimeRange {
+  const to = model.readings.endTime();
+  return { from: Math.min(to - model.windowMs, Math.floor(coverageOf(model).from)), to };
 }
 
-/** The sample of `past` that a cursor at `age` points to, in a `view` of readings that end at `end`. */
-export const sampleAtCursor = (past: Past | undefined, end: number, view: TimeView, age: number) =>
-  past ? sampleNear(past.points(), end - age, view.spanMs * CURSOR_REACH) : null;
+/** The view of about `spanMs` that has `time` at `place`, or is as near to it as `limits` allow. */
+export function viewAround(
+  time: number,
+  place: number,
+  spanMs: number,
+  limits: TimeRange,
+): TimeView {
+  const span = clamp(spanMs, SHORTEST_SPAN_MS, limits.to - limits.from);
+  const to = Math.max(time + span * (1 - place), limits.from + span);
+  return { spanMs: span, to: to >= limits.to - span * FOLLOW_SHARE ? null : to };
+}
+
+/** Whether the view moves with the clock. */
+export const isScrolling = (view: TimeView, readings: Readings) =>
+  readings.live && view.to === null;

@@ -1,103 +1,144 @@
-import { Series } from './Series';
-import { Summary, type Total } from './Summary';
+import { bisectLeft } from 'd3-array';
 
-/** The newest this many samples of an id are always held as they came. */
-export const RAW_SAMPLES = 2000;
-const LONGEST_SPREAD_MS = 500;
-/** One radio burst often reaches the app as several chunks, no further apart than this. */
-const TOGETHER_MS = 8;
+import { Block, BLOCK_SIZE, type Extremes, noTotals, type Totals, type Transform } from './Block';
 
-/** The past of one plotted id: its raw samples, behind a summary of the older ones. */
+/**
+ * Every sample of one plotted id, in time order. A sample keeps its index for as long as it is
+ * held. A NaN value is a failed reading or, if it has the time of the sample before it, a break.
+ */
 export class History {
-  /** Changes whenever the points do. */
+  /** It changes whenever the samples do. */
   revision = 0;
-  /** Points up to this time are final. Later ones move if their burst turns out to have more. */
+  /** Samples up to this time are final. Later ones move if their burst turns out to have more. */
   settledAt = -Infinity;
+  /** The index of the oldest sample, and the index after the newest. */
+  start = 0;
+  end = 0;
+  /** Failed readings are counted, and breaks are not. */
+  sampleCount = 0;
 
-  private settled = 0;
-  private stamped = 0;
-  private arrived = 0;
-  private arrivedAt = -Infinity;
-  private burstAt = -Infinity;
-  private tidyAt = RAW_SAMPLES * 2;
+  private blocks: Block[] = [];
+  private broken = false;
 
-  constructor(
-    private readonly series = new Series(),
-    private readonly summary = new Summary(series),
-  ) {}
-
-  /** Takes a sample of the chunk being read. True for the chunk's first, which calls for a commit. */
-  add(value: number): boolean {
-    return this.series.append(value) === this.arrived;
+  /** Returns the new sample's index. */
+  append(time: number, value: number): number {
+    if (this.broken && this.end > this.start) this.push(this.timeAt(this.end - 1), NaN).breaks += 1;
+    this.broken = false;
+    this.push(time, value);
+    this.sampleCount += 1;
+    return this.end - 1;
   }
 
-  /** Ends the chunk that arrived at `now`. */
-  commit(now: number): void {
-    if (now - this.burstAt > TOGETHER_MS) {
-      this.settle();
-      this.burstAt = now;
-    }
-    this.arrived = this.series.length;
-    this.arrivedAt = now;
+  /** No line will join the newest sample to the next one. */
+  breakLine(): void {
+    this.broken = true;
+  }
+
+  setTime(index: number, time: number): void {
+    this.blockOf(index).times[index % BLOCK_SIZE] = time;
     this.revision += 1;
-    if (this.arrived >= this.tidyAt) this.tidy();
   }
 
-  breakLine(now: number): void {
-    const { values, length } = this.series;
-    if (length === 0 || Number.isNaN(values[length - 1])) return;
-    this.settle();
-    this.add(NaN);
-    this.commit(now);
-    this.settle();
+  /** The block that `dropOldestBlock` would drop. */
+  get oldestBlock(): Block | undefined {
+    return this.blocks[0];
   }
 
-  /** Every point held, to be read at once and not changed. */
-  points(): Series {
-    this.stamp();
-    return this.series;
+  dropOldestBlock(): void {
+    const { length, breaks } = this.blocks.shift()!;
+    this.start += BLOCK_SIZE;
+    this.end = Math.max(this.start, this.end);
+    this.sampleCount -= length - breaks;
+    this.revision += 1;
   }
 
-  /** Of the good samples that the points from index `from` up to `to` stand for. */
-  total(from: number, to: number): Total {
-    return this.summary.total(from, to);
+  /** What is held now, whatever is added or dropped later. The samples are shared, not copied. */
+  snapshot(): ReadonlyHistory {
+    return Object.assign(new History(), this, { blocks: [...this.blocks] });
   }
 
-  /** What is held now, out of the way of later samples. */
-  frozen(): Past {
-    const points = this.points().copy();
-    return new History(points, this.summary.over(points));
+  timeAt(index: number): number {
+    return this.blockOf(index).times[index % BLOCK_SIZE]!;
   }
 
-  /** Spreads the latest burst evenly back toward the sample before it. */
-  private stamp(): void {
-    const { settled, arrived, arrivedAt } = this;
-    if (this.stamped === arrived) return;
-    const { times } = this.series;
-    const silence = arrivedAt - this.settledAt;
-    const step = (silence < LONGEST_SPREAD_MS ? silence : LONGEST_SPREAD_MS) / (arrived - settled);
-    for (let index = settled; index < arrived; index += 1) {
-      times[index] = arrivedAt - step * (arrived - 1 - index);
+  valueAt(index: number): number {
+    return this.blockOf(index).values[index % BLOCK_SIZE]!;
+  }
+
+  /** The index of the first sample at or after `time`, or `end` if there is none. */
+  indexAt(time: number): number {
+    return this.search((other) => other < time);
+  }
+
+  /** The index of the first sample after `time`, or `end` if there is none. */
+  indexAfter(time: number): number {
+    return this.search((other) => other <= time);
+  }
+
+  /** Finds the extremes from index `from` on. The search ends at index `to` or the time `before`. */
+  extremes(from: number, to: number, before: number): Extremes & { end: number } {
+    const found = { min: Infinity, max: -Infinity, minAt: from, maxAt: from, end: from };
+    while (found.end < to) {
+      const block = this.blockOf(found.end);
+      const limit = Math.min(BLOCK_SIZE, to - block.start);
+      const stop = block.findExtremes(found, found.end - block.start, limit, before);
+      found.end = block.start + stop;
+      if (stop < BLOCK_SIZE) break;
     }
-    this.stamped = arrived;
+    return found;
   }
 
-  private settle(): void {
-    this.stamp();
-    this.settled = this.arrived;
-    this.settledAt = this.arrivedAt;
+  /** The index at which the first gap from index `from` up to `to` starts, or else Infinity. */
+  nextGap(from: number, to: number): number {
+    for (let index = from; index < to; index += BLOCK_SIZE - (index % BLOCK_SIZE)) {
+      const { gapStarts } = this.blockOf(index);
+      const gap = gapStarts[bisectLeft(gapStarts, from)];
+      if (gap !== undefined) return gap < to ? gap : Infinity;
+    }
+    return Infinity;
   }
 
-  private tidy(): void {
-    // A burst stays open across a tidy, unless it reaches back into what may be thinned.
-    if (this.arrived - this.settled > RAW_SAMPLES) this.settle();
-    else this.stamp();
-    this.summary.tidy(RAW_SAMPLES, this.arrivedAt);
-    this.settled -= this.arrived - this.series.length;
-    this.stamped = this.arrived = this.series.length;
-    this.tidyAt = this.arrived + RAW_SAMPLES;
+  /** Totals the good samples from index `from` up to `to`, after any `transform`. */
+  totals(from: number, to: number, transform?: Transform): Totals {
+    let { min, max, sum, count } = noTotals();
+    for (let index = from; index < to; index += BLOCK_SIZE - (index % BLOCK_SIZE)) {
+      const block = this.blockOf(index);
+      const limit = Math.min(BLOCK_SIZE, to - block.start);
+      const part = block.totals(index - block.start, limit, transform);
+      if (part.min < min) min = part.min;
+      if (part.max > max) max = part.max;
+      sum += part.sum;
+      count += part.count;
+    }
+    return { min, max, sum, count };
+  }
+
+  private push(time: number, value: number): Block {
+    if (this.end % BLOCK_SIZE === 0) this.blocks.push(new Block(this.end));
+    const block = this.blockOf(this.end);
+    block.append(time, value);
+    this.end += 1;
+    this.revision += 1;
+    return block;
+  }
+
+  private blockOf(index: number): Block {
+    return this.blocks[((index - this.start) / BLOCK_SIZE) | 0]!;
+  }
+
+  private search(isEarlier: (time: number) => boolean): number {
+    let low = this.start;
+    let high = this.end;
+    if (low < high && isEarlier(this.timeAt(high - 1))) return high;
+    while (low < high) {
+      const middle = low + ((high - low) >> 1);
+      if (isEarlier(this.timeAt(middle))) low = middle + 1;
+      else high = middle;
+    }
+    return low;
   }
 }
 
-/** A history as those who draw and measure it see it. */
-export type Past = Readonly<Pick<History, 'revision' | 'settledAt' | 'points' | 'total'>>;
+export type ReadonlyHistory = Readonly<
+  Omit<History, 'append' | 'breakLine' | 'setTime' | 'oldestBlock' | 'dropOldestBlock'>
+>;

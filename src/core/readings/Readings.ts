@@ -1,21 +1,50 @@
-import type { Past } from './History';
+import type { ReadonlyHistory } from './History';
+
+/** A number that the device sent. NaN is a failed reading. */
+export interface Received {
+  id: string;
+  value: number;
+}
 
 export interface Reading {
   /** The last good value, or null before the first. */
   value: number | null;
-  /** The device has since reported a failed reading, such as `nan`. */
-  failed: boolean;
+  /** The value may no longer be true: the link has ended, or the sensor failed or fell silent. */
+  stale: boolean;
 }
 
-export const NO_READING: Reading = { value: null, failed: false };
+export const NO_READING: Reading = { value: null, stale: false };
 
-/** What a plot is drawn from: the live store, or a snapshot. */
+/** Something that the user sent, such as `kp 30.4`. */
+export interface Mark {
+  time: number;
+  text: string;
+}
+
+/** Times are those of `performance.now()`, and both ends are included. */
+export interface TimeRange {
+  from: number;
+  to: number;
+}
+
+/** What a plot is drawn from: the live store, or a snapshot of it. */
 export interface Readings {
-  /** The time at which a snapshot stands still. */
-  readonly frozenAt?: number;
+  readonly live: boolean;
+  /** The oldest is first. */
+  readonly marks: readonly Mark[];
+  /** The present time, or the time at which the snapshot was taken. */
+  endTime(): number;
   latest(id: string): Reading;
-  past(id: string): Past | undefined;
+  history(id: string): ReadonlyHistory | undefined;
+  /** What `Date.now()` was at `time`. */
+  clockTimeOf(time: number): number;
 }
 
-/** The time at the right-hand end of `readings`. */
-export const endOf = (readings: Readings) => readings.frozenAt ?? performance.now();
+export const NO_READINGS: Readings = {
+  live: false,
+  marks: [],
+  endTime: () => 0,
+  latest: () => NO_READING,
+  history: () => undefined,
+  clockTimeOf: (time) => time,
+};

@@ -1,151 +1,156 @@
 import type { Unsubscribe } from '../Emitter';
-import { type Input, ioOf } from '../panel/itemIo';
+import { Observable } from '../Observable';
+import { ioOf } from '../panel/itemIo';
 import type { Panel } from '../panel/schema';
-import { History, type Past } from './History';
-import { NO_READING, type Reading, type Readings } from './Readings';
+import type { ReadonlyHistory } from './History';
+import { LatestReading } from './LatestReading';
+import { type Mark, NO_READING, type Reading, type Readings, type Received } from './Readings';
+import { Recording } from './Recording';
+import { RenderScheduler } from './RenderScheduler';
 import { Topics } from './Topics';
+import { WallClock } from './WallClock';
 
-class Channel {
-  /** The last good value, and the last of any kind. */
-  good: number | null = null;
-  newest = 0;
-  history: History | undefined = undefined;
-  hasNews = false;
-  private built = NO_READING;
+const MOST_MARKS = 10_000;
 
-  /** Built when asked for, so that taking a sample allocates nothing. */
-  get reading(): Reading {
-    const failed = Number.isNaN(this.newest);
-    if (this.built.value !== this.good || this.built.failed !== failed) {
-      this.built = { value: this.good, failed };
-    }
-    return this.built;
-  }
+/** What the user has chosen on one plot. Its card and its full screen share this. */
+export interface PlotState {
+  /** What the plot shows while it is paused. */
+  snapshot: Readings | null;
+  hiddenIds: readonly string[];
 }
 
-/** What the device has reported, for the ids that some item listens for. */
+/** What the device has reported to one interface. It is kept until another interface is opened. */
 export class ReadingsStore implements Readings {
-  private channels = new Map<string, Channel>();
-  private readonly samples = new Topics();
-  private readonly inChunk: History[] = [];
-  private inChunkCount = 0;
-  private frameRequested = false;
+  readonly live = true;
+  readonly scheduler = new RenderScheduler();
+  marks: Mark[] = [];
 
-  configure({ items }: Panel): void {
-    const inputs = items.flatMap((item) => ioOf(item).listensFor);
-    const idsOf = (some: Input[]) => some.map(({ id }) => id);
-    this.listenFor(idsOf(inputs), idsOf(inputs.filter(({ plotted }) => plotted)));
-  }
+  private panelId: string | undefined;
+  private latestById = new Map<string, LatestReading>();
+  private recording = new Recording();
+  private readonly plotStates = new Map<string, Observable<PlotState>>();
+  private readonly clock = new WallClock();
+  private readonly changes = new Topics();
 
-  /** Sets the ids to keep, and those among them that are plotted. Ids that stay keep their data. */
-  listenFor(ids: readonly string[], plotted: readonly string[]): void {
-    const withHistory = new Set(plotted);
-    this.channels = new Map(ids.map((id) => [id, this.channels.get(id) ?? new Channel()]));
-    this.channels.forEach((channel, id) => {
-      channel.history = withHistory.has(id) ? (channel.history ?? new History()) : undefined;
-    });
-    this.inChunk.length = this.inChunkCount;
+  /** Takes on the interface that is open: at first, and after each edit. */
+  configure(panel: Pick<Panel, 'id' | 'items'>): void {
+    if (panel.id !== (this.panelId ?? panel.id)) this.reset();
+    this.panelId = panel.id;
+    const inputs = panel.items.flatMap((item) => ioOf(item).listensFor);
+    this.latestById = new Map(
+      inputs.map(({ id }) => [id, this.latestById.get(id) ?? new LatestReading()]),
+    );
+    this.recording.setPlotted(new Set(inputs.filter(({ plotted }) => plotted).map(({ id }) => id)));
+    this.changes.emitAll();
   }
 
   listensFor(id: string): boolean {
-    return this.channels.has(id);
+    return this.latestById.has(id);
   }
 
-  /** Takes the readings of a chunk, line by line. NaN is a failed reading. */
-  addChunk(
-    lines: readonly (readonly { id: string; value: number }[])[],
-    now: number,
-    _endsMidLine: boolean,
-  ): void {
-    lines.flat().forEach(({ id, value }) => this.add(id, value));
-    this.commit(now);
+  /**
+   * Takes the readings of a chunk, line by line. It is called for chunks without readings too,
+   * because `endsMidLine` tells a cut by the radio from a pause in the sketch.
+   */
+  addChunk(lines: readonly (readonly Received[])[], now: number, endsMidLine: boolean): void {
+    const heard = new Set<string>();
+    for (const line of lines) {
+      for (const { id, value } of line) {
+        const latest = this.latestById.get(id);
+        if (!latest) continue;
+        if (Number.isFinite(latest.staleAt) && now >= latest.staleAt) this.recording.breakLine(id);
+        latest.set(value, now);
+        heard.add(id);
+      }
+    }
+    this.syncClock();
+    this.recording.addChunk(lines, now, endsMidLine);
+    heard.forEach((id) => this.changes.emit(id));
   }
 
-  linkOpened(now: number): void {
-    this.breakLines(now);
+  linkOpened(_now: number): void {
+    this.syncClock();
   }
 
+  /** Every reading is stale until its id is heard on the next link. */
   linkEnded(now: number): void {
-    this.breakLines(now);
+    this.recording.interrupt(now);
+    this.latestById.forEach((latest) => latest.linkChanged());
+    this.changes.emitAll();
   }
 
-  readonly marks: { text: string; time: number }[] = [];
-
+  /** Records something that the user sent, to be shown beside the readings. */
   mark(text: string, now: number): void {
-    this.marks.push({ text, time: now });
+    this.syncClock();
+    this.marks.push({ time: now, text: text.trim().replace(/\s*[\r\n]\s*/g, '; ') });
+    if (this.marks.length > MOST_MARKS) this.marks.shift();
   }
 
-  /** Takes one reading of a chunk; NaN is a failed one. False if nothing listens for `id`. */
-  add(id: string, value: number): boolean {
-    const channel = this.channels.get(id);
-    if (channel === undefined) return false;
-    channel.newest = value;
-    if (value === value) channel.good = value;
-    if (channel.history?.add(value)) this.inChunk[this.inChunkCount++] = channel.history;
-    if (!channel.hasNews) this.announceSoon(channel);
-    return true;
+  endTime(): number {
+    return Math.max(performance.now(), this.recording.lastSampleAt);
   }
 
-  /** Ends the chunk that arrived at `now`. */
-  commit(now: number): void {
-    const { inChunk, inChunkCount } = this;
-    for (let index = 0; index < inChunkCount; index += 1) inChunk[index]!.commit(now);
-    this.inChunkCount = 0;
-  }
-
-  /** The link ended at `now`: no line is drawn from before it to after it. */
-  breakLines(now: number): void {
-    this.channels.forEach(({ history }) => history?.breakLine(now));
-  }
-
-  /** The same object until the reading changes. */
+  /** Returns the same object until the reading changes. */
   latest(id: string): Reading {
-    return this.channels.get(id)?.reading ?? NO_READING;
+    return this.latestById.get(id)?.at(performance.now()) ?? NO_READING;
   }
 
-  past(id: string): Past | undefined {
-    return this.channels.get(id)?.history;
+  /** The time from which `id` is stale, unless it is heard again. No listener is called then. */
+  staleAt(id: string): number {
+    return this.latestById.get(id)?.staleAt ?? -Infinity;
   }
 
-  /** Forgets the past of `ids`. Their latest readings stand. */
+  history(id: string): ReadonlyHistory | undefined {
+    return this.recording.history(id);
+  }
+
+  clockTimeOf(time: number): number {
+    return this.clock.timeOf(time);
+  }
+
+  /** Forgets the samples of `ids`, but not their latest readings. */
   clear(ids: readonly string[]): void {
     for (const id of ids) {
-      const channel = this.channels.get(id);
-      if (!channel?.history) continue;
-      channel.history = new History();
-      this.announceSoon(channel);
+      this.recording.clear(id);
+      this.changes.emit(id);
     }
   }
 
-  /** `ids` as they stand at `now`, whatever arrives later. */
-  snapshot(ids: readonly string[], now: number): Readings {
+  /** The readings of `ids` as they are now, whatever arrives later. */
+  snapshot(ids: readonly string[]): Readings {
+    const endTime = this.endTime();
     const latest = new Map(ids.map((id) => [id, this.latest(id)]));
-    const pasts = new Map(ids.map((id) => [id, this.channels.get(id)?.history?.frozen()]));
+    const histories = new Map(ids.map((id) => [id, this.recording.snapshot(id)]));
     return {
-      frozenAt: now,
+      live: false,
+      marks: [...this.marks],
+      endTime: () => endTime,
       latest: (id) => latest.get(id) ?? NO_READING,
-      past: (id) => pasts.get(id),
+      history: (id) => histories.get(id),
+      clockTimeOf: (time) => this.clockTimeOf(time),
     };
   }
 
-  /** Calls `listener` at most once a frame, when `id` has new samples or its past is cleared. */
+  plotState(itemId: string): Observable<PlotState> {
+    if (!this.plotStates.has(itemId)) {
+      this.plotStates.set(itemId, new Observable<PlotState>({ snapshot: null, hiddenIds: [] }));
+    }
+    return this.plotStates.get(itemId)!;
+  }
+
+  /** Calls `listener` at once for each chunk or other event that changes `id`. */
   subscribe(id: string, listener: () => void): Unsubscribe {
-    return this.samples.subscribe(id, listener);
+    return this.changes.subscribe(id, listener);
   }
 
-  private announceSoon(channel: Channel): void {
-    channel.hasNews = true;
-    if (this.frameRequested) return;
-    this.frameRequested = true;
-    requestAnimationFrame(this.announce);
+  private syncClock(): void {
+    this.clock.sync(Math.max(this.recording.lastSampleAt, this.marks.at(-1)?.time ?? -Infinity));
   }
 
-  private readonly announce = () => {
-    this.frameRequested = false;
-    this.channels.forEach((channel, id) => {
-      if (!channel.hasNews) return;
-      channel.hasNews = false;
-      this.samples.emit(id);
-    });
-  };
+  private reset(): void {
+    this.latestById.clear();
+    this.recording = new Recording();
+    this.marks = [];
+    this.plotStates.clear();
+  }
 }

@@ -21,4 +21,8 @@ export class Topics {
   emit(key: string): void {
     this.emitters.get(key)?.emit();
   }
+
+  emitAll(): void {
+    this.emitters.forEach((emitter) => emitter.emit());
+  }
 }

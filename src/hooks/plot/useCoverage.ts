@@ -1,16 +1,34 @@
 import { useMemo } from 'react';
 
-import { coverageOf } from '../../core/plot/csv';
-import type { Subject } from '../../core/plot/subject';
+import type { Observable } from '../../core/Observable';
+import { countSamples, coverageOf } from '../../core/plot/coverage';
+import type { PlotModel } from '../../core/plot/model';
+import { limitsOf } from '../../core/plot/timeView';
+import type { TimeRange } from '../../core/readings/Readings';
 import { useFeed } from '../useFeed';
 
-const TWICE_A_SECOND = 15;
+export interface Coverage {
+  samples: number;
+  /** The times of the first sample and the last. */
+  recorded: TimeRange;
+  /** The times that the view can move within. */
+  limits: TimeRange;
+}
 
-/** What a CSV of `subject` would hold. */
-export function useCoverage({ readings, lines, liveIds }: Subject) {
-  const plan = useMemo(() => {
-    const ids = lines.map(({ id }) => id);
-    return { ids: liveIds, beats: TWICE_A_SECOND, read: () => coverageOf(readings, ids) };
-  }, [readings, lines, liveIds]);
+/** What the recording holds of a plot's lines. */
+export function useCoverage(model: PlotModel): Observable<Coverage> {
+  const plan = useMemo(
+    () => ({
+      ids: model.liveIds,
+      intervalMs: 400,
+      read: () => ({
+        samples: countSamples(model),
+        recorded: coverageOf(model),
+        limits: limitsOf(model),
+      }),
+      needsRefresh: ({ samples }: Coverage) => model.readings.live && samples > 0,
+    }),
+    [model],
+  );
   return useFeed(plan);
 }

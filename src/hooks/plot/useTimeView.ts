@@ -1,30 +1,28 @@
 import { useMemo, useState } from 'react';
 
-import type { PropsOf } from '../../core/panel/itemSchema';
-import { reachOf, type TimeView, viewAround, wholeWindow } from '../../core/plot/timeView';
-import type { Readings } from '../../core/readings/Readings';
+import type { PlotModel } from '../../core/plot/model';
+import { limitsOf, newestView, type TimeView, viewAround } from '../../core/plot/timeView';
 
-export interface TimeTravel {
+export interface TimeNavigation {
   view: TimeView;
-  reachMs: number;
-  /** Shows about `spanMs`, with `age` at `place` across the plot. */
-  moveTo: (age: number, place: number, spanMs: number) => void;
+  /** Shows about `spanMs`, with `time` at `place` across the plot. */
+  moveTo: (time: number, place: number, spanMs: number) => void;
 }
 
-/** The part of `readings` on show. Pausing or resuming brings back the plot's own window. */
-export function useTimeView(readings: Readings, props: PropsOf<'plot'>): TimeTravel {
-  const home = useMemo(
+/** The times that the full screen shows. Pausing keeps them, and resuming goes back to the window. */
+export function useTimeView(model: PlotModel): TimeNavigation {
+  const { live } = model.readings;
+  const [view, setView] = useState(() => newestView(model.windowMs));
+  const [wasLive, setWasLive] = useState(live);
+  if (live !== wasLive) {
+    setWasLive(live);
+    if (live) setView(newestView(model.windowMs));
+  }
+  return useMemo(
     () => ({
-      view: wholeWindow(props.windowSec),
-      reachMs: reachOf(readings, props.listenIds, props.windowSec),
+      view,
+      moveTo: (time, place, spanMs) => setView(viewAround(time, place, spanMs, limitsOf(model))),
     }),
-    [readings, props],
+    [view, model],
   );
-  const [moved, setMoved] = useState({ from: home, view: home.view });
-  return {
-    view: moved.from === home ? moved.view : home.view,
-    reachMs: home.reachMs,
-    moveTo: (age, place, spanMs) =>
-      setMoved({ from: home, view: viewAround(age, place, spanMs, home.reachMs) }),
-  };
 }

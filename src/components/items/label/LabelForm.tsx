@@ -1,4 +1,4 @@
-import { OptionSwitch, Section, TextField } from '../../form';
+import { ListenIdField, OptionSwitch, Section } from '../../form';
 import type { ItemFormProps } from '../definition';
 
 export function LabelForm({ props }: ItemFormProps<'label'>) {
@@ -11,7 +11,7 @@ export function LabelForm({ props }: ItemFormProps<'label'>) {
         field={listenId}
         whenOn="value"
       />
-      {listenId.value !== null && <TextField label="Listen id" field={listenId} />}
+      {listenId.value !== null && <ListenIdField label="Listen id" field={listenId} />}
     </Section>
   );
 }

@@ -1,16 +1,17 @@
 import { useMemo } from 'react';
 
-import { compileLabel, PLACEHOLDER } from '../../../core/expression';
+import { compileLiveLabel, PLACEHOLDER } from '../../../core/expression';
 import { fitText } from '../../../core/panel/fitText';
-import { NUMBER_BEATS } from '../../../hooks/useFeed';
+import { ioOf } from '../../../core/panel/itemIo';
+import { NUMBER_INTERVAL_MS } from '../../../hooks/useFeed';
 import { useReading } from '../../../hooks/useReading';
 import type { ItemViewProps } from '../definition';
 import { CentredLabel } from '../parts/CentredLabel';
 import { ItemCard } from '../parts/ItemCard';
 import { ItemText } from '../parts/ItemText';
 import { centred, innerRect } from '../parts/layout';
+import { STALE_WORDS, StaleBadge } from '../parts/StaleBadge';
 
-export const SAMPLE_READING = 42;
 /** The size of the lines above a reading, as a share of the label's text size. */
 const CAPTION_SHARE = 0.65;
 const SMALLEST_CAPTION = 12;
@@ -19,7 +20,7 @@ const SMALLEST_CAPTION = 12;
 function compileBound(label: string) {
   const text = label.trim();
   const isTemplate = text.includes(PLACEHOLDER);
-  const show = compileLabel(isTemplate ? text : PLACEHOLDER);
+  const show = compileLiveLabel(isTemplate ? text : PLACEHOLDER);
   const lead = isTemplate ? '' : label.trimStart().replace(/\S$/, '$& ');
   const cut = (isTemplate ? text.slice(0, text.indexOf(PLACEHOLDER)) : lead).lastIndexOf('\n') + 1;
   return {
@@ -29,9 +30,10 @@ function compileBound(label: string) {
 }
 
 function BoundLabel({ item, mode, listenId }: ItemViewProps<'label'> & { listenId: string }) {
-  const { value, dimmed } = useReading(listenId, {
-    beats: NUMBER_BEATS,
-    sample: mode === 'preview' ? SAMPLE_READING : undefined,
+  const { value, stale } = useReading(listenId, {
+    mode,
+    intervalMs: NUMBER_INTERVAL_MS,
+    example: Number(ioOf(item).listensFor[0]?.example),
   });
   const { caption, reading } = useMemo(() => compileBound(item.label), [item.label]);
   const text = reading(value);
@@ -44,7 +46,11 @@ function BoundLabel({ item, mode, listenId }: ItemViewProps<'label'> & { listenI
   const main = fitText(text, item.textSize, { w: inner.w, h: inner.h - top.height });
   const block = centred(inner, { w: inner.w, h: top.height + main.height });
   return (
-    <ItemCard accessible>
+    <ItemCard
+      accessible
+      role="group"
+      aria-label={`${caption} ${text}${stale ? STALE_WORDS : ''}`.trim()}
+    >
       <ItemText
         rect={{ ...block, h: top.height }}
         size={top.size}
@@ -58,8 +64,9 @@ function BoundLabel({ item, mode, listenId }: ItemViewProps<'label'> & { listenI
         align="center"
         text={text}
         color={item.labelColor}
-        dimmed={dimmed}
+        dimmed={stale || value === null}
       />
+      {stale && <StaleBadge card={item} />}
     </ItemCard>
   );
 }

@@ -1,11 +1,11 @@
-import { ColourField, NumberField, Section, TextField } from '../../form';
+import { ColourField, ListenIdField, NumberField, Section } from '../../form';
 import type { ItemFormProps } from '../definition';
 
 export function LedForm({ props }: ItemFormProps<'led'>) {
   return (
     <>
       <Section icon="download-outline" title="Reading">
-        <TextField label="Listen id" field={props.at('listenId')} />
+        <ListenIdField label="Listen id" field={props.at('listenId')} />
         <NumberField label="Threshold" hint="On at this or more" field={props.at('threshold')} />
       </Section>
       <Section icon="palette-outline" title="Look">

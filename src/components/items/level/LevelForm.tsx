@@ -1,10 +1,10 @@
 import {
   ColourField,
   ExpressionField,
+  ListenIdField,
   NumberField,
   Section,
   SwitchField,
-  TextField,
 } from '../../form';
 import type { ItemFormProps } from '../definition';
 
@@ -12,7 +12,7 @@ export function LevelForm({ props }: ItemFormProps<'level'>) {
   return (
     <>
       <Section icon="download-outline" title="Reading">
-        <TextField label="Listen id" field={props.at('listenId')} />
+        <ListenIdField label="Listen id" field={props.at('listenId')} />
         <NumberField label="Min" hint="An empty bar" field={props.at('min')} />
         <NumberField label="Max" hint="A full bar" field={props.at('max')} />
         <ExpressionField field={props.at('labelExpr')} sample={props.value.max} />

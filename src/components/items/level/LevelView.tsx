@@ -4,8 +4,10 @@ import { Rect } from 'react-native-svg';
 
 import { colours, tints } from '../../../constants/colours';
 import { compileLabel } from '../../../core/expression';
-import { clamp, type Range, normalize, valueAt } from '../../../core/numbers';
-import { axisValue } from '../../../core/protocol/values';
+import { clamp, type Range, normalize } from '../../../core/numbers';
+import { textWidth } from '../../../core/panel/fitText';
+import { ioOf } from '../../../core/panel/itemIo';
+import { compileReadout } from '../../../core/plot/readouts';
 import { useReading } from '../../../hooks/useReading';
 import { trackUnder } from '../../common/contrast';
 import type { ItemViewProps } from '../definition';
@@ -14,12 +16,10 @@ import { Drawing } from '../parts/Drawing';
 import { ItemCard } from '../parts/ItemCard';
 import { ItemText } from '../parts/ItemText';
 import { barIn, layOutCaption, widest } from '../parts/layout';
+import { STALE_WORDS, StaleBadge } from '../parts/StaleBadge';
 
 const ABOVE = { mark: '▲ ', words: ', above range' };
 const BELOW = { mark: '▼ ', words: ', below range' };
-
-/** A round reading within the range, for previews. */
-export const sampleReading = (range: Range) => axisValue(range, valueAt(range, 0.7));
 
 function overflowOf({ min, max }: Range, value: number | null) {
   if (value !== null && value > max) return ABOVE;
@@ -28,24 +28,26 @@ function overflowOf({ min, max }: Range, value: number | null) {
 
 export function LevelView({ item, mode }: ItemViewProps<'level'>) {
   const { props } = item;
-  const { min, max, vertical } = props;
-  const { value, dimmed } = useReading(props.listenId, {
-    beats: 2,
-    sample: mode === 'preview' ? Number(sampleReading(props)) : undefined,
-  });
-  const show = useMemo(() => compileLabel(props.labelExpr), [props.labelExpr]);
-  const { label, readout, body } = useMemo(
-    () =>
-      layOutCaption(
-        item,
-        ABOVE.mark + widest([min, max, Number(sampleReading(item.props))].map(show)),
-        item.textSize * 1.15,
-      ),
-    [item, min, max, show],
+  const { min, max, vertical, labelExpr } = props;
+  const example = useMemo(() => Number(ioOf(item).listensFor[0]?.example), [item]);
+  const { value, stale } = useReading(props.listenId, { mode, intervalMs: 66, example });
+  const { word, usualText } = useMemo(
+    () => ({
+      word: compileReadout(labelExpr),
+      usualText: widest([min, max, example].map(compileLabel(labelExpr))),
+    }),
+    [labelExpr, min, max, example],
   );
+  const { text, width } = word({
+    value: value === null ? null : clamp(value, min, max),
+    stale,
+  }).full;
+  const { label, readout, body } = useMemo(() => {
+    const recentText = '0'.repeat(Math.ceil(width / textWidth('0', 1)));
+    return layOutCaption(item, widest([ABOVE.mark + usualText, recentText]), item.textSize * 1.15);
+  }, [item, usualText, width]);
 
   const track = useMemo(() => trackUnder(props.barColor), [props.barColor]);
-  const text = show(value === null ? null : clamp(value, min, max));
   const overflow = overflowOf(props, value);
   const share = value === null ? 0 : normalize(props, value);
   const across = vertical ? body.w : body.h;
@@ -58,20 +60,21 @@ export function LevelView({ item, mode }: ItemViewProps<'level'>) {
     <ItemCard
       accessible
       role="img"
-      aria-label={`${item.label || props.listenId}: ${text}${overflow?.words ?? ''}`}
+      aria-label={`${item.label || props.listenId}: ${text}${overflow?.words ?? ''}${stale ? STALE_WORDS : ''}`}
     >
       <ItemText {...label} text={item.label} color={item.labelColor} />
       <ItemText
         {...readout}
         text={(overflow?.mark ?? '') + text}
         color={overflow ? tints.error.color : colours.text}
-        dimmed={dimmed}
+        dimmed={stale || value === null}
       />
       <Box rect={bar} style={[styles.track, track]}>
-        <Drawing rect={{ x: 0, y: 0, w, h }} dimmed={dimmed}>
+        <Drawing rect={{ x: 0, y: 0, w, h }} dimmed={stale}>
           <Rect testID="bar" {...fill} fill={props.barColor} />
         </Drawing>
       </Box>
+      {stale && <StaleBadge card={item} />}
     </ItemCard>
   );
 }

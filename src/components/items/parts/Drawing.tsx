@@ -1,8 +1,7 @@
-import { type PropsWithChildren, use } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { CanvasScaleContext } from '../../../context/CanvasScaleContext';
 import type { Rect } from '../../../core/panel/geometry';
 import { Box } from './Box';
 
@@ -15,10 +14,15 @@ interface Props {
 
 /** An Svg at `rect`, whose shapes are in reference dp from its own corner. */
 export function Drawing({ rect, dimmed, children }: PropsWithChildren<Props>) {
-  const scale = use(CanvasScaleContext);
   return (
     <Box rect={rect} style={[styles.drawing, dimmed && styles.dimmed]}>
-      <Svg width={rect.w * scale} height={rect.h * scale} viewBox={`0 0 ${rect.w} ${rect.h}`}>
+      {/* On a phone, Svg cuts the fraction off a size in dp, and would then shrink its shapes. */}
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`0 0 ${rect.w} ${rect.h}`}
+        preserveAspectRatio="none"
+      >
         {children}
       </Svg>
     </Box>

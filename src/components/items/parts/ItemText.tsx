@@ -17,14 +17,14 @@ export interface TextSlot {
 interface Props extends TextSlot {
   text: string;
   color?: string;
-  /** Grey and light, in place of its colour: a reading that is old, or a side note. */
+  /** Shows it grey and light, as for a stale reading or a side note. */
   dimmed?: boolean;
 }
 
 /** Text in the middle of `rect`'s height, at its size or as near as fits. */
 export function ItemText({ rect, size, align, text, color = colours.text, dimmed }: Props) {
   const scale = use(CanvasScaleContext);
-  if (text === '') return null;
+  if (text === '' || rect.w <= 0) return null;
   const fit = fitText(text, size, rect);
   // Android would round the size up to whole pixels, and the text might then not fit.
   const fontSize = Math.max(1, Math.floor(fit.size * scale * PixelRatio.get())) / PixelRatio.get();

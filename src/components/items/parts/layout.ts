@@ -1,9 +1,14 @@
+import { clamp } from '../../../core/numbers';
 import { fitText, textWidth } from '../../../core/panel/fitText';
 import type { Rect, Size } from '../../../core/panel/geometry';
 import type { Item } from '../../../core/panel/itemSchema';
 import type { TextSlot } from './ItemText';
 
 const GAP = 4;
+/** A readout takes the label's room before it gets smaller than this. */
+const READABLE_NUMBER = 11;
+/** A label with less room than this is left out. */
+const NARROWEST_LABEL = 20;
 
 /** An item's box less its padding, which gives way on a small item. */
 export function innerRect({ w, h }: Size): Rect {
@@ -49,9 +54,14 @@ export function layOutCaption(item: Item, sample: string, readoutSize: number): 
   const stacked =
     item.h >= item.w && textWidth(item.label, item.textSize) + readoutWidth + 2 * GAP > inner.w;
   const room = inner.h * (item.h >= item.w ? 0.4 : 0.55);
+  const readoutRoom = clamp(
+    textWidth(sample, READABLE_NUMBER),
+    inner.w * (item.label ? 0.55 : 1),
+    inner.w,
+  );
   const readoutBox = stacked
     ? { w: inner.w, h: room * 0.45 }
-    : { w: Math.min(readoutWidth, inner.w * (item.label ? 0.55 : 1)), h: room };
+    : { w: Math.min(readoutWidth, readoutRoom), h: room };
   const readout = fitText(sample, readoutSize, readoutBox);
   const labelBox = stacked
     ? { w: inner.w, h: room - readout.height }
@@ -67,7 +77,7 @@ export function layOutCaption(item: Item, sample: string, readoutSize: number): 
   return {
     label: stacked
       ? slot({ h: label.height }, label.size, 'center')
-      : slot({ w: labelBox.w }, label.size, 'left'),
+      : slot({ w: labelBox.w < NARROWEST_LABEL ? 0 : labelBox.w }, label.size, 'left'),
     readout: stacked
       ? slot({ y: inner.y + label.height, h: readout.height }, readout.size, 'center')
       : slot({ x: inner.x + inner.w - readoutBox.w, w: readoutBox.w }, readout.size, 'right'),

@@ -1,46 +1,45 @@
 import { use, useMemo } from 'react';
 
 import { CanvasScaleContext } from '../../../context/CanvasScaleContext';
-import { compileLabel } from '../../../core/expression';
 import type { ItemOf } from '../../../core/panel/itemSchema';
 import { layOutCard } from '../../../core/plot/cardLayout';
-import type { Subject } from '../../../core/plot/subject';
-import { wholeWindow } from '../../../core/plot/timeView';
-import { useLatest } from '../../../hooks/plot/useLatest';
+import type { PlotModel } from '../../../core/plot/model';
+import { newestView } from '../../../core/plot/timeView';
+import type { PlotActions } from '../../../hooks/plot/usePlot';
+import { useReadouts } from '../../../hooks/plot/useReadouts';
+import { useSelector } from '../../../hooks/useFeed';
 import { ItemCard } from '../parts/ItemCard';
-import { ItemText } from '../parts/ItemText';
+import { StaleBadge } from '../parts/StaleBadge';
 import { CardButton } from './CardButton';
+import { CardHeading } from './CardHeading';
 import { CardTap } from './CardTap';
 import { Chart } from './Chart';
-import { LegendEntry } from './LegendEntry';
+import { Legend } from './Legend';
 import { PausedTag } from './PausedTag';
-import { Readout } from './Readout';
 
 interface Props {
   item: ItemOf<'plot'>;
-  subject: Subject;
-  offline: boolean;
+  model: PlotModel;
   /** Without them, nothing on the card takes a touch. */
-  actions: { togglePause: () => void; toggleLine: (id: string) => void; expand: () => void } | null;
+  actions: (PlotActions & { expand: () => void }) | null;
 }
 
-export function PlotCard({ item, subject, offline, actions }: Props) {
-  const { labelExpr, windowSec } = item.props;
-  const { lines, live } = subject;
+export function PlotCard({ item, model, actions }: Props) {
   const scale = use(CanvasScaleContext);
   const layout = useMemo(() => layOutCard(item), [item]);
-  const label = useMemo(() => compileLabel(labelExpr), [labelExpr]);
-  const view = useMemo(() => wholeWindow(windowSec), [windowSec]);
-  const numbers = { latest: useLatest(subject), offline };
+  const view = useMemo(() => newestView(model.windowMs), [model.windowMs]);
+  const readouts = useReadouts(item.props, model);
+  const stale = useSelector(readouts, (all) =>
+    all.some((readout, index) => readout.stale && !model.lines[index]?.hidden),
+  );
   const { chart, buttons } = layout;
-  const paused = actions !== null && !live;
+  const paused = actions !== null && !model.readings.live;
   const expand = { label: 'Full screen', onPress: actions && actions.expand };
   return (
     <ItemCard>
-      <ItemText {...layout.label} align="left" text={item.label} color={item.labelColor} />
-      <Readout {...layout.readout} {...numbers} line={lines[0]!} label={label} />
+      <CardHeading item={item} layout={layout.heading} readouts={readouts} />
       <Chart
-        subject={subject}
+        model={model}
         view={view}
         x={chart.x * scale}
         y={chart.y * scale}
@@ -48,7 +47,7 @@ export function PlotCard({ item, subject, offline, actions }: Props) {
         h={chart.h * scale}
         scale={scale}
         labelled={layout.labelled}
-        timed={layout.timed}
+        timeLabelGap={layout.timed ? 0 : null}
       />
       {paused && <PausedTag chart={chart} />}
       {buttons.pause && (
@@ -65,15 +64,13 @@ export function PlotCard({ item, subject, offline, actions }: Props) {
       ) : (
         <CardTap {...expand} rect={{ x: 0, y: 0, w: item.w, h: item.h }} />
       )}
-      {layout.legend.map((cell, index) => (
-        <LegendEntry
-          {...numbers}
-          key={index}
-          cell={cell}
-          line={lines[index]!}
-          onPress={actions && (() => actions.toggleLine(lines[index]!.id))}
-        />
-      ))}
+      <Legend
+        model={model}
+        cells={layout.legend}
+        readouts={readouts}
+        onToggle={actions && actions.toggleLine}
+      />
+      {stale && <StaleBadge card={item} />}
     </ItemCard>
   );
 }

@@ -2,47 +2,54 @@ import { Fragment } from 'react';
 
 import { colours } from '../../../constants/colours';
 import { LINE_COLOURS } from '../../../constants/plot';
+import { labelError } from '../../../core/expression';
+import { conversionOf } from '../../../core/expression/conversion';
 import { idsUsedBy } from '../../../core/panel/ids';
 import { LIMITS } from '../../../core/panel/limits';
+import { linesOf, type PlotLine, withLines } from '../../../core/panel/plotLines';
 import { IconButton } from '../../common/IconButton';
 import {
   ActionRow,
   ColourField,
   ExpressionField,
+  ListenIdField,
   NumberField,
   Section,
-  TextField,
 } from '../../form';
 import type { ItemFormProps } from '../definition';
 
 export const SAMPLE_READING = 253;
 
+/** Bounds are in the device's units, which needs saying only if a readout converts them. */
+export const boundsHint = (lines: PlotLine[], side: PlotLine['axis']) =>
+  lines.some(
+    ({ axis, labelExpr }) =>
+      axis === side && !labelError(labelExpr) && conversionOf(labelExpr).computed,
+  )
+    ? 'As the device sends it'
+    : undefined;
+
 export function PlotForm({ props, panel }: ItemFormProps<'plot'>) {
   const { listenIds, lineColors } = props.value;
+  const lines = linesOf(props.value);
+  const hint = boundsHint(lines, 'left');
+  const setLines = (next: PlotLine[]) => props.set(withLines(props.value, next));
 
   const addLine = () => {
     const usedIds = idsUsedBy(panel.items);
     let serial = 1;
     while (usedIds.has(`p${serial}`) || listenIds.includes(`p${serial}`)) serial += 1;
-    const unusedColours = LINE_COLOURS.filter((colour) => !lineColors.includes(colour));
-    props.set({
-      ...props.value,
-      listenIds: [...listenIds, `p${serial}`],
-      lineColors: [...lineColors, ...unusedColours.slice(0, 1)],
-    });
+    const colour = LINE_COLOURS.find((each) => !lineColors.includes(each)) ?? LINE_COLOURS[0];
+    setLines([...lines, { id: `p${serial}`, colour, name: '', labelExpr: '', axis: 'left' }]);
   };
-
-  const removeLine = (line: number) => {
-    const others = (list: string[]) => list.filter((_, index) => index !== line);
-    props.set({ ...props.value, listenIds: others(listenIds), lineColors: others(lineColors) });
-  };
+  const removeLine = (line: number) => setLines(lines.filter((_, index) => index !== line));
 
   return (
     <>
       <Section icon="chart-line" title="Lines">
         {listenIds.map((_, line) => (
           <Fragment key={line}>
-            <TextField label={`Line ${line + 1} id`} field={props.at('listenIds').at(line)}>
+            <ListenIdField label={`Line ${line + 1} id`} field={props.at('listenIds').at(line)}>
               {listenIds.length > 1 && (
                 <IconButton
                   icon="minus-circle-outline"
@@ -51,7 +58,7 @@ export function PlotForm({ props, panel }: ItemFormProps<'plot'>) {
                   onPress={() => removeLine(line)}
                 />
               )}
-            </TextField>
+            </ListenIdField>
             <ColourField
               label={`Line ${line + 1} colour`}
               field={props.at('lineColors').at(line)}
@@ -64,8 +71,8 @@ export function PlotForm({ props, panel }: ItemFormProps<'plot'>) {
       </Section>
       <Section icon="ruler" title="Axes">
         <NumberField label="Window" hint="2 to 120" unit="s" field={props.at('windowSec')} />
-        <NumberField label="Y min" whenEmpty="Auto" field={props.at('yMin')} />
-        <NumberField label="Y max" whenEmpty="Auto" field={props.at('yMax')} />
+        <NumberField label="Y min" hint={hint} whenEmpty="Auto" field={props.at('yMin')} />
+        <NumberField label="Y max" hint={hint} whenEmpty="Auto" field={props.at('yMax')} />
         <ExpressionField field={props.at('labelExpr')} sample={SAMPLE_READING} />
       </Section>
     </>

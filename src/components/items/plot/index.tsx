@@ -3,6 +3,7 @@ import { Polyline } from 'react-native-svg';
 import { LINE_COLOURS } from '../../../constants/plot';
 import type { ItemDefinition } from '../definition';
 import { PlotForm } from './PlotForm';
+import { PlotMoreForm } from './PlotMoreForm';
 import { PlotView } from './PlotView';
 
 const THUMBNAIL_STEPS = Array.from({ length: 13 }, (_, step) => step / 12);
@@ -23,6 +24,7 @@ export const plot: ItemDefinition<'plot'> = {
   }),
   View: PlotView,
   Form: PlotForm,
+  MoreForm: PlotMoreForm,
   Thumbnail: ({ w, h, props }) =>
     props.lineColors.map((colour, line) => (
       <Polyline

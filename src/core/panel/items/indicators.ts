@@ -42,7 +42,7 @@ export const plot = item(
       rightMin: field.number.nullable().default(null),
       rightMax: field.number.nullable().default(null),
     })
-    .superRefine(({ listenIds, lineColors, yMin, yMax }, context) => {
+    .superRefine(({ listenIds, lineColors, yMin, yMax, rightMin, rightMax }, context) => {
       if (lineColors.length !== listenIds.length) {
         refuse(context, ['lineColors'], 'must hold one colour for each id');
       }
@@ -50,8 +50,9 @@ export const plot = item(
         if (listenIds.indexOf(id) < index)
           refuse(context, ['listenIds', index], 'is already in this plot');
       });
-      if (yMin !== null && yMax !== null)
-        checkRange({ min: yMin, max: yMax }, context, 'yMin', 'yMax');
+      if (yMin !== null && yMax !== null) checkRange({ min: yMin, max: yMax }, context, 'yMin');
+      if (rightMin !== null && rightMax !== null)
+        checkRange({ min: rightMin, max: rightMax }, context, 'rightMin');
     }),
 );
 

@@ -5,7 +5,7 @@ import { colours } from '../../../../constants/colours';
 import { typography } from '../../../../constants/typography';
 import { LINE_HEIGHT, textWidth } from '../../../../core/panel/fitText';
 
-const ANCHORS = { center: 0.5, right: 1 } as const;
+const ANCHORS = { left: 0, center: 0.5, right: 1 } as const;
 
 interface Props {
   text: string;
@@ -15,16 +15,18 @@ interface Props {
   /** Where the text's middle goes. */
   y: number;
   align: keyof typeof ANCHORS;
+  color?: string;
 }
 
-export const AxisText = memo(function AxisText({ text, size, x, y, align }: Props) {
+export const AxisText = memo(function AxisText(props: Props) {
+  const { text, size, x, y, align, color = colours.muted } = props;
   const width = textWidth(text, size) + size;
   const lineHeight = size * LINE_HEIGHT;
   const place = { left: x - width * ANCHORS[align], top: y - lineHeight / 2, width };
   return (
     <Text
       allowFontScaling={false}
-      style={[styles.text, place, { fontSize: size, lineHeight, textAlign: align }]}
+      style={[styles.text, place, { fontSize: size, lineHeight, textAlign: align, color }]}
     >
       {text}
     </Text>
@@ -32,5 +34,5 @@ export const AxisText = memo(function AxisText({ text, size, x, y, align }: Prop
 });
 
 const styles = StyleSheet.create({
-  text: { ...typography.figures, position: 'absolute', color: colours.muted, userSelect: 'none' },
+  text: { ...typography.figures, position: 'absolute', userSelect: 'none' },
 });

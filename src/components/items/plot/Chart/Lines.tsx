@@ -5,30 +5,31 @@ import Svg, { Path } from 'react-native-svg';
 import { ownLayer } from '../../../../constants/layout';
 import type { Observable } from '../../../../core/Observable';
 import { UNITS_PER_DP } from '../../../../core/plot/path';
-import type { Picture } from '../../../../core/plot/Plotter';
-import { type Strip, STRIP_WIDTH } from '../../../../core/plot/Ribbon';
+import type { Frame } from '../../../../core/plot/Plotter';
+import { type Tile, TILE_WIDTH } from '../../../../core/plot/TileCache';
 import { useObservable } from '../../../../hooks/useObservable';
-import type { Pen } from './pens';
+import type { Stroke } from './strokes';
 
-interface Pens {
-  pens: Pen[];
+interface TileProps {
+  tile: Tile;
+  left: number;
+  strokes: Stroke[];
 }
 
-const StripSvg = memo(function StripSvg(props: Pens & { strip: Strip; left: number }) {
-  const { strip, left, pens } = props;
-  const { top, height, paths } = strip;
+const TileSvg = memo(function TileSvg({ tile, left, strokes }: TileProps) {
+  const { top, height, paths } = tile;
   return (
     <Svg
-      width={STRIP_WIDTH}
+      width={TILE_WIDTH}
       height={height}
-      viewBox={[0, top, STRIP_WIDTH, height].map((dp) => dp * UNITS_PER_DP).join(' ')}
-      // Layout may round a strip by a pixel, and its paths must still meet its neighbours'.
+      viewBox={[0, top, TILE_WIDTH, height].map((dp) => dp * UNITS_PER_DP).join(' ')}
+      // Layout may round a tile by a pixel, and its paths must still meet its neighbours'.
       preserveAspectRatio="none"
       fill="none"
       strokeLinejoin="bevel"
-      style={[styles.strip, { left, top }]}
+      style={[styles.tile, { left, top }]}
     >
-      {pens.map(
+      {strokes.map(
         ({ line, colour, width }, index) =>
           paths[line] !== '' && (
             <Path key={index} d={paths[line]} stroke={colour} strokeWidth={width * UNITS_PER_DP} />
@@ -38,38 +39,38 @@ const StripSvg = memo(function StripSvg(props: Pens & { strip: Strip; left: numb
   );
 });
 
-const Strips = memo(function Strips(props: Pens & Pick<Picture, 'strips' | 'origin'>) {
-  const { strips, origin, pens } = props;
-  return strips.map((strip) => (
-    <StripSvg
-      key={strip.serial}
-      strip={strip}
-      left={(strip.serial - origin) * STRIP_WIDTH}
-      pens={pens}
-    />
-  ));
-});
-
-interface Props extends Pens {
-  pictures: Observable<Picture>;
+interface Props {
+  frames: Observable<Frame>;
+  layer: number;
   height: number;
+  strokes: Stroke[];
 }
 
-/** The lines, as still strips inside one View that moves. */
-export function Lines({ pictures, height, pens }: Props) {
-  const { strips, origin, stretch, shiftX, shiftY } = useObservable(pictures);
-  if (strips.length === 0) return null;
-  // A View is stretched about its middle, and a picture from its top.
+/** The lines of one axis, as still tiles inside one View that moves. */
+export function Lines({ frames, layer, height, strokes }: Props) {
+  const { tiles, origin, stretch, shiftX, shiftY } = useObservable(frames).layers[layer]!;
+  if (tiles.length === 0) return null;
+  // A View is stretched about its middle, but a layer's stretch is from its top.
   const translateY = shiftY + ((stretch - 1) * height) / 2;
   const transform = [{ translateX: shiftX }, { translateY }, { scaleY: stretch }];
   return (
-    <View style={[styles.mover, { height, transform }]}>
-      <Strips strips={strips} origin={origin} pens={pens} />
+    <View style={[styles.layer, { height, transform }]}>
+      {tiles.map((tile) => (
+        <TileSvg
+          key={tile.serial}
+          tile={tile}
+          left={(tile.serial - origin) * TILE_WIDTH}
+          strokes={strokes}
+        />
+      ))}
     </View>
   );
 }
 
+/** Lines show this far past the plot's top and bottom, so that one along a bound isn't cut in half. */
+export const LINE_OVERHANG = 1;
+
 const styles = StyleSheet.create({
-  mover: ownLayer,
-  strip: { position: 'absolute' },
+  layer: { ...ownLayer, position: 'absolute', top: LINE_OVERHANG, left: 0, right: 0 },
+  tile: { position: 'absolute' },
 });

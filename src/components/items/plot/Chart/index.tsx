@@ -4,58 +4,99 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import type { Observable } from '../../../../core/Observable';
 import type { Rect, Size } from '../../../../core/panel/geometry';
 import { AXIS_TEXT } from '../../../../core/plot/cardLayout';
-import type { Picture } from '../../../../core/plot/Plotter';
-import { COLUMN_WIDTH } from '../../../../core/plot/Ribbon';
-import type { Subject } from '../../../../core/plot/subject';
-import type { TimeView } from '../../../../core/plot/timeView';
-import { usePart } from '../../../../hooks/useFeed';
-import { usePictures } from '../../../../hooks/plot/usePictures';
+import type { PlotModel } from '../../../../core/plot/model';
+import type { Frame } from '../../../../core/plot/Plotter';
+import { COLUMN_WIDTH } from '../../../../core/plot/TileCache';
+import { isScrolling, type TimeView } from '../../../../core/plot/timeView';
+import { useFrames } from '../../../../hooks/plot/useFrames';
 import { useConnected } from '../../../../hooks/useConnection';
+import { useSelector } from '../../../../hooks/useFeed';
 import { DIMMED_OPACITY } from '../../parts/Drawing';
+import { EdgeMark } from './EdgeMark';
 import { EmptyNote } from './EmptyNote';
-import { Lines } from './Lines';
-import { pensFor } from './pens';
+import { LINE_OVERHANG, Lines } from './Lines';
+import { strokesFor } from './strokes';
 import { TimeGrid } from './TimeGrid';
-import { ValueGrid } from './ValueGrid';
+import { ValueAxisView } from './ValueAxisView';
 
-/** In screen dp. The value axis is inside the rectangle, and the time axis under it. */
+const EDGES = ['top', 'bottom'] as const;
+
+/** The rectangle is in screen dp. The value axes are inside it, and the time axis is under it. */
 interface Props extends Rect {
-  subject: Subject;
+  model: PlotModel;
   view: TimeView;
   /** How much larger than usual its text and lines are. */
   scale: number;
   labelled: boolean;
-  timed: boolean;
-  /** Drawn over the lines, in their area. */
-  overlay?: (pictures: Observable<Picture>, area: Size) => ReactNode;
+  /** The room to leave above the time labels, or null for no time axis. */
+  timeLabelGap: number | null;
+  /** It is drawn over the lines, in their area. */
+  overlay?: (frames: Observable<Frame>, area: Size) => ReactNode;
 }
 
-/** Grid, axes and lines, for the card, its preview and the full-screen view. */
+/** The grid, axes and lines of the card, its preview and the full screen. */
 export const Chart = memo(function Chart(props: Props) {
-  const { subject, view, x, y, w, h, scale, labelled, timed, overlay } = props;
+  const { model, view, x, y, w, h, scale, labelled, timeLabelGap, overlay } = props;
+  const { axes, readings } = model;
   const textSize = AXIS_TEXT * scale;
   const surface = useMemo(
     () => ({ w, h, textSize, labelled, density: PixelRatio.get() }),
     [w, h, textSize, labelled],
   );
-  const pictures = usePictures(subject, surface, view);
-  const gutter = usePart(pictures, ({ axis }) => axis.gutter);
-  const empty = usePart(pictures, (picture) => picture.empty);
-  const dimmed = !useConnected() && subject.live;
-  const area = { w: w - gutter, h };
-  const place = { left: Math.round(x + gutter), top: Math.round(y), width: area.w, height: h };
-  const pens = useMemo(() => pensFor(subject.drawn, scale), [subject.drawn, scale]);
+  const frames = useFrames(model, surface, view);
+  const left = useSelector(frames, (frame) => frame.left);
+  const width = useSelector(frames, (frame) => frame.width);
+  const empty = useSelector(frames, (frame) => frame.empty);
+  const dimmed = !useConnected() && isScrolling(view, readings);
+  const strokes = useMemo(() => axes.map(({ lines }) => strokesFor(lines, scale)), [axes, scale]);
+  const area = { w: width, h };
   return (
-    <View style={[styles.area, place]}>
+    <View
+      style={[styles.area, { left: Math.round(x + left), top: Math.round(y), width, height: h }]}
+    >
       <View aria-hidden style={styles.drawing}>
-        {timed && <TimeGrid {...area} view={view} textSize={textSize} live={subject.live} />}
-        <ValueGrid pictures={pictures} textSize={textSize} />
+        {timeLabelGap !== null && (
+          <TimeGrid
+            view={view}
+            readings={readings}
+            width={width}
+            labelsTop={h + timeLabelGap}
+            textSize={textSize}
+          />
+        )}
+        {axes.map(({ side }, layer) => (
+          <ValueAxisView
+            key={side}
+            {...area}
+            model={model}
+            frames={frames}
+            layer={layer}
+            textSize={textSize}
+          />
+        ))}
         <View testID="plot-lines" style={[styles.window, dimmed && styles.dimmed]}>
-          <Lines pictures={pictures} height={h} pens={pens} />
+          {axes.map(({ side }, layer) => (
+            <Lines key={side} frames={frames} layer={layer} height={h} strokes={strokes[layer]!} />
+          ))}
         </View>
       </View>
-      {empty && <EmptyNote {...area} subject={subject} textSize={textSize} />}
-      {overlay?.(pictures, area)}
+      {axes.flatMap(({ side, bounds }, layer) =>
+        bounds.min === null && bounds.max === null
+          ? []
+          : EDGES.map((edge) => (
+              <EdgeMark
+                key={side + edge}
+                frames={frames}
+                layer={layer}
+                side={side}
+                edge={edge}
+                width={width}
+                textSize={textSize}
+              />
+            )),
+      )}
+      {empty && <EmptyNote {...area} model={model} view={view} textSize={textSize} />}
+      {overlay?.(frames, area)}
     </View>
   );
 });
@@ -63,14 +104,13 @@ export const Chart = memo(function Chart(props: Props) {
 const styles = StyleSheet.create({
   area: { position: 'absolute', pointerEvents: 'box-none' },
   drawing: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  // A little over the edges, so that a line along a bound and the newest dot aren't cut in half.
   window: {
     position: 'absolute',
     left: 0,
+    // This shows the whole of a dot at the present time.
     right: -COLUMN_WIDTH,
-    top: -1,
-    bottom: -1,
-    paddingTop: 1,
+    top: -LINE_OVERHANG,
+    bottom: -LINE_OVERHANG,
     overflow: 'hidden',
   },
   dimmed: { opacity: DIMMED_OPACITY },

@@ -1,0 +1,60 @@
+import { StyleSheet, Text, View } from 'react-native';
+
+import { colours } from '../../constants/colours';
+import { space, TOUCH_TARGET } from '../../constants/layout';
+import { typography } from '../../constants/typography';
+import type { Observable } from '../../core/Observable';
+import { coverageLabel, coverageOf } from '../../core/plot/coverage';
+import type { PlotModel } from '../../core/plot/model';
+import { timesOf, type TimeView } from '../../core/plot/timeView';
+import type { TimeRange } from '../../core/readings/Readings';
+import type { Coverage } from '../../hooks/plot/useCoverage';
+import { useObservable } from '../../hooks/useObservable';
+import { Tap } from '../common/Tap';
+
+const EXPORT_VIEW = 'Export this view';
+
+interface Props {
+  model: PlotModel;
+  view: TimeView;
+  coverage: Observable<Coverage>;
+  onExport: (times: TimeRange) => void;
+}
+
+/** Says what the whole CSV holds, and offers the view alone when that is only a part of it. */
+export function ExportBar({ model, view, coverage, onExport }: Props) {
+  const { recorded, samples } = useObservable(coverage);
+  const times = () => timesOf(view, model.readings);
+  const shown = coverageOf(model, times());
+  const isPart = shown.from <= shown.to && (shown.from > recorded.from || shown.to < recorded.to);
+  return (
+    <View style={styles.bar}>
+      <Text style={[styles.note, !isPart && styles.centred]}>
+        {coverageLabel(recorded, samples)}
+      </Text>
+      {isPart && (
+        <Tap label={EXPORT_VIEW} onPress={() => onExport(times())} style={styles.button}>
+          <Text style={styles.action}>{EXPORT_VIEW}</Text>
+        </Tap>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.sm,
+  },
+  note: { ...typography.caption, ...typography.figures, flex: 1, paddingLeft: space.xs },
+  centred: { textAlign: 'center' },
+  button: {
+    minHeight: TOUCH_TARGET,
+    maxWidth: '60%',
+    paddingHorizontal: space.sm,
+    borderRadius: TOUCH_TARGET / 2,
+  },
+  action: { fontSize: 14, fontWeight: '600', color: colours.action },
+});
