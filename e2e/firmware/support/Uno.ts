@@ -1,5 +1,7 @@
 import * as avr from 'avr8js';
 
+import { Emitter } from '../../../src/core/Emitter';
+
 const CYCLES_PER_MS = 16_000;
 const FLASH_BYTES = 32 * 1024;
 const SRAM_BYTES = 2048;
@@ -25,6 +27,8 @@ export class Uno {
   }));
   /** The program counter that it dozes at, until an interrupt moves it. */
   private asleepAt = -1;
+  private readonly pinChanges = new Emitter<number>();
+  readonly onPinChange = this.pinChanges.subscribe;
 
   constructor(image: Uint8Array) {
     const flash = new Uint8Array(FLASH_BYTES);
@@ -91,6 +95,7 @@ export class Uno {
       const high = this.ports[pin >> 3].pinState(pin & 7) === avr.PinState.High;
       if (high === probe.high) return;
       this.probes[pin] = { high, changedAt: this.now, highMs: this.highMs(pin) };
+      this.pinChanges.emit(pin);
     });
   }
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 
 import which from 'which';
 
-import { HARDWARE } from './compile';
+export const HARDWARE = ['/usr/share/arduino/hardware', '/usr/share/arduino-builder'];
 
 /** Fails the whole run, before any test, if a sketch could not be compiled. */
 export default function requireTools() {

@@ -2,6 +2,9 @@ import { type Code, stringLiteral } from './cpp';
 
 export type BoardId = 'uno' | 'softwareSerial' | 'esp32';
 
+/** Program memory and RAM, in bytes. */
+export interface Memory { flash: number; ram: number }
+
 /** All that differs between the boards that a sketch can be made for. */
 export interface Board {
   title: string;
@@ -11,8 +14,7 @@ export interface Board {
   wiringNotes: string[];
   /** The highest module speed that the board can keep up with. */
   maxBaudRate: number;
-  /** Its program memory and RAM, in bytes. */
-  memory: { flash: number; ram: number };
+  memory: Memory;
   pins: { led: string; analog: string[]; digital: number[]; pwm: number[] };
   analogMax: number;
   /** What the sketch reads from, and what it prints to. */

@@ -1,5 +1,6 @@
 import { safeFileName } from '../fileName';
 import type { Panel } from '../panel/schema';
+import type { Memory } from './boards';
 import type { Heartbeat, LeftOut } from './contents';
 import { type Code, paragraphs, quoteInComment, wrapComment } from './cpp';
 import { estimateMemory } from './memory';
@@ -17,6 +18,8 @@ export interface Sketch {
   /** The heartbeat that the panel must have for this sketch. */
   heartbeat: Heartbeat | null;
   leftOut: LeftOut[];
+  /** An estimate from above. */
+  memory: Memory;
   /** Why the sketch may not work on this board. */
   warnings: string[];
 }
@@ -34,9 +37,7 @@ function heading({ board, silenceMs, handlers }: SketchPlan, panel: Panel): Code
   ];
 }
 
-function warningsFor(plan: SketchPlan, source: string): string[] {
-  const { board, baudRate, variables } = plan;
-  const { flash, ram } = estimateMemory(plan, source);
+function warningsFor({ board, baudRate, variables }: SketchPlan, { flash, ram }: Memory): string[] {
   const rounded = [...variables.values()].filter(({ exact }) => !exact).map(({ id }) => `“${id}”`);
   return [
     (flash > board.memory.flash || ram > board.memory.ram) &&
@@ -55,13 +56,15 @@ export function generateSketch(panel: Panel, options = DEFAULT_SKETCH_OPTIONS): 
   const plan = planSketch(panel, options);
   const parts = [heading(plan, panel), plan.board.declarations, userCode(plan), readerCode(plan)];
   const source = `${paragraphs(...parts)}\n`;
+  const memory = estimateMemory(plan, source);
   return {
-    fileName: safeFileName(plan.name, '.ino'),
+ fileName: safeFileName(plan.name, '.ino'),
     source,
     canRest: plan.rest.length > 0,
     silenceMs: plan.silenceMs,
     heartbeat: plan.heartbeat,
     leftOut: plan.leftOut,
-    warnings: warningsFor(plan, source),
+    memory,
+ warnings: warningsFor(plan, memory),
   };
 }

@@ -1,0 +1,172 @@
+import {
+  button,
+  car,
+  joystick,
+  level,
+  panelOf,
+  plot,
+  slider,
+  toggle,
+} from '../../src/__tests__/sketch/support/panels';
+import { AWKWARD } from '../../src/__tests__/sketch/support/randomPanel';
+import { parseLine } from '../../src/core/protocol/parseLine';
+import { toBytes } from '../../src/core/protocol/utf8';
+import { DEFAULT_SKETCH_OPTIONS, generateSketch } from '../../src/core/sketch';
+import { compileSource } from './support/compile';
+import { printFigure } from './support/printFigure';
+import { Terminal } from './support/Terminal';
+import { withTracing } from './support/trace';
+
+const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
+
+/** Starts a panel's sketch. `calls()` gives the calls of its functions since it was last asked. */
+function start(panel, options = {}) {
+  const sketch = generateSketch(panel, { ...DEFAULT_SKETCH_OPTIONS, ...options });
+  const { source, record } = withTracing(sketch.source);
+  const { image, warnings } = compileSource(source);
+  expect(warnings).toEqual([]);
+  const terminal = new Terminal(image, panel.baudRate);
+  const log = record(terminal.uno);
+  const calls = () =>
+    log.splice(0).map(({ name, values }) => `${name}(${values.map((value) => +value.toFixed(5))})`);
+  return { terminal, log, calls };
+}
+
+test('decimals are read, and a damaged line is ignored without harming the next', () => {
+  const { terminal, calls } = start(car(), { stopOnSilence: false });
+  const damaged = [
+    ...['sl1', 'sl1 ', 'sl1 1x', 'sl1 1 2', 'sl1 1,5', 'sl1 nan', 'sl1 inf', 'sl1 -', 'sl1 .'],
+    ...['sl1 256', 'sl1 -1', 'sl1 12sl1 13', 'sl1 1\x008', 'l1 5', '\xffb1 1', 'b1 11', 'b1 1\0'],
+    ...[`sl1 ${'0'.repeat(60)}9`, `${'#'.repeat(45)}b1 1`, `${'#'.repeat(256)}b1 1`],
+  ];
+  for (const line of damaged) {
+    terminal.send(`${line}\nsl1 55.5\n`);
+    expect([line, ...calls()]).toEqual([line, 'onSpeed(55.5)']);
+  }
+});
+
+test('a line may come slowly, but half a line from a lost link is forgotten', () => {
+  const { terminal, calls } = start(car(), { stopOnSilence: false });
+  terminal.send('sl1 1', 400);
+  terminal.send('28\n');
+  expect(calls()).toEqual(['onSpeed(128)']);
+  terminal.send('sl1 25', 2000);
+  terminal.send('\nb1 0\n');
+  expect(calls()).toEqual(['onForward(0)']);
+});
+
+test('the heartbeat keeps a button held, and noise does not', () => {
+  const { terminal, calls } = start(panelOf([button('Go', 'F', 'S')]));
+  terminal.send('F\n');
+  times(6, () => terminal.send('hb\n', 250));
+  expect(calls()).toEqual(['onGo(1)']);
+  times(12, () => terminal.send('\xfe#\n\n', 250));
+  expect(calls()).toEqual(['onGo(0)']);
+});
+
+test('silence never starts anything', () => {
+  const { terminal, calls } = start(
+    panelOf([
+      slider('Speed', 'sp'),
+      button('Boost', 'sp 255', 'sp 100'),
+      button('Brake', 'sp 0', 'sp 100'),
+      button('Pause', 'off', 'on'),
+      button('Start', 'on'),
+    ]),
+  );
+  terminal.send('hb\n', 1200);
+  expect(calls()).toEqual(['onPause(0)']);
+  terminal.send('sp 255\n', 1200);
+  expect(calls()).toEqual(['onSpeed(255)', 'onSpeed(100)', 'onPause(0)']);
+});
+
+test('messages with no terminator are read between lines, and after noise', () => {
+  const items = [button('Go', 'F', 'S'), button('One', '1'), slider('Speed', 'sl1')];
+  const { terminal, calls } = start(panelOf(items, { terminateButtons: false }));
+  terminal.send('Fhbsl1 11\n1S');
+  expect(calls()).toEqual(['onGo(1)', 'onSpeed(11)', 'onOne()', 'onGo(0)']);
+  terminal.send('\0', 100);
+  terminal.send('S');
+  expect(calls()).toEqual(['onGo(0)']);
+});
+
+test('every awkward label and message stays text', () => {
+  const { terminal, calls } = start(panelOf(AWKWARD.map((text) => button(text, text))));
+  const called = AWKWARD.map((text) => (terminal.send(toBytes(`${text}\n`)), calls()));
+  expect(called.map(({ length }) => length)).toEqual(AWKWARD.map(() => 1));
+  expect(new Set(called.flat()).size).toBe(AWKWARD.length);
+});
+
+test('many reports fit the module’s speed, and hold no stop back', () => {
+  const levels = times(60, (index) => level('Level', `lv${index}`));
+  const { terminal, log } = start(panelOf([button('Go', 'F', 'S'), ...levels]));
+  terminal.uno.analog.fill(3.3);
+  const delays = times(100, () => {
+    const sentAt = terminal.uno.now;
+    terminal.send('S\n', 61);
+    return log.pop().at - sentAt;
+  });
+  const share = terminal.text.length / (terminal.uno.now * 0.96);
+  printFigure(
+    `generated sketch, 60 readings: ${Math.round(share * 100)}% of the line, ` +
+      `slowest stop ${Math.max(...delays).toFixed(1)} ms`,
+  );
+  expect(Math.max(...delays)).toBeLessThan(5);
+  expect(share).toBeLessThan(0.6);
+  expect(new Set(terminal.lines)).toEqual(new Set(times(60, (index) => `lv${index} 66.0`)));
+});
+
+test.each([9600, 19_200])('SoftwareSerial at %d baud loses no command to a report', (baudRate) => {
+  const items = [joystick('Drive', 'x', 'y'), level('Tank', 'mj', { min: -500, max: 0 })];
+  const panel = panelOf([...items, level('Battery', 'lv1')], { baudRate });
+  const { terminal, calls } = start(panel, { board: 'softwareSerial' });
+  terminal.uno.analog.fill(3.3);
+  terminal.run(450);
+  expect(new Set(terminal.lines)).toEqual(new Set(['mj -170.1', 'lv1 66.0']));
+
+  terminal.text = '';
+  const values = times(200, (index) => index - 100);
+  values.forEach((value, index) => terminal.send(`y ${value}\n`, 40 + ((index * 7.31) % 20)));
+  expect(calls()).toEqual(values.map((value) => `onDrive(0,${value})`));
+  const readings = terminal.lines.flatMap((line) => parseLine(line).readings);
+  printFigure(`SoftwareSerial, ${baudRate} baud: ${readings.length} readings in 10 s of driving`);
+  expect(readings.length).toBeGreaterThan(100);
+  expect(new Set(readings.map(({ id, value }) => `${id} ${value}`))).toEqual(
+    new Set(['mj -170.1', 'lv1 66']),
+  );
+});
+
+describe.each(['uno', 'softwareSerial'])('100 items on %s', (board) => {
+  const long = (index) => `a_long_name_${1000 + index}`;
+  const fine = (index) => ({ min: -index - 0.5, max: index + 1.5, step: 0.25 });
+  const mixed = (index) =>
+    [
+      button('Button', `b${index} 1`, `b${index} 0`),
+      toggle('Switch', `sw${index} 1`, `sw${index} 0`),
+      slider('Slider', `sl${index}`),
+      joystick('Joystick', `jx${index}`, `jy${index}`),
+      level('Level', `lv${index}`),
+      plot('Plot', [`p${index}`]),
+    ][index % 6];
+
+  test.each([
+    ['of every kind', true, mixed],
+    ['buttons', true, (index) => mixed(index * 6)],
+    ['switches', true, (index) => mixed(index * 6 + 1)],
+    ['sliders', true, (index) => slider('Slider', long(index), fine(index))],
+    ['levels', true, (index) => level('Level', long(index), fine(index))],
+    ['joysticks', true, (index) => mixed(index * 6 + 3)],
+    [
+      'joysticks that stay put',
+      false,
+      (index) => joystick('', long(index), long(index + 100), { autoCenter: false }),
+    ],
+    ['full plots', false, (index) => plot('Plot', times(4, (line) => long(index * 4 + line)))],
+    ['long messages', false, (index) => button('', `${index}+`.padEnd(200), `${index}-`.padEnd(200))],
+  ])('%s', (kind, fits, make) => {
+    const sketch = generateSketch(panelOf(times(100, make)), { board, stopOnSilence: true });
+    let actual;
+    try { const c = compileSource(sketch.source); actual = `${c.image.length} ${c.ramBytes}`; } catch (e) { actual = e.message.match(/overflowed by \d+|Sketch uses \d+/); }
+    printFigure(`${board} ${kind} ${fits}: ${actual} est ${JSON.stringify(sketch.memory)}`);
+  });
+});
