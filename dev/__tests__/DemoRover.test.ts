@@ -1,4 +1,5 @@
 import greenhouse from '../../examples/greenhouse/greenhouse.rrui.json';
+import motorTuning from '../../examples/motor_tuning/motor_tuning.rrui.json';
 import car from '../../examples/one_letter_car/one_letter_car.rrui.json';
 import roverPanel from '../../examples/rover/rover.rrui.json';
 import { listenIdsOf } from '../../src/core/panel/ids';
@@ -25,7 +26,7 @@ function connect() {
   return { rover, chunks, disconnect, repeat, lines, latest };
 }
 
-test.each([roverPanel, greenhouse, car])('it reports all that $name listens for', (file) => {
+test.each([roverPanel, greenhouse, car, motorTuning])('it reports all that $name listens for', (file) => {
   const { items, heartbeat } = panelSchema.parse(file);
   const { repeat, latest } = connect();
   repeat(`${heartbeat?.message ?? ''}\n`, 400);
@@ -70,4 +71,45 @@ test('the fan cools the greenhouse, and the pump wets its soil', () => {
   });
   expect(tended.inside).toBeLessThan(idle.inside - 3);
   expect(tended.soil).toBeGreaterThan(idle.soil + 20);
+});
+
+test.each([
+  ['ping', 'lights', 37.5],
+  ['hello', 'fan', 12.5],
+  ['tune', 'ki', 0.045],
+  ['tune', 'set', 55.5],
+])('after %s, it reads and reports %s %d', (heartbeat, id, value) => {
+  const { rover, repeat, latest } = connect();
+  rover.receive(`${id} ${value}\n`);
+  repeat(`${heartbeat}\n`, 1000);
+  expect(latest(id)).toBe(value);
+});
+
+describe('the motor', () => {
+  /** The speeds in the second and third seconds after it is switched on. */
+  function speedsWith(gains) {
+    const { rover, repeat, chunks, lines } = connect();
+    rover.receive(`${gains}\nrun 1\n`);
+    repeat('tune\n', 1200);
+    chunks.length = 0;
+    repeat('tune\n', 1800);
+    return lines().flatMap((line) => (line.startsWith('speed ') ? Number(line.slice(6)) : []));
+  }
+
+  test('settles on its target with the start gains', () => {
+    expect(Math.max(...speedsWith('').map((rpm) => Math.abs(rpm - 120)))).toBeLessThan(3);
+  });
+
+  test.each(['ki 0.3', 'kp 0\nki 0.1', 'kp 5'])('rings with %j', (gains) => {
+    const speeds = speedsWith(gains);
+    expect(Math.max(...speeds)).toBeGreaterThan(123);
+    expect(Math.min(...speeds)).toBeLessThan(117);
+  });
+
+  test('switches off in silence, and says so', () => {
+    const { rover, latest } = connect();
+    rover.receive('run 1\n');
+    jest.advanceTimersByTime(3000);
+    expect(['run', 'power', 'speed'].map(latest)).toEqual([0, 0, 0]);
+  });
 });

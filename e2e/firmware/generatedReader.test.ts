@@ -4,9 +4,7 @@ import {
   joystick,
   level,
   panelOf,
-  plot,
   slider,
-  toggle,
 } from '../../src/__tests__/sketch/support/panels';
 import { AWKWARD } from '../../src/__tests__/sketch/support/randomPanel';
 import { parseLine } from '../../src/core/protocol/parseLine';
@@ -136,37 +134,3 @@ test.each([9600, 19_200])('SoftwareSerial at %d baud loses no command to a repor
   );
 });
 
-describe.each(['uno', 'softwareSerial'])('100 items on %s', (board) => {
-  const long = (index) => `a_long_name_${1000 + index}`;
-  const fine = (index) => ({ min: -index - 0.5, max: index + 1.5, step: 0.25 });
-  const mixed = (index) =>
-    [
-      button('Button', `b${index} 1`, `b${index} 0`),
-      toggle('Switch', `sw${index} 1`, `sw${index} 0`),
-      slider('Slider', `sl${index}`),
-      joystick('Joystick', `jx${index}`, `jy${index}`),
-      level('Level', `lv${index}`),
-      plot('Plot', [`p${index}`]),
-    ][index % 6];
-
-  test.each([
-    ['of every kind', true, mixed],
-    ['buttons', true, (index) => mixed(index * 6)],
-    ['switches', true, (index) => mixed(index * 6 + 1)],
-    ['sliders', true, (index) => slider('Slider', long(index), fine(index))],
-    ['levels', true, (index) => level('Level', long(index), fine(index))],
-    ['joysticks', true, (index) => mixed(index * 6 + 3)],
-    [
-      'joysticks that stay put',
-      false,
-      (index) => joystick('', long(index), long(index + 100), { autoCenter: false }),
-    ],
-    ['full plots', false, (index) => plot('Plot', times(4, (line) => long(index * 4 + line)))],
-    ['long messages', false, (index) => button('', `${index}+`.padEnd(200), `${index}-`.padEnd(200))],
-  ])('%s', (kind, fits, make) => {
-    const sketch = generateSketch(panelOf(times(100, make)), { board, stopOnSilence: true });
-    let actual;
-    try { const c = compileSource(sketch.source); actual = `${c.image.length} ${c.ramBytes}`; } catch (e) { actual = e.message.match(/overflowed by \d+|Sketch uses \d+/); }
-    printFigure(`${board} ${kind} ${fits}: ${actual} est ${JSON.stringify(sketch.memory)}`);
-  });
-});

@@ -1,5 +1,5 @@
 export async function examples({ app, page }, look) {
-  for (const name of ['Rover', 'Greenhouse', 'One-letter car']) {
+  for (const name of ['Rover', 'Greenhouse', 'One-letter car', 'Motor tuning']) {
     await app.start();
     await app.addExample(name);
     await app.open(name);
