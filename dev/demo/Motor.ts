@@ -1,3 +1,5 @@
+import { sum } from 'd3-array';
+
 import { clamp } from '../../src/core/numbers';
 import { seededNoise } from '../random';
 import { type Machine, settle } from './Machine';
@@ -6,7 +8,7 @@ const RPM_PER_PERCENT = 2.7;
 /** Friction takes this much of the power. */
 const FRICTION_PERCENT = 8;
 const LAG_SECONDS = 0.3;
-const SMOOTHING = 0.3;
+const AVERAGED_STEPS = 7;
 
 /** The speed of a small geared motor after `seconds` at `power`, which runs from 0 to 100. */
 export const nextRpm = (rpm: number, power: number, seconds: number) =>
@@ -23,6 +25,7 @@ export class Motor implements Machine {
   power = 0;
 
   private readonly settings = { set: 120, kp: 0.5, ki: 0.035, run: 0 };
+  private readonly recentRpm = new Array<number>(AVERAGED_STEPS).fill(0);
   private measuredRpm = 0;
   private integral = 0;
   private reports = 0;
@@ -44,10 +47,12 @@ export class Motor implements Machine {
   step(seconds: number): void {
     const before = this.rpm;
     this.rpm = nextRpm(before, this.power, seconds);
-    // An encoder gives the mean speed over the step, so the controller always acts a little late.
+    // An encoder gives the mean speed over the step.
     const meanRpm = (before + this.rpm) / 2;
     this.degrees = (this.degrees + meanRpm * 6 * seconds) % 360;
-    this.measuredRpm += (meanRpm * (1 + this.noise(0.015)) - this.measuredRpm) * SMOOTHING;
+    this.recentRpm.shift();
+ this.recentRpm.push(meanRpm * (1 + this.noise(0.02)));
+ this.measuredRpm = sum(this.recentRpm) / AVERAGED_STEPS;
 
     const { set, kp, ki, run } = this.settings;
     const error = set - this.measuredRpm;

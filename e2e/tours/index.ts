@@ -7,3 +7,4 @@ export * from './picker';
 export * from './plots';
 export * from './properties';
 export * from './run';
+export * from './sketch';

@@ -40,7 +40,8 @@ export async function sketch({ app, page }, look) {
   await app.start(panelOf(items, { name: LONGEST_NAME, ...settings }));
   await open(LONGEST_NAME);
   await page.getByRole('radio', { name: 'SoftwareSerial' }).tap();
-  await look('warnings');
-  await scrollTo('Safety');
+  await scrollTo('Board and wiring');
+ await look('warnings');
+ await scrollTo('Left out');
   await look('left-out');
 }

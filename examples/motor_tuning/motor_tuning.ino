@@ -18,7 +18,7 @@ const float PULSES_PER_TURN = 11 * 34;  // The encoder's pulses times the gear r
 const unsigned long SILENCE_MS = 700;
 const unsigned long STEP_MS = 20;
 const unsigned long STANDSTILL_MICROS = 100000;
-const float SMOOTHING = 0.3;  // Lower values give a steadier speed reading, but a later one.
+const byte AVERAGED_STEPS = 7;  // More steps give a steadier speed reading, but a later one.
 
 // The phone sets these. They start at the start values of its controls.
 float setRpm = 120;
@@ -56,9 +56,19 @@ float measureRpm() {
   return measured;
 }
 
+float averageRpm() {
+  static float recent[AVERAGED_STEPS];
+  static byte oldest = 0;
+  recent[oldest] = measureRpm();
+  oldest = (oldest + 1) % AVERAGED_STEPS;
+  float sum = 0;
+  for (float value : recent) sum += value;
+  return sum / AVERAGED_STEPS;
+}
+
 // A PI controller. kp reacts to the error now, and ki removes the error that remains.
 void control() {
-  rpm += (measureRpm() - rpm) * SMOOTHING;
+  rpm = averageRpm();
   float error = setRpm - rpm;
   bool driving = running && setRpm > 0;
   integral = driving ? constrain(integral + ki * error, 0, 100) : 0;

@@ -4,6 +4,7 @@ import { colours } from '../../constants/colours';
 import { space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import { type Board, type BoardId, BOARDS } from '../../core/sketch/boards';
+import { Notice } from '../common/Notice';
 import { Section, SwitchField } from '../form';
 import { Choice } from '../form/ChoiceField';
 import type { SketchState } from './useSketch';
@@ -22,10 +23,12 @@ function Wires({ wires }: Pick<Board, 'wires'>) {
         <Text style={styles.end}>Module</Text>
         <Text style={styles.end}>Board</Text>
       </View>
-      {wires.map(([from, to]) => (
-        <View key={from} style={styles.wire}>
+      {wires.map(([from, to, through]) => (
+<View key={from} style={styles.wire}>
           <Text style={[styles.pin, styles.modulePin]}>{from}</Text>
           <View style={styles.line} />
+{through !== undefined && <Text style={styles.part}>{through}</Text>}
+<View style={styles.line} />
           <Text style={[styles.pin, styles.boardPin]}>{to}</Text>
         </View>
       ))}
@@ -33,12 +36,15 @@ function Wires({ wires }: Pick<Board, 'wires'>) {
   );
 }
 
-export function BoardSection({ board, offeredExample, wantsExample }: SketchState) {
+export function BoardSection({ board, generated, offeredExample, wantsExample }: SketchState) {
   const { summary, wires, wiringNotes } = BOARDS[board.value];
   return (
     <Section icon="chip" title="Board and wiring">
       <View style={styles.row}>
         <Choice label="Board" options={BOARD_OPTIONS} field={board} />
+{generated.warnings.map((warning) => (
+        <Notice key={warning} tint="waiting" icon="alert-outline" text={warning} />
+      ))}
         <Text style={typography.body}>{summary}</Text>
         {wires.length > 0 && <Wires wires={wires} />}
         <Text style={typography.hint}>{wiringNotes.join(' ')}</Text>
@@ -60,7 +66,10 @@ const styles = StyleSheet.create({
   ends: { justifyContent: 'space-between', paddingRight: space.xs },
   end: { ...typography.caption, paddingVertical: space.xs },
   wire: { flexGrow: 1 },
-  line: { width: 2, height: space.lg, alignSelf: 'center', backgroundColor: colours.action },
+  part: {
+ ...typography.caption, alignSelf: 'center', paddingHorizontal: space.xs, borderRadius: 4, borderWidth: 1, borderColor: colours.action, color: colours.header },
+line: {
+ flexGrow: 1, width: 2, minHeight: 5, alignSelf: 'center', backgroundColor: colours.action },
   pin: {
     ...typography.caption,
     overflow: 'hidden',

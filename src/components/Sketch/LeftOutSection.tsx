@@ -3,6 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import { space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
+import { ioOf } from '../../core/panel/itemIo';
 import type { LeftOut } from '../../core/sketch/contents';
 import { Section } from '../form';
 import { Row } from '../form/Row';
@@ -17,10 +18,8 @@ export function LeftOutSection({ leftOut }: { leftOut: LeftOut[] }) {
       {groups(leftOut, ({ reason }) => reason).map(([reason, items]) => (
         <Row key={reason} label={items.map(nameOf).join(', ')} hint={reason} />
       ))}
-      <Text style={styles.note}>
-        This sketch can mistake what these items send for other messages. Change them or delete them
-        before you use it.
-      </Text>
+      {leftOut.some(({ item }) => ioOf(item).sends) && <Text style={styles.note}>
+        This sketch can mistake what these items send for other messages. Change or delete them first.</Text>}
     </Section>
   );
 }

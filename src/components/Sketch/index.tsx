@@ -2,7 +2,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { column, space } from '../../constants/layout';
 import type { Panel } from '../../core/panel/schema';
-import { Notice } from '../common/Notice';
 import { Page } from '../common/Page';
 import { PillButton } from '../common/PillButton';
 import { BoardSection } from './BoardSection';
@@ -22,16 +21,14 @@ interface Props {
 export function Sketch({ panel, onBack }: Props) {
   const state = useSketch(panel);
   const wide = useWindowDimensions().width >= WIDE;
-  const { warnings, leftOut } = state.generated;
+  const { leftOut } = state.generated;
 
   const options = (
     <>
-      {warnings.map((warning) => (
-        <Notice key={warning} tint="waiting" icon="alert-outline" text={warning} />
-      ))}
+      {leftOut.length > 0 && <LeftOutSection leftOut={leftOut} />}
       <BoardSection {...state} />
       <SafetySection {...state} />
-      {leftOut.length > 0 && <LeftOutSection leftOut={leftOut} />}
+      
     </>
   );
   const source = <SourceCard fileName={state.fileName} source={state.source} />;

@@ -10,7 +10,7 @@ export interface Board {
   title: string;
   summary: string;
   /** Each pin of the module, with the pin of the board that it goes to. */
-  wires: [module: string, board: string][];
+  wires: [module: string, board: string, through?: string][];
   wiringNotes: string[];
   /** The highest module speed that the board can keep up with. */
   maxBaudRate: number;
@@ -35,17 +35,17 @@ const moduleWires = (rx: number, tx: number): Board['wires'] => [
   ['VCC', '5V'],
   ['GND', 'GND'],
   ['TXD', `pin ${rx}`],
-  ['RXD', `pin ${tx}`],
+  ['RXD', `pin ${tx}`, 'divider'],
 ];
 
 const dividerNote = (tx: number) =>
-  `RXD takes 3.3 V, so put a 1k resistor from pin ${tx} to RXD, and 2k from RXD to GND.`;
+  `RXD takes 3.3 V, so it needs a divider: a 1k resistor from pin ${tx} to RXD, and 2k from RXD to GND.`;
 
 const uno: Board = {
   title: 'Uno or Nano',
-  summary: 'An Uno or Nano with an HC-05 or HC-06 on pins 0 and 1',
+  summary: 'An HC-05 or HC-06 on pins 0 and 1',
   wires: moduleWires(0, 1),
-  wiringNotes: [dividerNote(1), 'Unplug pins 0 and 1 while you upload.'],
+  wiringNotes: [dividerNote(1), 'Unplug both pins to upload.'],
   maxBaudRate: Infinity,
   // The Nano's bootloader leaves less flash than the Uno's.
   memory: { flash: 30_720, ram: 2048 },
@@ -105,9 +105,9 @@ void startReport() {
 const softwareSerial: Board = {
   ...uno,
   title: 'SoftwareSerial',
-  summary: 'An Uno or Nano with an HC-05 or HC-06 on pins 10 and 11',
+  summary: 'An Uno or Nano, with USB left free',
   wires: moduleWires(10, 11),
-  wiringNotes: [dividerNote(11), 'USB stays free for uploads.'],
+  wiringNotes: [dividerNote(11), 'Some readings are skipped while you drive.'],
   maxBaudRate: 19_200,
   input: 'phone',
   output: 'reporter',
@@ -126,7 +126,7 @@ const esp32: Board = {
   wires: [],
   wiringNotes: [
     'There is nothing to wire.',
-    'The ESP32-S2, S3, C3 and C6 have no classic Bluetooth, and do not work.',
+    'The S2, S3, C3 and C6 have no classic Bluetooth, and do not work.',
   ],
   maxBaudRate: Infinity,
   memory: { flash: Infinity, ram: Infinity },
