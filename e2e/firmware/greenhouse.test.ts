@@ -3,6 +3,7 @@ import { panelSchema } from '../../src/core/panel/schema';
 import { compile } from './support/compile';
 import { printFigure } from './support/printFigure';
 import { Rig } from './support/Rig';
+import { Terminal } from './support/Terminal';
 
 const FAN_PIN = 5;
 const PUMP_PIN = 6;
@@ -44,4 +45,10 @@ test('a cut link stops the pump within 2 s, and leaves the fan at its setting', 
   expect(stopMs).toBeGreaterThan(0);
   expect(stopMs).toBeLessThanOrEqual(2000);
   expect((await rig.dutyOver(100, [FAN_PIN]))[0]).toBeCloseTo(0.4, 1);
+});
+
+test('decimals are read, and the Fan slider’s value is reported', () => {
+  const terminal = new Terminal(sketch);
+  terminal.send('fan 37.5\nfan \nfan nan\n', 400);
+  expect(terminal.lines).toContain('fan 37.5');
 });

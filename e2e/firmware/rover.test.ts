@@ -2,6 +2,7 @@ import { compile } from './support/compile';
 import { motorPower } from './support/motors';
 import { button, item, roverWith } from './support/panels';
 import { Rig } from './support/Rig';
+import { Terminal } from './support/Terminal';
 
 const LEFT_ENCODER_PIN = 2;
 const LIGHTS_PIN = 9;
@@ -85,7 +86,15 @@ test('every indicator gets its reading, and no line is ignored', async () => {
   expect([...rig.session.traffic.unheardIds]).toEqual([]);
 });
 
-test.each(['y 10x 0', `y 100${' '.repeat(40)}`, `${'#'.repeat(32)}y 100`])(
+test('decimals are read, and the Lights slider’s value is reported', () => {
+  const terminal = new Terminal(sketch);
+  terminal.run(200);
+  expect(terminal.lines).toContain('lights 0.0');
+  terminal.send('lights 55.5\n', 200);
+  expect(terminal.lines).toContain('lights 55.5');
+});
+
+test.each(['y 10x 0', 'y nan', 'y inf', `y 100${' '.repeat(40)}`, `${'#'.repeat(32)}y 100`])(
   'the damaged line "%s" moves nothing, and the next line is read',
   async (damaged) => {
     const noise = button('Noise', { pressMsg: damaged, releaseMsg: 'y 50' });

@@ -132,7 +132,7 @@ describe('the heartbeat', () => {
 });
 
 test('any panel gives a sketch, a name that the IDE takes, and a valid heartbeat', () =>
-  holds(anyPanel, fc.constantFrom(...Object.keys(BOARDS)), (file, board) => {
+  holds(200, anyPanel, fc.constantFrom(...Object.keys(BOARDS)), (file, board) => {
     const panel = panelSchema.parse(file);
     const { source, fileName, heartbeat } = generateSketch(panel, { board, stopOnSilence: true });
     expect(fileName).toMatch(/^[A-Za-z0-9]\w{0,62}\.ino$/);

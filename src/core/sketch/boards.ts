@@ -39,13 +39,13 @@ const moduleWires = (rx: number, tx: number): Board['wires'] => [
 ];
 
 const dividerNote = (tx: number) =>
-  `RXD takes 3.3 V, so it needs a divider: a 1k resistor from pin ${tx} to RXD, and 2k from RXD to GND.`;
+  `RXD needs a 3.3 V divider: a 1k resistor from pin ${tx} to RXD, and 2k from RXD to GND.`;
 
 const uno: Board = {
   title: 'Uno or Nano',
   summary: 'An HC-05 or HC-06 on pins 0 and 1',
   wires: moduleWires(0, 1),
-  wiringNotes: [dividerNote(1), 'Unplug both pins to upload.'],
+  wiringNotes: [dividerNote(1), 'Unplug pins 0 and 1 while you upload.'],
   maxBaudRate: Infinity,
   // The Nano's bootloader leaves less flash than the Uno's.
   memory: { flash: 30_720, ram: 2048 },

@@ -31,7 +31,7 @@ function heading({ board, silenceMs, handlers }: SketchPlan, panel: Panel): Code
   const heartbeat = silenceMs === null ? '' : ' Keep its Heartbeat setting on.';
   return [
     `// For the Tillerpad interface ${quoteInComment(panel.name)}.${heartbeat}`,
-    wrapComment([wires && `Connect the module's ${wires}.`, ...board.wiringNotes].join(' ').trim()),
+    wrapComment([wires && `Module: ${wires}.`, ...board.wiringNotes].join(' ').trim()),
     handlers.length > 0 &&
       '#pragma GCC diagnostic ignored "-Wunused-parameter"  // Your functions start out empty.',
   ];

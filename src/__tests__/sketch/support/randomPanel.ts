@@ -21,8 +21,8 @@ const RANGES = [
   { min: 0, max: 0.0001, step: 0.000001, value: 0 },
 ];
 
-/** A panel of up to `most` items, the same for the same seed. Its items often share ids and lines. */
-export function randomPanel(seed, most = 12) {
+/** A panel of `count` items, the same for the same seed. Its items often share ids and lines. */
+export function randomPanel(seed, count = 1 + (seed % 12)) {
   const random = seededRandom(seed);
   const chance = (share) => random() < share;
   const pick = (options) => options[Math.floor(random() * options.length)];
@@ -75,7 +75,7 @@ export function randomPanel(seed, most = 12) {
     () => item('label', label(), { listenId: pick([null, newId()]) }),
   ];
 
-  const items = Array.from({ length: 1 + Math.floor(random() * most) }, () => pick(makers)());
+  const items = Array.from({ length: count }, () => pick(makers)());
   const heartbeat = { message: pick(['hb', 'ping', '\\"']), everyMs: pick([100, 250, 500]) };
   return panelOf(items, {
     name: pick(AWKWARD),
