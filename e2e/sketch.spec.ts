@@ -17,7 +17,10 @@ async function share(app) {
   const downloading = app.page.waitForEvent('download');
   await app.button('Share').tap();
   const download = await downloading;
-  return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
+  return {
+    name: download.suggestedFilename(),
+    text: await readFile(await download.path(), 'utf8'),
+  };
 }
 
 test('Share gives the sketch on the screen, and turns the heartbeat on', async ({ app }) => {

@@ -2,7 +2,7 @@ import greenhouse from '../../examples/greenhouse/greenhouse.rrui.json';
 import motorTuning from '../../examples/motor_tuning/motor_tuning.rrui.json';
 import car from '../../examples/one_letter_car/one_letter_car.rrui.json';
 import roverPanel from '../../examples/rover/rover.rrui.json';
-import { listenIdsOf } from '../../src/core/panel/ids';
+import { listenIdsOf } from '../../src/core/panel/itemIo';
 import { panelSchema } from '../../src/core/panel/schema';
 import { DemoRover } from '../demo/DemoRover';
 import { BODY_RADIUS_CM } from '../demo/Vehicle';
@@ -26,14 +26,17 @@ function connect() {
   return { rover, chunks, disconnect, repeat, lines, latest };
 }
 
-test.each([roverPanel, greenhouse, car, motorTuning])('it reports all that $name listens for', (file) => {
-  const { items, heartbeat } = panelSchema.parse(file);
-  const { repeat, latest } = connect();
-  repeat(`${heartbeat?.message ?? ''}\n`, 400);
-  const ids = items.flatMap(listenIdsOf);
-  expect(ids.length).toBeGreaterThan(0);
-  expect(ids.filter((id) => Number.isFinite(latest(id)))).toEqual(ids);
-});
+test.each([roverPanel, greenhouse, car, motorTuning])(
+  'it reports all that $name listens for',
+  (file) => {
+    const { items, heartbeat } = panelSchema.parse(file);
+    const { repeat, latest } = connect();
+    repeat(`${heartbeat?.message ?? ''}\n`, 400);
+    const ids = items.flatMap(listenIdsOf);
+    expect(ids.length).toBeGreaterThan(0);
+    expect(ids.filter((id) => Number.isFinite(latest(id)))).toEqual(ids);
+  },
+);
 
 test('its CRLF lines come in chunks that are cut anywhere', () => {
   const { chunks, lines } = connect();

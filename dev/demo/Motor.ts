@@ -51,8 +51,8 @@ export class Motor implements Machine {
     const meanRpm = (before + this.rpm) / 2;
     this.degrees = (this.degrees + meanRpm * 6 * seconds) % 360;
     this.recentRpm.shift();
- this.recentRpm.push(meanRpm * (1 + this.noise(0.02)));
- this.measuredRpm = sum(this.recentRpm) / AVERAGED_STEPS;
+    this.recentRpm.push(meanRpm * (1 + this.noise(0.02)));
+    this.measuredRpm = sum(this.recentRpm) / AVERAGED_STEPS;
 
     const { set, kp, ki, run } = this.settings;
     const error = set - this.measuredRpm;

@@ -133,4 +133,3 @@ test.each([9600, 19_200])('SoftwareSerial at %d baud loses no command to a repor
     new Set(['mj -170.1', 'lv1 66']),
   );
 });
-

@@ -1,12 +1,20 @@
 import { range } from 'd3-array';
 
-import { button, joystick, level, panelOf, plot, slider, toggle } from '../../src/__tests__/sketch/support/panels';
+import {
+  button,
+  joystick,
+  level,
+  panelOf,
+  plot,
+  slider,
+  toggle,
+} from '../../src/__tests__/sketch/support/panels';
 import { generateSketch } from '../../src/core/sketch';
 import { compileSource } from './support/compile';
 
 describe.each(['uno', 'softwareSerial'])('100 items on %s', (board) => {
   const sketchOf = (make) =>
- generateSketch(panelOf(range(100).map(make)), { board, stopOnSilence: true });
+    generateSketch(panelOf(range(100).map(make)), { board, stopOnSilence: true });
   const long = (index) => `a_long_name_${1000 + index}`;
   const fine = (index) => ({ min: -index - 0.5, max: index + 1.5, step: 0.25 });
   const mixed = (index) =>
@@ -31,7 +39,15 @@ describe.each(['uno', 'softwareSerial'])('100 items on %s', (board) => {
       false,
       (index) => joystick('', long(index), long(index + 100), { autoCenter: false }),
     ],
-    ['full plots', true, (index) => plot('Plot', range(4).map((line) => long(index * 4 + line)))],
+    [
+      'full plots',
+      true,
+      (index) =>
+        plot(
+          'Plot',
+          range(4).map((line) => long(index * 4 + line)),
+        ),
+    ],
   ])('%s take no more memory than is estimated', (_, fits, make) => {
     const { source, memory, warnings } = sketchOf(make);
     const compiled = compileSource(source);

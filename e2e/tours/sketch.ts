@@ -1,10 +1,4 @@
-import {
-  button,
-  car,
-  level,
-  panelOf,
-  slider,
-} from '../../src/__tests__/sketch/support/panels';
+import { button, car, level, panelOf, slider } from '../../src/__tests__/sketch/support/panels';
 import { expect } from '../support/test';
 import { LONGEST_NAME } from './samples';
 
@@ -41,7 +35,7 @@ export async function sketch({ app, page }, look) {
   await open(LONGEST_NAME);
   await page.getByRole('radio', { name: 'SoftwareSerial' }).tap();
   await scrollTo('Board and wiring');
- await look('warnings');
- await scrollTo('Left out');
+  await look('warnings');
+  await scrollTo('Left out');
   await look('left-out');
 }

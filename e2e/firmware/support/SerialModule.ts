@@ -13,10 +13,10 @@ const SOFTWARE_TX_PIN = 11;
  * starts that, and otherwise on pins 10 and 11, bit by bit.
  */
 export class SerialModule implements Peripheral {
-  /** The most bytes that ever waited. */
+  /** The bytes that wait now, and the most that ever waited. */
+  backlog = 0;
   longestBacklog = 0;
 
-  private backlog = 0;
   private wireFreeAt = 0;
   private toPhone = '';
   private readingByte = false;

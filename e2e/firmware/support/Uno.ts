@@ -67,6 +67,11 @@ export class Uno {
     }
   }
 
+  /** Restarts the sketch, as a dip in the supply does. */
+  restart() {
+    this.cpu.pc = 0;
+  }
+
   at(ms: number, action: () => void) {
     this.cpu.addClockEvent(action, Math.round((ms - this.now) * CYCLES_PER_MS));
   }

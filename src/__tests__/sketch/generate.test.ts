@@ -5,7 +5,17 @@ import { generateSketch } from '../../core/sketch';
 import { BOARDS } from '../../core/sketch/boards';
 import { anyPanel } from '../core/support/anyPanel';
 import { holds } from '../core/support/holds';
-import { button, car, item, joystick, level, panelOf, plot, slider, toggle } from './support/panels';
+import {
+  button,
+  car,
+  item,
+  joystick,
+  level,
+  panelOf,
+  plot,
+  slider,
+  toggle,
+} from './support/panels';
 
 const sketchOf = (items, settings) => generateSketch(panelOf(items, settings));
 const functionsOf = (items) => sketchOf(items).source.match(/(?<=^void )on.*?\)/gm);
@@ -20,7 +30,9 @@ test('four buttons, a slider and a level take under 100 lines, with the user’s
   expect(source.match(/(?<=^void )\w+/gm).join(' ')).toBe(
     'setup onForward onBack onLeft onRight onSpeed sendReadings goToRest obey readPhone report loop',
   );
-  expect(source).toContain('void onSpeed(float value) {  // 0 to 255\n  // analogWrite(5, value);\n}');
+  expect(source).toContain(
+    'void onSpeed(float value) {  // 0 to 255\n  // analogWrite(5, value);\n}',
+  );
 });
 
 test.each([
@@ -49,7 +61,10 @@ describe('functions', () => {
   });
 
   test('are made for each id that poses have in common', () => {
-    const poses = [button('Home', 'base 0\nelbow 90\ngo'), button('Reach', 'base 45\nelbow 90\ngo')];
+    const poses = [
+      button('Home', 'base 0\nelbow 90\ngo'),
+      button('Reach', 'base 45\nelbow 90\ngo'),
+    ];
     expect(functionsOf(poses)).toEqual(['onBase(float value)', 'onElbow(float value)', 'onGo()']);
   });
 
@@ -121,14 +136,17 @@ describe('the heartbeat', () => {
     expect(generateSketch(panel).silenceMs).toBe(6000);
   });
 
-  test.each([null, { message: 'hb', everyMs: 250 }])('never looks like a button: %j', (heartbeat) => {
-    const items = [button('Horn', 'h', 'H'), button('Wave', '~')];
-    expect(sketchOf(items, { heartbeat, terminateButtons: false }).heartbeat).toEqual({
-      message: '#',
-      everyMs: 250,
-      terminate: false,
-    });
-  });
+  test.each([null, { message: 'hb', everyMs: 250 }])(
+    'never looks like a button: %j',
+    (heartbeat) => {
+      const items = [button('Horn', 'h', 'H'), button('Wave', '~')];
+      expect(sketchOf(items, { heartbeat, terminateButtons: false }).heartbeat).toEqual({
+        message: '#',
+        everyMs: 250,
+        terminate: false,
+      });
+    },
+  );
 });
 
 test('any panel gives a sketch, a name that the IDE takes, and a valid heartbeat', () =>

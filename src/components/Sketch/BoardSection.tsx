@@ -24,11 +24,11 @@ function Wires({ wires }: Pick<Board, 'wires'>) {
         <Text style={styles.end}>Board</Text>
       </View>
       {wires.map(([from, to, through]) => (
-<View key={from} style={styles.wire}>
+        <View key={from} style={styles.wire}>
           <Text style={[styles.pin, styles.modulePin]}>{from}</Text>
           <View style={styles.line} />
-{through !== undefined && <Text style={styles.part}>{through}</Text>}
-<View style={styles.line} />
+          {through !== undefined && <Text style={styles.part}>{through}</Text>}
+          <View style={styles.line} />
           <Text style={[styles.pin, styles.boardPin]}>{to}</Text>
         </View>
       ))}
@@ -42,9 +42,9 @@ export function BoardSection({ board, generated, offeredExample, wantsExample }:
     <Section icon="chip" title="Board and wiring">
       <View style={styles.row}>
         <Choice label="Board" options={BOARD_OPTIONS} field={board} />
-{generated.warnings.map((warning) => (
-        <Notice key={warning} tint="waiting" icon="alert-outline" text={warning} />
-      ))}
+        {generated.warnings.map((warning) => (
+          <Notice key={warning} tint="waiting" icon="alert-outline" text={warning} />
+        ))}
         <Text style={typography.body}>{summary}</Text>
         {wires.length > 0 && <Wires wires={wires} />}
         <Text style={typography.hint}>{wiringNotes.join(' ')}</Text>
@@ -67,9 +67,21 @@ const styles = StyleSheet.create({
   end: { ...typography.caption, paddingVertical: space.xs },
   wire: { flexGrow: 1 },
   part: {
- ...typography.caption, alignSelf: 'center', paddingHorizontal: space.xs, borderRadius: 4, borderWidth: 1, borderColor: colours.action, color: colours.header },
-line: {
- flexGrow: 1, width: 2, minHeight: 5, alignSelf: 'center', backgroundColor: colours.action },
+    ...typography.caption,
+    alignSelf: 'center',
+    paddingHorizontal: space.xs,
+    borderRadius: 4,
+    borderWidth: 1,
+    borderColor: colours.action,
+    color: colours.header,
+  },
+  line: {
+    flexGrow: 1,
+    width: 2,
+    minHeight: 5,
+    alignSelf: 'center',
+    backgroundColor: colours.action,
+  },
   pin: {
     ...typography.caption,
     overflow: 'hidden',

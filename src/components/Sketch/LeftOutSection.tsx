@@ -18,8 +18,12 @@ export function LeftOutSection({ leftOut }: { leftOut: LeftOut[] }) {
       {groups(leftOut, ({ reason }) => reason).map(([reason, items]) => (
         <Row key={reason} label={items.map(nameOf).join(', ')} hint={reason} />
       ))}
-      {leftOut.some(({ item }) => ioOf(item).sends) && <Text style={styles.note}>
-        This sketch can mistake what these items send for other messages. Change or delete them first.</Text>}
+      {leftOut.some(({ item }) => ioOf(item).sends) && (
+        <Text style={styles.note}>
+          This sketch can mistake what these items send for other messages. Change or delete them
+          first.
+        </Text>
+      )}
     </Section>
   );
 }

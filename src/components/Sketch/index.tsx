@@ -28,7 +28,6 @@ export function Sketch({ panel, onBack }: Props) {
       {leftOut.length > 0 && <LeftOutSection leftOut={leftOut} />}
       <BoardSection {...state} />
       <SafetySection {...state} />
-      
     </>
   );
   const source = <SourceCard fileName={state.fileName} source={state.source} />;

@@ -3,7 +3,10 @@ import { type Code, stringLiteral } from './cpp';
 export type BoardId = 'uno' | 'softwareSerial' | 'esp32';
 
 /** Program memory and RAM, in bytes. */
-export interface Memory { flash: number; ram: number }
+export interface Memory {
+  flash: number;
+  ram: number;
+}
 
 /** All that differs between the boards that a sketch can be made for. */
 export interface Board {

@@ -1,7 +1,7 @@
 import { type Input, ioOf, type MessageOutput, type ValueField } from '../panel/itemIo';
 import type { Item } from '../panel/itemSchema';
 import type { LinkSettings, Panel } from '../panel/schema';
-import { joinLines, splitMessage } from '../protocol/framing';
+import { splitMessage } from '../protocol/framing';
 import { patternIdsOf } from '../protocol/linePattern';
 
 export type Heartbeat = NonNullable<LinkSettings['heartbeat']>;
@@ -86,8 +86,10 @@ function sortItems(panel: Panel): Contents {
     } else if (sends?.hex || `${sends?.press}${sends?.release}`.includes('\0')) {
       leaveOut('Raw bytes are for a sketch that exists already.');
     } else if (sends) {
-      const press = joinLines(splitMessage(sends.press, sends, panel));
-      const release = joinLines(splitMessage(sends.release, sends, panel));
+      const withEnding = (message: string) =>
+        message + (splitMessage(message, sends, panel).at(-1)?.ending ?? '');
+      const press = withEnding(sends.press);
+      const release = withEnding(sends.release);
       contents.buttons.push({
         ...sends,
         item,

@@ -58,13 +58,13 @@ export function generateSketch(panel: Panel, options = DEFAULT_SKETCH_OPTIONS): 
   const source = `${paragraphs(...parts)}\n`;
   const memory = estimateMemory(plan, source);
   return {
- fileName: safeFileName(plan.name, '.ino'),
+    fileName: safeFileName(plan.name, '.ino'),
     source,
     canRest: plan.rest.length > 0,
     silenceMs: plan.silenceMs,
     heartbeat: plan.heartbeat,
     leftOut: plan.leftOut,
     memory,
- warnings: warningsFor(plan, memory),
+    warnings: warningsFor(plan, memory),
   };
 }

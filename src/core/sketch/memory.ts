@@ -20,7 +20,8 @@ const FIXED_RAM = 450;
 /** A little more than the memory that a sketch takes on an Uno or Nano. */
 export function estimateMemory(plan: SketchPlan, source: string): Memory {
   let flash = FIXED_FLASH;
-  for (const [pattern, bytes] of FLASH_FOR_EACH) flash += (source.match(pattern)?.length ?? 0) * bytes;
+  for (const [pattern, bytes] of FLASH_FOR_EACH)
+    flash += (source.match(pattern)?.length ?? 0) * bytes;
   for (const [, text = ''] of source.matchAll(FLASH_TEXT)) flash += toBytes(text).length + 1;
   const variables = plan.variables.size * 4 + plan.switchStates.length * 2;
   return { flash, ram: FIXED_RAM + lineBufferBytes(plan) + variables };
