@@ -61,7 +61,7 @@ export class Receiver {
       this.recent.clear();
     }
     this.reader = new LineReader(panel);
-    this.traffic.unheardIds.clear();
+    this.reader.shownIds.forEach((id) => this.traffic.unheardIds.delete(id));
     this.unshownNumbers.recount();
   }
 

@@ -1,0 +1,56 @@
+import { linePatternSchema } from '../panel/receiveSettings';
+import { LinePattern } from '../protocol/linePattern';
+import { collapseBlanks } from '../protocol/lineSyntax';
+import type { Findings, FoundReading } from './findReadings';
+import type { LineFormat } from './lineFormats';
+import { unusedId } from './proposeId';
+import type { SplitLine } from './splitLines';
+
+const patternOf = (gaps: string[], ids: string[]) =>
+  collapseBlanks(gaps.map((gap, index) => (index > 0 ? `{${ids[index - 1]}}` : '') + gap).join(''));
+
+const isValid = (pattern: string) => linePatternSchema.safeParse(pattern).success;
+
+/** A pattern with no wildcard. The numbers of a clock or a date get ids that nothing listens for. */
+function exactPatternOf({ text, numbers }: SplitLine, ids: string[]): string {
+  const starts = [0, ...numbers.map((number) => number.index + number.text.length)];
+  let spare = 0;
+  const gaps = starts.map((start, index) =>
+    text
+      .slice(start, numbers[index]?.index)
+      .replace(/\d+(?:[:/-][\d.]+){2,}/g, (clock) => clock.replace(/[\d.]+/g, () => `{_${++spare}}`)),
+  );
+  return patternOf(gaps, ids);
+}
+
+/** One pattern with wildcards, unless they would let it take another reading's lines for its own. */
+function patternsOfFormat(format: LineFormat, ids: string[], all: LineFormat[]): string[] {
+  const general = patternOf(format.gaps, ids);
+  const keys = new Set(format.columns.map(({ key }) => key));
+  const otherLines = all
+    .filter(({ columns }) => !columns.some(({ key }) => keys.has(key)))
+    .map(({ lines }) => collapseBlanks(lines.at(-1)!.text));
+  if (isValid(general)) {
+    const pattern = new LinePattern(general);
+    if (!otherLines.some((line) => pattern.match(line))) return [general];
+  }
+  return [...new Set(format.lines.map((line) => exactPatternOf(line, ids)))].filter(isValid);
+}
+
+/** The new patterns that read `chosen`, each under its id. Lines that are read already need none. */
+export function proposePatterns(findings: Findings, chosen: FoundReading[]): string[] {
+  const { readings, shown, formats, waitingIds } = findings;
+  const ids = new Map([...shown, ...chosen].map(({ key, id }) => [key, id]));
+  // A pattern must match its whole line, so a number that wasn't chosen gets an id that feeds no item.
+  const taken = new Set([...ids.values(), ...waitingIds]);
+  for (const { key, id } of readings.filter(({ key }) => !ids.has(key))) {
+    ids.set(key, unusedId(id, taken));
+    taken.add(ids.get(key)!);
+  }
+  const unread = new Set(chosen.filter(({ id, readAs }) => id !== readAs).map(({ key }) => key));
+  return formats
+    .filter(({ columns }) => columns.some(({ key }) => unread.has(key)))
+    .flatMap((format) =>
+      patternsOfFormat(format, format.columns.map(({ key }) => ids.get(key)!), formats),
+    );
+}
