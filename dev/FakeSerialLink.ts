@@ -8,6 +8,10 @@ import { FakeBluetooth } from './FakeBluetooth';
 
 export const DEMO_ROVER: PairedDevice = { name: 'Demo rover', address: '98:D3:31:F5:2A:07' };
 export const LOOPBACK: PairedDevice = { name: 'Loopback', address: '98:D3:31:F5:2A:08' };
+export const WEATHER_STATION: PairedDevice = {
+  name: 'Demo weather station',
+  address: '98:D3:31:F5:2A:09',
+};
 
 export type ConnectMode = 'accept' | 'refuse' | 'hang';
 export type WriteMode = 'deliver' | 'stall' | 'vanish' | 'reject';
@@ -43,6 +47,7 @@ export class FakeSerialLink implements SerialLink {
   private mode: WriteMode = 'deliver';
   private socket: { peripheral?: Peripheral; detach?: Unsubscribe } | null = null;
   private abandonAttempt: (() => void) | null = null;
+  private readonly peripherals = new Map<string, Peripheral>();
   private readonly stalled: Write[] = [];
   private readonly data = new Emitter<string>();
   private readonly loss = new Emitter<string>();
@@ -50,11 +55,12 @@ export class FakeSerialLink implements SerialLink {
   readonly onData = this.data.subscribe;
   readonly onDisconnect = this.loss.subscribe;
 
-  /** `rover` answers as "Demo rover". Every other device says only what is pushed. */
+  /** `rover` answers as "Demo rover". "Loopback" says only what is pushed. */
   constructor(
-    private readonly rover?: Peripheral,
+    rover?: Peripheral,
     private readonly bluetooth = new FakeBluetooth(),
   ) {
+    if (rover) this.peripherals.set(DEMO_ROVER.address, rover);
     bluetooth.onPowerChange((enabled) => {
       if (!enabled) this.drop('Bluetooth was turned off.');
     });
@@ -78,6 +84,12 @@ export class FakeSerialLink implements SerialLink {
     this.stalled.splice(0).forEach((write) => this.carry(write));
   }
 
+  /** Adds a paired device, with `peripheral` wired to it. */
+  pair(device: PairedDevice, peripheral: Peripheral): void {
+    this.paired.push(device);
+    this.peripherals.set(device.address, peripheral);
+  }
+
   listPaired(): Promise<PairedDevice[]> {
     return Promise.resolve([...this.paired]);
   }
@@ -94,7 +106,7 @@ export class FakeSerialLink implements SerialLink {
         this.abandonAttempt = null;
         if (mode === 'hang') return reject(new Error('The module did not answer within 10 s.'));
         if (mode === 'refuse') return reject(new Error('The module refused the connection.'));
-        const peripheral = address === DEMO_ROVER.address ? this.rover : undefined;
+        const peripheral = this.peripherals.get(address);
         this.socket = { peripheral, detach: peripheral?.onOutput((chunk) => this.push(chunk)) };
         resolve();
       };

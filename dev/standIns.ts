@@ -3,26 +3,29 @@ import { randomUUID } from 'expo-crypto';
 
 import { browserFiles } from './browserFiles';
 import { DemoRover } from './demo/DemoRover';
+import { WeatherStation } from './demo/WeatherStation';
 import { FakeBluetooth } from './FakeBluetooth';
 import { FakeDisplay } from './FakeDisplay';
 import { FakeLifecycle } from './FakeLifecycle';
-import { FakeSerialLink } from './FakeSerialLink';
+import { FakeSerialLink, WEATHER_STATION } from './FakeSerialLink';
 import { FakeTiltSensor } from './FakeTiltSensor';
 import { FaultyStorage } from './FaultyStorage';
 
 const rover = new DemoRover();
+const weatherStation = new WeatherStation();
 const bluetooth = new FakeBluetooth();
 const link = new FakeSerialLink(rover, bluetooth);
 const display = new FakeDisplay();
 const lifecycle = new FakeLifecycle();
 
+link.pair(WEATHER_STATION, weatherStation);
 document.addEventListener('visibilitychange', () =>
   lifecycle.set(document.visibilityState === 'visible'),
 );
 window.addEventListener('blur', () => lifecycle.set(false));
 window.addEventListener('focus', () => lifecycle.set(true));
 
-/** The device, as a browser page plays it, and the rover at the far end of its link. */
+/** The device, as a browser page plays it, and the demo devices at the far end of its link. */
 export const standIns = {
   link,
   bluetooth,
@@ -33,4 +36,5 @@ export const standIns = {
   files: browserFiles,
   newId: randomUUID,
   rover,
+  weatherStation,
 };

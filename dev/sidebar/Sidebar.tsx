@@ -4,21 +4,25 @@ import './sidebar.css';
 import { GreenhouseCard } from './GreenhouseCard';
 import { SwitchesCard } from './SwitchesCard';
 import { edits, useLive } from './useLive';
+import { WeatherCard } from './WeatherCard';
 import { WireCard } from './WireCard';
 import { YardCard } from './YardCard';
 
-const { rover } = standIns;
+const { rover, weatherStation } = standIns;
+const SCENES = { yard: YardCard, greenhouse: GreenhouseCard, weather: WeatherCard };
 
 export function Sidebar() {
-  const inYard = useLive(() => {
+  const scene = useLive((): keyof typeof SCENES => {
+    if (weatherStation.connected) return 'weather';
     rover.catchUp();
-    return rover.playing === rover.vehicle;
+    return rover.playing === rover.vehicle ? 'yard' : 'greenhouse';
   });
+  const Scene = SCENES[scene];
 
   return (
     <aside className="sidebar" aria-label="Sidebar" onChange={() => edits.emit()}>
       <div className="bezel" />
-      {inYard ? <YardCard /> : <GreenhouseCard />}
+      <Scene />
       <div className="controls">
         <AngleCard />
         <WireCard />

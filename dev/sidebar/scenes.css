@@ -45,6 +45,10 @@
   fill: var(--glow);
 }
 
+.scene .cloud {
+  fill: var(--card);
+}
+
 .scene .sky {
   fill: var(--sky);
 }
