@@ -6,5 +6,6 @@ export * from './list';
 export * from './picker';
 export * from './plots';
 export * from './properties';
+export * from './readings';
 export * from './run';
 export * from './sketch';

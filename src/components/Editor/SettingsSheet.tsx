@@ -5,12 +5,14 @@ import {
   ChoiceField,
   FormScroll,
   FormSheet,
+  MoreOptions,
   NumberField,
   OptionSwitch,
   Section,
   SwitchField,
   TextField,
 } from '../form';
+import { PatternSettings } from './PatternSettings';
 
 const BAUD_RATES = [9600, 19_200, 38_400, 57_600, 115_200];
 
@@ -93,6 +95,9 @@ export function SettingsSheet({ settings, onSave, ...overlay }: Props) {
             />
           )}
         </Section>
+        <MoreOptions inUse={settings.linePatterns.length > 0 || settings.lineEnd !== null}>
+          <PatternSettings patterns={root.at('linePatterns')} lineEnd={root.at('lineEnd')} />
+        </MoreOptions>
       </FormScroll>
     </FormSheet>
   );

@@ -1,14 +1,14 @@
+import { use } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TOUCH_TARGET } from '../../constants/layout';
 import { useServices } from '../../context/ServicesContext';
-import { useSession } from '../../context/SessionContext';
+import { TrafficContext } from '../../context/TrafficContext';
 import { useConnection } from '../../hooks/useConnection';
-import { useOverlay } from '../../hooks/useOverlay';
+import { useUnshownNumbers } from '../../hooks/useUnshownNumbers';
 import { HeaderTitle } from '../common/HeaderParts';
 import { StatusChip } from '../common/StatusChip';
 import { Tap } from '../common/Tap';
-import { TrafficSheet } from '../Traffic';
 
 /** From this width the name and the chip fit side by side. */
 const WIDE = 600;
@@ -28,32 +28,26 @@ interface Props {
 /** The interface's name and the state chip, which opens the traffic sheet. */
 export function RunTitle({ name, onPickDevice }: Props) {
   const { bluetooth } = useServices();
-  const { controls } = useSession();
+  const traffic = use(TrafficContext);
   const { phase, device } = useConnection();
-  const [sheet, openSheet] = useOverlay();
+  const marked = useUnshownNumbers() === 'recurring';
   const wide = useWindowDimensions().width >= WIDE;
   const chip = CHIPS[phase];
   const text =
     wide && device && phase === 'connected' ? `${chip.text} · ${device.name}` : chip.text;
-
-  const showTraffic = () => {
-    controls.letGo();
-    openSheet((overlay) => <TrafficSheet {...overlay} />);
-  };
 
   return (
     <>
       {wide && <HeaderTitle text={name} />}
       <Tap
         label="Link status"
-        value={text}
-        onPress={bluetooth.supported ? showTraffic : onPickDevice}
+        value={marked ? `${text}. Numbers arrive that no item shows.` : text}
+        onPress={bluetooth.supported && traffic ? traffic.showTraffic : onPickDevice}
         style={styles.target}
       >
         {!wide && <HeaderTitle text={name} small />}
-        <StatusChip {...chip} text={text} small={!wide} testID="connection-state" />
+        <StatusChip {...chip} text={text} small={!wide} marked={marked} testID="connection-state" />
       </Tap>
-      {sheet}
     </>
   );
 }

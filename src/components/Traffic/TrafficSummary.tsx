@@ -1,13 +1,13 @@
 import { StyleSheet, Text, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
-import { card, space } from '../../constants/layout';
+import { card, RADIUS, space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
-import { LOG_LINES } from '../../core/protocol/Traffic';
 import { useConnection } from '../../hooks/useConnection';
-import { Button } from '../common/Button';
+import { useUnshownNumbers } from '../../hooks/useUnshownNumbers';
 import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
+import { FindReadingsOffer } from '../FindReadings/FindReadingsOffer';
 import type { TrafficSnapshot } from './useTrafficSnapshot';
 
 const HINTS = {
@@ -17,33 +17,44 @@ const HINTS = {
   },
   'line-ending': {
     lead: 'Check the line ending.',
-    text: 'Text arrives, but no line ends. Finish each reading with Serial.println.',
+    text: 'Numbers arrive, but no line ends. Finish each reading with Serial.println.',
   },
 };
 
-interface Props {
-  snapshot: TrafficSnapshot;
-  paused: boolean;
-  onPause: (paused: boolean) => void;
+function UnshownNumbersOffer({ unheardIds }: Pick<TrafficSnapshot, 'unheardIds'>) {
+  if (useUnshownNumbers() === 'none') return null;
+  return (
+    <View style={styles.offer}>
+      <Text style={styles.offerText}>
+        {unheardIds.length > 0
+          ? `No item listens for ${unheardIds.join(', ')}.`
+          : 'Numbers arrive that no item shows.'}
+      </Text>
+      <FindReadingsOffer />
+    </View>
+  );
 }
 
-export function TrafficSummary({ snapshot, paused, onPause }: Props) {
+export function TrafficSummary({ snapshot }: { snapshot: TrafficSnapshot }) {
   const { device, lastError } = useConnection();
   const { bytesIn, bytesOut, ignored, hint, unheardIds } = snapshot;
   const counts = { 'Bytes in': bytesIn, 'Bytes out': bytesOut, 'Ignored lines': ignored };
   return (
     <View style={styles.summary}>
-      <View style={styles.cards}>
-        <View accessible style={styles.card}>
-          <Icon name="bluetooth" color={colours.action} />
-          <View style={styles.fill}>
-            <Text numberOfLines={1} style={typography.heading}>
-              {device?.name ?? 'No device'}
-            </Text>
-            <Text style={typography.caption}>{device?.address ?? 'Tap Connect to choose one'}</Text>
-          </View>
+      <UnshownNumbersOffer unheardIds={unheardIds} />
+      {hint !== null && <Notice tint="waiting" icon="lightbulb-on-outline" {...HINTS[hint]} />}
+      {lastError !== null && (
+        <Notice tint="error" icon="alert-circle-outline" lead="Last error:" text={lastError} />
+      )}
+      <View style={styles.card}>
+        <View accessible style={styles.device}>
+          <Icon name="bluetooth" size={20} color={colours.action} />
+          <Text numberOfLines={1} style={styles.name}>
+            {device?.name ?? 'No device'}
+          </Text>
+          <Text style={typography.caption}>{device?.address}</Text>
         </View>
-        <View style={styles.card}>
+        <View style={styles.counts}>
           {Object.entries(counts).map(([name, count]) => (
             <View key={name} accessible testID={name} style={styles.count}>
               <Text style={typography.caption}>{name}</Text>
@@ -52,50 +63,24 @@ export function TrafficSummary({ snapshot, paused, onPause }: Props) {
           ))}
         </View>
       </View>
-      {lastError !== null && (
-        <Notice tint="error" icon="alert-circle-outline" lead="Last error:" text={lastError} />
-      )}
-      {hint !== null && <Notice tint="waiting" icon="lightbulb-on-outline" {...HINTS[hint]} />}
-      {unheardIds.length > 0 && (
-        <Notice
-          tint="waiting"
-          icon="lightbulb-on-outline"
-          lead={`No item listens for ${unheardIds.join(', ')}.`}
-          text="An item’s listen id must match exactly, capitals included."
-        />
-      )}
-      <View style={styles.logHeading}>
-        <Text style={[typography.hint, styles.fill]}>The last {LOG_LINES} lines, newest first</Text>
-        <Button
-          kind="quiet"
-          icon={paused ? 'play' : 'pause'}
-          label={paused ? 'Resume' : 'Pause'}
-          onPress={() => onPause(!paused)}
-        />
-      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    gap: space.sm,
-    marginBottom: space.sm,
-    paddingHorizontal: space.lg,
-    paddingTop: space.xs,
-    backgroundColor: colours.page,
-  },
-  cards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  card: {
-    ...card,
-    flexGrow: 1,
-    flexBasis: 260,
+  summary: { gap: space.sm, paddingHorizontal: space.md, paddingTop: 2, paddingBottom: space.md },
+  card: { ...card, gap: 6, padding: space.md },
+  device: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  name: { ...typography.heading, flexGrow: 1, maxWidth: '88%' },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+  count: { flexGrow: 1 },
+  offer: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    padding: space.md,
+    padding: space.xs,
+    paddingLeft: space.md,
+    borderRadius: RADIUS,
+    backgroundColor: colours.actionTint,
   },
-  count: { flexGrow: 1, alignItems: 'center' },
-  fill: { flex: 1 },
-  logHeading: { flexDirection: 'row', alignItems: 'center', marginTop: -space.xs },
+  offerText: { ...typography.hint, flex: 1, color: colours.header },
 });

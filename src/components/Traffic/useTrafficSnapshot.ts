@@ -1,29 +1,34 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useSession } from '../../context/SessionContext';
 import type { Session } from '../../core/connection/Session';
+import { usePolled } from '../../hooks/usePolled';
 
 const REFRESH_MS = 250;
 
-const snapshotOf = ({ traffic, receiver }: Session) => ({
-  bytesIn: traffic.bytesIn,
-  bytesOut: traffic.bytesOut,
-  ignored: traffic.ignored,
-  unheardIds: [...traffic.unheardIds],
-  hint: receiver.hint(performance.now()),
-  newestFirst: traffic.lines().reverse(),
-});
+function snapshotOf({ traffic, receiver }: Session) {
+  const now = performance.now();
+  const unfinished = receiver.unfinishedLine(now) ?? [];
+  return {
+    bytesIn: traffic.bytesIn,
+    bytesOut: traffic.bytesOut,
+    ignored: traffic.ignored,
+    unheardIds: [...traffic.unheardIds],
+    hint: receiver.hint(now),
+    lines: {
+      all: traffic.lines('all').concat(unfinished),
+      text: traffic.lines('text').concat(unfinished),
+    },
+  };
+}
 
 export type TrafficSnapshot = ReturnType<typeof snapshotOf>;
 
-/** The session's traffic, read a few times a second unless `paused`. */
-export function useTrafficSnapshot(paused: boolean): TrafficSnapshot {
+/** The session's traffic, read a few times a second. */
+export function useTrafficSnapshot(): TrafficSnapshot {
   const session = useSession();
-  const [snapshot, setSnapshot] = useState(() => snapshotOf(session));
-  useEffect(() => {
-    if (paused) return undefined;
-    const timer = setInterval(() => setSnapshot(snapshotOf(session)), REFRESH_MS);
-    return () => clearInterval(timer);
-  }, [session, paused]);
-  return snapshot;
+  return usePolled(
+    useCallback(() => snapshotOf(session), [session]),
+    REFRESH_MS,
+  );
 }

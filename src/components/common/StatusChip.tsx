@@ -1,23 +1,44 @@
+import type { ComponentProps } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { type Tint, tints } from '../../constants/colours';
+import { colours, logColours, type Tint, tints } from '../../constants/colours';
 import { space } from '../../constants/layout';
 import { HEADER_TEXT_SCALE } from './HeaderParts';
 import { Icon, type IconName } from './Icon';
+
+interface OptionalIconProps extends ComponentProps<typeof Icon> {
+  size: number;
+  flexShrink: number;
+}
+
+/** An icon that gives up its room to the text. When it doesn't fit, it wraps out of sight. */
+function OptionalIcon({ flexShrink, ...icon }: OptionalIconProps) {
+  const height = icon.size + 2;
+  return (
+    <View style={[styles.optional, { flexShrink, width: icon.size + 2, height }]}>
+      <View style={[styles.spacer, { height }]} />
+      <Icon {...icon} />
+    </View>
+  );
+}
 
 interface Props {
   tint: Tint;
   icon: IconName;
   text: string;
   small?: boolean;
+  /** Adds a dot, which says that there is something new behind the chip. */
+  marked?: boolean;
   testID?: string;
 }
 
-export function StatusChip({ tint, icon, text, small, testID }: Props) {
+/** The connection state. Its arrow shows that it opens something. */
+export function StatusChip({ tint, icon, text, small, marked, testID }: Props) {
   const { color, backgroundColor } = tints[tint];
+  const size = small ? 14 : 18;
   return (
     <View style={[styles.chip, small && styles.smallChip, { backgroundColor }]}>
-      <Icon name={icon} size={small ? 14 : 18} color={color} />
+      <OptionalIcon name={icon} size={size} color={color} flexShrink={1000} />
       <Text
         testID={testID}
         numberOfLines={1}
@@ -26,6 +47,8 @@ export function StatusChip({ tint, icon, text, small, testID }: Props) {
       >
         {text}
       </Text>
+      <OptionalIcon name="chevron-down" size={size} color={color} flexShrink={1} />
+      {marked && <View testID="state-mark" style={styles.mark} />}
     </View>
   );
 }
@@ -33,15 +56,26 @@ export function StatusChip({ tint, icon, text, small, testID }: Props) {
 const styles = StyleSheet.create({
   chip: {
     maxWidth: '100%',
-    height: 30,
+    minHeight: 30,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.xs,
-    paddingLeft: 10,
-    paddingRight: space.md,
+    paddingHorizontal: 6,
     borderRadius: 15,
   },
-  smallChip: { height: 22, gap: 2, paddingLeft: 6, paddingRight: space.sm },
-  text: { flexShrink: 1, fontSize: 14, fontWeight: '500' },
-  smallText: { fontSize: 12 },
+  smallChip: { minHeight: 22, paddingHorizontal: space.xs },
+  optional: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', overflow: 'hidden' },
+  spacer: { width: 1 },
+  text: { maxWidth: '100%', flexShrink: 0, paddingHorizontal: 3, fontSize: 14, fontWeight: '500' },
+  smallText: { paddingHorizontal: 1, fontSize: 12 },
+  mark: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    width: 14,
+    height: 14,
+    borderRadius: 7,
+    borderWidth: 2,
+    borderColor: colours.header,
+    backgroundColor: logColours.remark,
+  },
 });

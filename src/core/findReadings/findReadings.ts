@@ -23,6 +23,8 @@ export interface FoundReading {
   unit: string;
   /** Its recent values, oldest first. NaN is a failed reading. */
   values: number[];
+  /** The average time between them. */
+  intervalMs: number;
   /** The newest line that held it, and its place there. */
   line: string;
   number: NumberInLine;
@@ -38,9 +40,13 @@ export interface Findings {
   formats: LineFormat[];
   /** The line end that these readings need, if the sketch prints no CR or LF. */
   lineEnd: string | null;
-  /** The ids that items listen for, and that haven't arrived. */
+  /** The ids that items listen for, and those of them that haven't arrived. */
+  shownIds: ReadonlySet<string>;
   waitingIds: string[];
 }
+
+/** About this many of the newest lines are examined, so that many readings cost no more than a few. */
+const MAX_LINES = 400;
 
 /** A value that no line is likely to hold already. */
 const PROBE = 987654.321;
@@ -82,6 +88,7 @@ function readingsIn(formats: LineFormat[], reader: LineReader): FoundReading[] {
       name: ambiguous ? (context ? `${context} ${name}` : `${name} ${unit}`).trim() : name,
       unit,
       values: samples.map((sample) => valueOf(sample.number.text)),
+      intervalMs: (line.at - samples[0]!.line.at) / Math.max(1, samples.length - 1),
       line: line.text,
       number,
       recurs: samples.length >= recursFrom,
@@ -96,7 +103,9 @@ function proposeIds(readings: FoundReading[], heardIds: string[], waitingIds: st
   for (const reading of recurringFirst.filter(({ id }) => id === '')) {
     const own = idFromName(reading.name || reading.unit) ?? 'value';
     const free = waitingIds.filter((id) => !taken.has(id));
-    const awaited = free.includes(own) ? own : free.find((id) => id.toLowerCase() === own.toLowerCase());
+    const awaited = free.includes(own)
+      ? own
+      : free.find((id) => id.toLowerCase() === own.toLowerCase());
     reading.id = awaited ?? unusedId(own, new Set([...taken, ...waitingIds]));
     taken.add(reading.id);
   }
@@ -104,10 +113,11 @@ function proposeIds(readings: FoundReading[], heardIds: string[], waitingIds: st
 
 function formatsAndLineEnd(receiver: Receiver, now: number) {
   const { reader, recent } = receiver;
-  // An item's id is never taken apart, whatever digits it holds.
-  const ended = recent
-    .shapes()
-    .flatMap(({ lines }) => lines)
+  const shapes = recent.shapes();
+  const recurring = shapes.filter(({ lines }) => lines.length > RECURS_FROM);
+  const ended = shapes
+    .flatMap(({ lines }) => lines.slice(-Math.ceil(MAX_LINES / recurring.length)))
+    // An item's id is never taken apart, whatever digits it holds.
     .filter(({ text }) => !parseLine(text).readings.some(reader.shows));
   const formats = formatsOf(ended);
   const unended = reader.lineEnd === null ? receiver.unendedText(now) : '';
@@ -128,5 +138,12 @@ export function findReadings(receiver: Receiver, now: number): Findings {
   proposeIds(all, [...heard.keys()], waitingIds);
   const isShown = ({ readAs }: FoundReading) => readAs !== null && reader.shownIds.has(readAs);
   const readings = all.filter((reading) => !isShown(reading));
-  return { readings, shown: all.filter(isShown), formats, lineEnd, waitingIds };
+  return {
+    readings,
+    shown: all.filter(isShown),
+    formats,
+    lineEnd,
+    shownIds: reader.shownIds,
+    waitingIds,
+  };
 }

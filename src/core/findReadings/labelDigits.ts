@@ -19,7 +19,11 @@ const ENDS_LABEL = /^["'\])]? ?(?:[([][^)\]]*[)\]])? ?(?:[:=]|->)/;
 const CONTINUES_LABEL = new RegExp(`^(?:[ _]?${LETTER})+["']? ?[:=]| (?:is|reads) $`);
 
 const isConstant = ({ values }: Column) => values.length === 1;
-const isSmallWhole = ({ values }: Column) => values.every((value) => /^-?[01]?\d$/.test(value));
+/** Whole numbers that could count sensors: all small, or leaving no gap from 0 or 1 upward. */
+const isIndex = ({ values }: Column) =>
+  values.every(
+    (value) => /^-?\d\d?$/.test(value) && Math.abs(Number(value)) <= Math.max(19, values.length),
+  );
 const isLast = ({ index, count }: Column) => index === count - 1;
 
 /** The ways in which a number can be part of the text. */
@@ -33,7 +37,7 @@ const RULES: Record<string, (column: Column) => boolean> = {
   // `1) Start`
   menuEntry: (column) =>
     column.count === 1 &&
-    isSmallWhole(column) &&
+    isIndex(column) &&
     /^[[(]?$/.test(column.before) &&
     /^(?:[.)\]]| ?[-:]) ?[A-Za-z]{3}/.test(column.after),
 
@@ -46,21 +50,23 @@ const RULES: Record<string, (column: Column) => boolean> = {
   // `PM2.5: 14`, `CO2 400`, `DHT11 temp: 20`, `A0,512`, but not `X1 Y2` or `T23:H45`
   endOfWord: (column) => {
     const { before, after, values, count, line } = column;
-    if (!ENDS_IN_LETTER.test(before) || (values.length > 6 && !isSmallWhole(column))) return false;
+    if (!ENDS_IN_LETTER.test(before) || (values.length > 6 && !isIndex(column))) return false;
     if (ENDS_LABEL.test(after)) return !/^:[A-Za-z]$/.test(after);
     if (isLast(column)) return false;
-    if (count === 2 && isSmallWhole(column) && /^\W+$/.test(after)) return true;
+    if (count === 2 && isIndex(column) && /^\W+$/.test(after)) return true;
     return /^\s+$|^_$/.test(after) || CONTINUES_LABEL.test(after) || !parseLine(line).problem;
   },
 
   // `Probe 2: 9.5`, `Sensor 1 value: 20`, `Tank 1 | Level: 40`, `id=2,t=20`
   sensorNumber: (column) => {
     const { before, after, index } = column;
-    if (!isSmallWhole(column)) return false;
+    if (!isIndex(column)) return false;
     if (/\b(?:id|node|ch|channel)"? ?[:=] ?"?$/i.test(before)) return !isLast(column);
     if (!ENDS_IN_WORD.test(before) && before !== '_') return false;
     if (ENDS_LABEL.test(after)) return true;
-    return !isLast(column) && (CONTINUES_LABEL.test(after) || (index === 0 && /[:=]\s*$/.test(after)));
+    return (
+      !isLast(column) && (CONTINUES_LABEL.test(after) || (index === 0 && /[:=]\s*$/.test(after)))
+    );
   },
 };
 

@@ -1,5 +1,5 @@
 import { WILDCARD } from '../protocol/linePattern';
-import { LETTER, UNITS } from './vocabulary';
+import { LETTER, NAMING_KEYS, UNITS } from './vocabulary';
 
 /** What the text around one number says about it. Any of these may be empty. */
 export interface ColumnLabel {
@@ -11,6 +11,7 @@ export interface ColumnLabel {
 
 const HAS_LETTER = new RegExp(LETTER);
 const WORD = new RegExp(String.raw`(?:${LETTER}|\d)(?:${LETTER}|[\d_]|[./](?=\w))*`, 'g');
+const NAMING_KEY = new RegExp(`^(?:${NAMING_KEYS}) (?=${LETTER}{2})`);
 const BREAK = /[,;|\t!]| {2,}| [-/] |->/;
 const IS_UNIT = new RegExp(`^(?:${UNITS})$`);
 /** A unit and then the next label, as in `C Hum` or `%Temp`. */
@@ -44,7 +45,10 @@ export function labelOf(text: string): ColumnLabel {
   return {
     label: HAS_LETTER.test(label) ? label : '',
     unit: hasUnit ? tidyUnit(bracketed![1]!) : '',
-    heading: wordsOf(parts.filter((part) => !part.includes(WILDCARD)).join(' ')),
+    heading: wordsOf(parts.filter((part) => !part.includes(WILDCARD)).join(' ')).replace(
+      NAMING_KEY,
+      '',
+    ),
   };
 }
 
@@ -68,10 +72,16 @@ function divideGap(gap: string, firstGap: string): [unit: string, label: string]
 /** The label and unit of each number, from the text before each number and after the last. */
 export function labelsOf(gaps: string[]): ColumnLabel[] {
   const [first = '', ...later] = gaps;
-  const last = later.pop()!.replace(/^ +/, '').split(BREAK)[0]!.replaceAll(WILDCARD, '');
+  const [last = '', ...trailing] = later
+    .pop()!
+    .replace(/^ +/, '')
+    .replaceAll(WILDCARD, '')
+    .split(BREAK);
+  // In `20,inside`, the label follows the number.
+  const lead = first === '' && later.length === 0 ? (trailing[0] ?? '') : first;
   const divided = later.map((gap) => divideGap(gap, first));
   const units = [...divided.map(([unit]) => unit), last].map(tidyUnit);
-  return [first, ...divided.map(([, label]) => label)]
+  return [lead, ...divided.map(([, label]) => label)]
     .map(labelOf)
     .map((column, index) => ({ ...column, unit: units[index] || column.unit }));
 }

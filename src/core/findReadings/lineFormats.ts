@@ -24,7 +24,9 @@ function columnsOf(gaps: string[], headers: RecentLine[]): FormatColumn[] {
   const own = labelsOf(gaps);
   const header = own.some(({ label }) => label)
     ? undefined
-    : headers.flatMap(({ text }) => [headerLabels(text, own.length) ?? []]).find(({ length }) => length);
+    : headers
+        .flatMap(({ text }) => [headerLabels(text, own.length) ?? []])
+        .find(({ length }) => length);
   const labels = own.map((column, index) => {
     const named = header?.[index];
     return named ? { ...named, unit: column.unit || named.unit } : column;
@@ -71,10 +73,12 @@ export function formatsOf(recent: RecentLine[]): LineFormat[] {
     gaps: withoutStatusWords(lines.at(-1)!.gaps),
     lines,
   }));
-  const formats = groups(variants, ({ gaps }) => withoutBlanks(gaps.join('\r'))).map(([, alike]) => {
-    const { gaps } = alike[0]!;
-    const lines = alike.flatMap((variant) => variant.lines).sort((a, b) => a.serial - b.serial);
-    return { gaps, lines, columns: columnsOf(gaps, [...wordsOnly].reverse()) };
-  });
+  const formats = groups(variants, ({ gaps }) => withoutBlanks(gaps.join('\r'))).map(
+    ([, alike]) => {
+      const { gaps } = alike[0]!;
+      const lines = alike.flatMap((variant) => variant.lines).sort((a, b) => a.serial - b.serial);
+      return { gaps, lines, columns: columnsOf(gaps, [...wordsOnly].reverse()) };
+    },
+  );
   return withSharedKeys(formats);
 }

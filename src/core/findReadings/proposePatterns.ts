@@ -18,7 +18,9 @@ function exactPatternOf({ text, numbers }: SplitLine, ids: string[]): string {
   const gaps = starts.map((start, index) =>
     text
       .slice(start, numbers[index]?.index)
-      .replace(/\d+(?:[:/-][\d.]+){2,}/g, (clock) => clock.replace(/[\d.]+/g, () => `{_${++spare}}`)),
+      .replace(/\d+(?:[:/-][\d.]+){2,}/g, (clock) =>
+        clock.replace(/[\d.]+/g, () => `{_${++spare}}`),
+      ),
   );
   return patternOf(gaps, ids);
 }
@@ -51,6 +53,10 @@ export function proposePatterns(findings: Findings, chosen: FoundReading[]): str
   return formats
     .filter(({ columns }) => columns.some(({ key }) => unread.has(key)))
     .flatMap((format) =>
-      patternsOfFormat(format, format.columns.map(({ key }) => ids.get(key)!), formats),
+      patternsOfFormat(
+        format,
+        format.columns.map(({ key }) => ids.get(key)!),
+        formats,
+      ),
     );
 }

@@ -10,13 +10,13 @@ import { NAMING_KEYS } from './vocabulary';
 const NOT_READINGS = [
   // Terminal colours and cursor moves.
   String.raw`\x1b\[[\d;]*[A-Za-z]`,
-  // Hardware addresses, dates, clocks, and versions or network addresses.
+  // Hardware addresses, dates and clocks.
   String.raw`\b[\dA-Fa-f]{2}(?::[\dA-Fa-f]{2}){5,7}\b`,
   String.raw`\b20\d\d[-/]\d\d?[-/]\d\d?(?:T[\d:.+-]+Z?|\b(?![-/.]\d))`,
   String.raw`(?<![\d./-])\d\d?[-/]\d\d?[-/]20\d\d\b(?![-/.]\d)`,
   String.raw`(?<![\d.]|\d:)(?:[01]?\d|2[0-3]):[0-5]?\d:[0-5]?\d(?:\.\d{3})?(?![\d]|[:.]\d)(?: ?[AP]M)?`,
-  String.raw`\d+(?:\.\d+){2,}`,
-  // Hexadecimal numbers, and the checksum of a GPS sentence.
+  // Hexadecimal numbers and bytes, and the checksum of a GPS sentence.
+  String.raw`\b(?=(?:\d\d ){0,6}\d?[A-F])[\dA-F]{2}(?: [\dA-F]{2}){3,}\b`,
   String.raw`\b0x[\dA-Fa-f]+`,
   String.raw`(?<=^\$.*\*)[\dA-F]{2}$`,
   // JSON strings, unless they hold only a number or say which sensor this is.
@@ -28,8 +28,8 @@ const NOT_READINGS = [
 ].join('|');
 
 /** A dash after a digit or another dash separates. A point after a letter ends an abbreviation. */
-const NUMBER_IN_TEXT = String.raw`(?:(?<!\d|\D-)[+-])?(?:\d+(?:\.\d+)?|(?<![\w.])\.\d+)(?:[eE][+-]?\d+)?`;
-const FAILED_IN_TEXT = String.raw`(?<![A-Za-z])${FAILED_WORD}(?![a-z]|O|\s*[:=])`;
+const NUMBER_IN_TEXT = String.raw`(?:(?<!\d|\D-)[+-])?(?:\d+|(?<![\w.])\.\d+)(?:\.\d+|\.?[eE][+-]?\d+)*`;
+const FAILED_IN_TEXT = String.raw`(?<![A-Za-z\d])${FAILED_WORD}(?![a-z]|O|[.+-]*\d|\s*[:=])`;
 const TOKEN = new RegExp(`(${NOT_READINGS})|${NUMBER_IN_TEXT}|${FAILED_IN_TEXT}`, 'g');
 
 export interface NumberInLine {
@@ -52,7 +52,8 @@ function splitAtNumbers(line: RecentLine): SplitLine {
   for (const { 0: text, 1: notReading, index } of line.text.matchAll(TOKEN)) {
     gap += line.text.slice(position, index);
     position = index + text.length;
-    if (notReading) gap += WILDCARD;
+    // A version or a network address, such as 1.2.3, isn't a number.
+    if (notReading || (/\d/.test(text) && !Number.isFinite(Number(text)))) gap += WILDCARD;
     else {
       numbers.push({ text, index });
       gaps.push(gap);
@@ -79,14 +80,17 @@ export function splitLines(lines: RecentLine[]): SplitLine[] {
   const split = lines.filter(({ text }) => looksLikeText(text)).map(splitAtNumbers);
   return groups(split, ({ gaps }) => withoutBlanks(gaps.join('\r'))).flatMap(([, alike]) => {
     const { text, gaps, numbers } = alike[0]!;
-    const isReading = numbers.map((_, index) => !isPartOfText({
+    const isReading = numbers.map(
+      (_, index) =>
+        !isPartOfText({
           line: text,
           before: gaps[index]!,
           after: gaps[index + 1]!,
           index,
           count: numbers.length,
           values: [...new Set(alike.map((line) => line.numbers[index]!.text))],
-    }));
+        }),
+    );
     return isReading.includes(true) ? alike.map((line) => keepColumns(line, isReading)) : [];
   });
 }

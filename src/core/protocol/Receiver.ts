@@ -7,13 +7,16 @@ import { LineReader } from './LineReader';
 import { type LineReading, looksLikeText, trimBlanks } from './lineSyntax';
 import type { ParsedLine } from './parseLine';
 import { RecentLines } from './RecentLines';
-import type { LineKind, Traffic } from './Traffic';
+import type { LineKind, Traffic, TrafficLine } from './Traffic';
 import { toBytes, toText } from './utf8';
 
 /** How long a half line may wait before its line ending is taken to be missing. */
 const ENDING_OVERDUE_MS = 2000;
 /** A line that begins this soon after the link opens may have been under way already. */
 const MID_LINE_MS = 100;
+/** A half line that is younger than this was probably only cut by the radio. */
+const UNFINISHED_MS = 150;
+const MAX_PROMPT_DIGITS = 4;
 const MAX_HEARD_IDS = 500;
 /** How much of an overlong line the log shows. */
 const OVERLONG_EXCERPT = 48;
@@ -75,16 +78,16 @@ export class Receiver {
     if (chunk === '') return;
     if (this.openedAt !== null) this.mayBeMidLine = now - this.openedAt <= MID_LINE_MS;
     this.openedAt = null;
-    const startsLine = this.framer.pending === '';
+    if (this.framer.pending === '') this.lineStartedAt = now;
     const wasDropping = this.framer.dropping;
     const lines = this.framer.push(chunk);
-    const endsLine = this.framer.dropping ? lines.length > 1 : wasDropping || lines.length > 0;
-    if (startsLine || endsLine) this.lineStartedAt = now;
+    if (wasDropping && !this.framer.dropping) this.lineStartedAt = now;
     this.traffic.bytesIn += chunk.length;
     const readings: LineReading[][] = [];
     for (const bytes of lines) {
       const line = this.takeLine(bytes, now);
       this.mayBeMidLine = false;
+      this.lineStartedAt = now;
       if (!line) continue;
       if (line.readings.length > 0) readings.push(line.readings);
       this.lines.emit(line);
@@ -108,9 +111,11 @@ export class Receiver {
     this.traffic.reset();
   }
 
-  /** The bytes of the line that hasn't ended yet, such as a prompt. */
-  get unfinishedLine(): string {
-    return this.framer.pending;
+  /** The last bytes of a line that is waiting for its end, such as a prompt. */
+  unfinishedLine(now: number): TrafficLine | null {
+    const bytes = trimBlanks(this.framer.pending.slice(-MAX_LINE_BYTES));
+    const at = this.lineStartedAt;
+    return bytes !== '' && now - at >= UNFINISHED_MS ? { kind: 'unfinished', bytes, at } : null;
   }
 
   /** The text that has waited too long for a line ending, or nothing. */
@@ -124,21 +129,22 @@ export class Receiver {
     const received = this.traffic.lines().filter(({ kind }) => kind !== 'sent');
     const newest = [...received.slice(-3).map(({ bytes }) => bytes), this.framer.pending];
     if (!looksLikeText(toText(newest.join('')).slice(-64))) return 'baud-rate';
-    // A prompt such as `Choose 1-3>` has no line ending either, but it has few numbers.
-    return /\d\D+\d+\D+\d/.test(this.unendedText(now)) ? 'line-ending' : null;
+    // A prompt such as `Choose 1-3>` has no line ending either, but it has few digits.
+    const digits = this.unendedText(now).replace(/\D/g, '').length;
+    return digits > MAX_PROMPT_DIGITS || this.framer.dropping ? 'line-ending' : null;
   }
 
   private takeLine(bytes: string, now: number): ReceivedLine | null {
-    const { reader, traffic, previousLine } = this;
+    const { reader, traffic, previousLine, lineStartedAt } = this;
     if (bytes.length > MAX_LINE_BYTES) {
       this.previousLine = '';
-      traffic.recordLine('overlong', bytes.slice(0, OVERLONG_EXCERPT), now);
+      traffic.recordLine('overlong', bytes.slice(0, OVERLONG_EXCERPT), lineStartedAt);
       return null;
     }
     const text = trimBlanks(toText(bytes));
     if (text === '') return null;
     if (this.mayBeMidLine && reader.couldBeTail(text)) {
-      traffic.recordLine('skipped', bytes, now);
+      traffic.recordLine('skipped', bytes, lineStartedAt);
       return null;
     }
     this.previousLine = text;
@@ -149,7 +155,7 @@ export class Receiver {
       if (this.heard.size < MAX_HEARD_IDS || this.heard.has(id)) this.heard.set(id, value);
       if (kind === 'unused') traffic.noteUnheard(id);
     }
-    traffic.recordLine(kind, bytes, now, shape);
+    traffic.recordLine(kind, bytes, lineStartedAt, shape);
     if (kind !== 'reading') this.unshownNumbers.consider(shape);
     return { bytes, text, readings: parsed.readings };
   }

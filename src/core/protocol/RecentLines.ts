@@ -6,7 +6,11 @@ const MAX_SHAPES = 64;
 /** A shape whose kept lines all came within this time is a stream of readings, not a message. */
 const STREAM_MS = 60_000;
 
-const VALUES = new RegExp(`${NUMBER}|\\b${FAILED_WORD}(?![a-z])`, 'g');
+/** The digits in `Cell 12:` or `t12 5`. They make a shape of their own, so that each cell keeps its lines. */
+const SENSOR_NUMBER = String.raw`(?<=[A-Za-z_] ?)\d\d?(?= ?[:=])|(?<=^[A-Za-z_]+)\d\d?(?= [^ ]+$)`;
+const VALUES = new RegExp(`(?=\\d)(${SENSOR_NUMBER})|${NUMBER}|\\b${FAILED_WORD}(?![a-z])`, 'g');
+/** A line such as `Temp:` or `Probe 2 =`. */
+const LABEL_ONLY = new RegExp(String.raw`^(?![+-]?\d|${FAILED_WORD})\D+(?:\d\d? ?)?[:=]$`);
 
 export interface RecentLine {
   /** A value on a line of its own comes after its label's line, as in `Temp:\n21`. */
@@ -20,6 +24,8 @@ export interface RecentLine {
 export class LineShape {
   /** The newest few, oldest first. */
   readonly lines: RecentLine[] = [];
+  /** Traffic's text log is collecting lines of this shape. */
+  inTextLog = false;
 
   constructor(readonly firstSerial: number) {}
 
@@ -39,8 +45,9 @@ export class RecentLines {
   private serial = 0;
 
   add(line: string, previous: string, at: number): LineShape {
-    const ownKey = line.replace(VALUES, '0').replace(/[ \t\0]+/g, '');
-    const labelled = ownKey[0] === '0' && /[:=]$/.test(previous);
+    // CR marks the place of each value, because no line can hold one.
+    const ownKey = line.replace(VALUES, '$1\r').replace(/[ \t\0]+/g, '');
+    const labelled = ownKey[0] === '\r' && LABEL_ONLY.test(previous);
     const shape = this.shapeOf(labelled ? `${previous}\n${ownKey}` : ownKey);
     const text = labelled ? `${previous}\n${line}` : line;
     if (shape.lines.push({ text, serial: this.serial++, at }) > LINES_PER_SHAPE)

@@ -1,10 +1,11 @@
-import { trimBlanks } from './lineSyntax';
+import { isPlainText, trimBlanks } from './lineSyntax';
 import type { LineProblem } from './parseLine';
 import type { LineShape } from './RecentLines';
-import { toBytes } from './utf8';
+import { toBytes, toText } from './utf8';
 
 export const LOG_LINES = 200;
 const MAX_UNHEARD_IDS = 12;
+const MAX_RECENT_COMMANDS = 10;
 
 export type LineKind =
   | 'sent'
@@ -14,16 +15,16 @@ export type LineKind =
   | 'unused'
   | 'failed'
   | 'overlong'
+  /** It has no line ending yet. */
+  | 'unfinished'
   /** A link's first line, which may have lost its start. */
   | 'skipped'
   | LineProblem;
 
 export interface TrafficLine {
-  /** Counts up with each line. */
-  serial: number;
   kind: LineKind;
   bytes: string;
-  /** On the `performance.now()` clock. */
+  /** When its first byte was sent or received, on the `performance.now()` clock. */
   at: number;
   shape?: LineShape;
 }
@@ -44,10 +45,10 @@ export class Traffic {
   ignored = 0;
   /** The first few ids that arrived with no item listening. */
   readonly unheardIds = new Set<string>();
+  /** What the user has typed, newest first. */
+  recentCommands: string[] = [];
 
   private logs: Record<TrafficFilter, TrafficLine[]> = { all: [], text: [] };
-  private readonly streams = new WeakSet<LineShape>();
-  private serial = 0;
   /** Until the open interface has a link, writes are the stops of the interface before it. */
   private linked = false;
 
@@ -56,50 +57,60 @@ export class Traffic {
   }
 
   recordLine(kind: LineKind, bytes: string, at: number, shape?: LineShape): void {
-    const line = { serial: this.serial++, kind, bytes, at, shape };
+    const line = { kind, bytes, at, shape };
     append(this.logs.all, line);
     if (!NOT_COUNTED.has(kind)) this.ignored += 1;
-    if (shape && kind !== 'reading' && kind !== 'failed') this.recordText(line, shape);
+    if (shape) this.recordText(line, shape);
   }
 
   recordWrite(bytes: string, at: number): void {
     if (!this.linked) return;
     this.bytesOut += bytes.length;
     // CR and LF are ordinary values in a message of raw bytes.
-    const raw = /[^\t\r\n -~\x80-\xff]/.test(bytes);
+    const raw = !isPlainText(toText(bytes));
     const lines = raw ? [bytes] : bytes.split(/[\r\n]+/).filter(trimBlanks);
     lines.forEach((line) => this.recordLine('sent', line, at));
   }
 
   /** Puts a typed command beside its reply. The full log gets it from `recordWrite`. */
   recordTyped(text: string, at: number): void {
-    append(this.logs.text, { serial: this.serial++, kind: 'sent', bytes: toBytes(text), at });
+    append(this.logs.text, { kind: 'sent', bytes: toBytes(text), at });
+    this.recentCommands = [...new Set([text, ...this.recentCommands])].slice(
+      0,
+      MAX_RECENT_COMMANDS,
+    );
   }
 
   noteUnheard(id: string): void {
     if (this.unheardIds.size < MAX_UNHEARD_IDS) this.unheardIds.add(id);
   }
 
-  /** Oldest first. */
+  /** Oldest first. A prompt comes before its answer, although its line ends later. */
   lines(filter: TrafficFilter = 'all'): TrafficLine[] {
-    return this.logs[filter].slice(-LOG_LINES);
+    return this.logs[filter].slice(-LOG_LINES).sort((a, b) => a.at - b.at);
   }
 
   reset(): void {
     this.bytesIn = this.bytesOut = this.ignored = 0;
     this.unheardIds.clear();
     this.logs = { all: [], text: [] };
+    this.recentCommands = [];
     this.linked = false;
   }
 
-  /** Of lines that repeat fast, the text log keeps only the first, which may be an error message. */
+  /**
+   * Lines leave the text log once their shape gives readings or repeats fast. The first of a fast
+   * message stays, because it may be an error.
+   */
   private recordText(line: TrafficLine, shape: LineShape): void {
-    if (!shape.streaming) {
-      this.streams.delete(shape);
+    const isReading = line.kind === 'reading' || line.kind === 'failed';
+    if (!isReading && !shape.streaming) {
+      shape.inTextLog = true;
       append(this.logs.text, line);
-    } else if (!this.streams.has(shape)) {
-      this.streams.add(shape);
-      const first = this.logs.text.find((old) => old.shape === shape && old.kind !== 'unused');
+    } else if (shape.inTextLog) {
+      shape.inTextLog = false;
+      const isMessage = !isReading && line.kind !== 'unused';
+      const first = isMessage && this.logs.text.find((old) => old.shape === shape);
       this.logs.text = this.logs.text.filter((old) => old.shape !== shape || old === first);
     }
   }

@@ -7,14 +7,15 @@ const PLACEHOLDER = new RegExp(String.raw`\{(${WIRE_ID_PATTERN})\}`);
 /** Braces around something that was probably meant as an id. Those of JSON hold a colon or a comma. */
 const BAD_PLACEHOLDER = new RegExp(String.raw`\{(?!(?:${WIRE_ID_PATTERN}|\*)\})[^{}:,]+\}`);
 
+const NUMBER_ENDS = String.raw`(?!\.?(?:[eE][+-]?)?\d)`;
 /** Holds at every position that isn't in the middle of a number. */
 const BETWEEN_NUMBERS = [
   String.raw`(?!(?<=\d)(?:\.?\d|[eE][+-]?\d))`,
   String.raw`(?!(?<=\d\.|\d[eE][+-])\d)`,
   String.raw`(?!(?<=\d[eE])[+-]?\d)`,
 ].join('');
-/** Keeps a wildcard from leaving `inf` of "info" to be read as a failed reading. */
-const BETWEEN_WORDS = '(?!(?<=[A-Za-z])[A-Za-z])';
+/** Keeps the `inf` of `info` and the `0` of `0x1F` from being read beside a wildcard. */
+const BETWEEN_WORDS = String.raw`(?!(?<=[A-Za-z])[A-Za-z]|(?<=\b0)x[\dA-Fa-f]|(?<=\b0x)\d)`;
 
 /**
  * The parts of a pattern between its wildcards. In each, literal text and ids alternate, starting and
@@ -48,7 +49,7 @@ function segmentSource(parts: string[], afterWildcard: boolean, beforeWildcard: 
     if (!isId(part, index)) return part.split('').map(escapeRegExp);
     // Only a digit can continue a number, so other text before one needs no check.
     const check = /\d[.eE]?[+-]?$/.test(parts[index - 1]!) ? BETWEEN_NUMBERS : '';
-    return `${check}(${VALUE})${BETWEEN_NUMBERS}`;
+    return `${check}(${VALUE})${NUMBER_ENDS}`;
   });
   const wildcardEdge = (character: string | undefined) => {
     if (character === undefined) return BETWEEN_NUMBERS + BETWEEN_WORDS;

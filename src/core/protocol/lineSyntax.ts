@@ -35,6 +35,9 @@ export function trimBlanks(text: string): string {
 
 export const escapeRegExp = (text: string) => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
 
+/** Whether every character is printable, or is a tab or a line ending. */
+export const isPlainText = (text: string) => !/[^\t\r\n -~\xa0-\ufffc]/.test(text);
+
 /** A wrong baud rate gives mostly control characters and bytes that aren't UTF-8. */
 export function looksLikeText(text: string): boolean {
   const sample = collapseBlanks(text).slice(0, 64);

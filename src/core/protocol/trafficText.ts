@@ -1,12 +1,13 @@
 import { NO_VALUE, plainDecimal } from '../numbers';
 import { MAX_LINE_BYTES } from './LineFramer';
-import { looksLikeText } from './lineSyntax';
+import { isPlainText, looksLikeText } from './lineSyntax';
 import type { LineKind, TrafficLine } from './Traffic';
 import { toText } from './utf8';
 
 const REMARKS: Record<LineKind, string | null> = {
   sent: null,
   reading: null,
+  unfinished: null,
   // A sketch's own words, such as a menu, are no mistake.
   'no-number': null,
   unused: 'No item listens for this id',
@@ -16,25 +17,33 @@ const REMARKS: Record<LineKind, string | null> = {
   'not-text': 'Ignored: not text',
   'decimal-comma': 'Ignored: needs a decimal point, not a comma',
   'too-large': 'Ignored: the number is too large',
-  'other-shape': 'Ignored: needs a line pattern',
+  'other-shape': 'Needs a line pattern',
 };
 
 /** Why a line changed no item, or null if nothing is wrong with it. */
-export const remarkOn = ({ kind }: Pick<TrafficLine, 'kind'>) => REMARKS[kind];
+export const remarkOn = ({ kind }: TrafficLine) => REMARKS[kind];
 
 const hex = (byte: string) => byte.charCodeAt(0).toString(16).padStart(2, '0');
 const escaped = (byte: string) => `\\x${hex(byte)}`;
 
+export const escapeControls = (text: string) => text.replace(/[^\t\n -~\xa0-\uffff]/g, escaped);
+
+/** A line end as it is shown and typed. A blank or a control character is an escape, as in `\x20`. */
+export const lineEndText = (lineEnd: string) => lineEnd.replace(/[^!-~\xa0-\uffff]/g, escaped);
+
+export const lineEndFromText = (text: string) =>
+  text.replace(/\\x([0-7][\da-f])/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+
 /** Text is shown as text, with an escape for each byte that can't be. Other bytes are shown in hex. */
-export function logTextOf(bytes: string): string {
+export function logTextOf({ bytes, kind }: TrafficLine): string {
   const text = toText(bytes);
   const unpadded = (line: string) => line.replace(/^\0+|\0+$/g, '');
-  if (!looksLikeText(text) || unpadded(text) === '') {
+  if (!(kind === 'sent' ? isPlainText(text) : looksLikeText(text))) {
     return bytes.split('').map(hex).join(' ').toUpperCase();
   }
   return text.includes('\ufffd')
     ? unpadded(bytes).replace(/[^\t -~]/g, escaped)
-    : unpadded(text).replace(/[^\t -~\xa0-\uffff]/g, escaped);
+    : escapeControls(unpadded(text));
 }
 
 export const readingText = (value: number) =>

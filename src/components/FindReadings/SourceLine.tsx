@@ -1,0 +1,30 @@
+import { StyleSheet, Text } from 'react-native';
+
+import { colours } from '../../constants/colours';
+import { typography } from '../../constants/typography';
+import type { FoundReading } from '../../core/findReadings/findReadings';
+import { escapeControls } from '../../core/protocol/trafficText';
+
+/** How many characters fit on the narrowest phone. A long line is cut so that the number is in view. */
+const VISIBLE = 31;
+
+const shown = (text: string) =>
+  escapeControls(text.replaceAll('\n', ' ↵ ').replace(/[\t\0]+/g, '  '));
+
+/** The line that a reading came from, with its number marked. */
+export function SourceLine({ line, number }: Pick<FoundReading, 'line' | 'number'>) {
+  const before = line.slice(0, number.index);
+  const lead = Math.max(2, VISIBLE - number.text.length);
+  return (
+    <Text numberOfLines={1} style={styles.line}>
+      {shown(before.length > lead ? `…${before.slice(1 - lead)}` : before)}
+      <Text style={styles.number}>{number.text}</Text>
+      {shown(line.slice(number.index + number.text.length))}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...typography.caption, ...typography.mono },
+  number: { fontWeight: '700', color: colours.header, backgroundColor: colours.actionTint },
+});

@@ -1,0 +1,89 @@
+import { Text } from 'react-native';
+
+import { LINE_COLOURS } from '../../constants/plot';
+import { typography } from '../../constants/typography';
+import { usePanel } from '../../context/PanelsContext';
+import { useServices } from '../../context/ServicesContext';
+import {
+  type Confirmation,
+  confirmReadings,
+  patternsAfter,
+} from '../../core/findReadings/confirmReadings';
+import type { ItemOf } from '../../core/panel/itemSchema';
+import { MAX_PATTERNS } from '../../core/panel/receiveSettings';
+import { lineEndText } from '../../core/protocol/trafficText';
+import type { OverlayProps } from '../../hooks/useOverlay';
+import { EmptyState } from '../common/EmptyState';
+import { Notice } from '../common/Notice';
+import { PillButton } from '../common/PillButton';
+import { Sheet } from '../common/Sheet';
+import { newItem } from '../items/registry';
+import { ReadingList } from './ReadingList';
+import { useFindings } from './useFindings';
+
+interface Props extends OverlayProps {
+  panelId: string;
+  onConfirm: (confirmation: Confirmation) => void;
+}
+
+/** Lists the numbers that the device prints and no item shows. Confirm makes readings of them. */
+export function FindReadingsSheet({ panelId, onConfirm, ...overlay }: Props) {
+  const panel = usePanel(panelId);
+  const { newId } = useServices();
+  const { findings, readings, chosen, choose } = useFindings();
+  const excess = patternsAfter(panel, findings, chosen).length - MAX_PATTERNS;
+  const blocked = chosen.length === 0 || excess > 0 || readings.some(({ error }) => error);
+
+  const confirm = () => {
+    const newPlot = () => newItem('plot', newId(), panel) as ItemOf<'plot'>;
+    onConfirm(confirmReadings(panel, findings, chosen, { newPlot, colours: LINE_COLOURS }));
+    overlay.onClose();
+  };
+
+  const header = (
+    <>
+      <Text style={typography.hint}>
+        No item shows these numbers yet. Check each value, and tick those that you want to see.
+      </Text>
+      {findings.lineEnd !== null && (
+        <Notice
+          tint="idle"
+          icon="information-outline"
+          text={`This sketch doesn’t end its lines, so the app will end a line at each “${lineEndText(findings.lineEnd)}”.`}
+        />
+      )}
+      {excess > 0 && (
+        <Notice
+          tint="error"
+          icon="alert-circle-outline"
+          text={`An interface holds at most ${MAX_PATTERNS} line patterns, and these readings need ${excess} more. Untick some of them.`}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Sheet
+      {...overlay}
+      title="Find readings"
+      tall
+      warning={readings.some(({ error }) => error) ? 'Fix an id' : undefined}
+      actions={<PillButton look="solid" label="Confirm" disabled={blocked} onPress={confirm} />}
+    >
+      {readings.length > 0 ? (
+        <ReadingList
+          readings={readings}
+          waitingIds={findings.waitingIds}
+          header={header}
+          onChange={choose}
+        />
+      ) : (
+        <EmptyState
+          icon="text-search"
+          title="No new numbers yet"
+          hint="Numbers that the device prints appear here, unless an item already shows them."
+        />
+      )}
+    </Sheet>
+  );
+}
