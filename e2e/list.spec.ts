@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { everyItem, expect, itemLike, panelWith, test } from './support/test';
 
 const namesOf = (app) => async () => (await app.stored()).map(({ name }) => name).sort();
@@ -88,4 +90,50 @@ test('damaged and newer records are kept, and the rest still open', async ({ app
   await app.open('Every item');
   await expect(app.item('joystick')).toBeVisible();
   expect(await records()).toEqual(before);
+});
+
+test('a save that never ends is reported, and Export keeps the change', async ({ app, page }) => {
+  await app.edit(panelWith([]));
+  await app.set('storage', { writeMode: 'hang' });
+  await app.add('LED');
+  await app.button('Save').tap();
+  const notice = page.getByText(/storage is not answering/).filter({ visible: true });
+  await expect(notice).toContainText('Closing the app loses the changes. Export keeps them');
+
+  const download = page.waitForEvent('download');
+  await app.button('Export').tap();
+  const exported = JSON.parse(await readFile(await (await download).path(), 'utf8'));
+  expect(exported).toMatchObject({ name: 'Car', items: [{ type: 'led' }] });
+
+  await app.set('storage', { writeMode: 'ok' });
+  await app.add('Label');
+  await expect(notice).toBeHidden();
+  expect((await app.stored())[0].items).toHaveLength(2);
+});
+
+test('Rename refuses a name that is taken, and says so', async ({ app }) => {
+  await app.start(panelWith([]), panelWith([], { name: 'Car (2)' }));
+  await app.choose('Menu for Car (2)', 'Rename');
+  await app.field('Name').fill('Car ');
+  await expect(app.dialog).toContainText('Another interface already has this name');
+  await expect(app.button('Rename')).toBeDisabled();
+  await app.field('Name').fill('Car (2)');
+  await expect(app.button('Rename')).toBeEnabled();
+});
+
+test('the preview names an unknown field, and says that tiny items grow', async ({ app }) => {
+  const heartBeat = { message: 'hb', everyMs: 250 };
+  await app.start();
+  await app.pickFile(JSON.stringify(panelWith([itemLike('led', { w: 8, h: 8 })], { heartBeat })));
+  await expect(app.dialog).toContainText('“heartBeat” is an unknown field');
+  await expect(app.dialog).toContainText('1 item is too small to use');
+  await app.closeWith('Confirm');
+  expect(await app.stored()).toMatchObject([{ heartbeat: null, items: [{ w: 48, h: 48 }] }]);
+});
+
+test('a mistake in the JSON is refused with its line', async ({ app }) => {
+  await app.start();
+  await app.pickFile(JSON.stringify(everyItem, null, 2).replace(',', ''));
+  await expect(app.dialog).toContainText('File is not a valid interface');
+  await expect(app.dialog).toContainText('Line 2: a comma is missing');
 });

@@ -13,6 +13,9 @@ export async function list({ app, page }, look) {
   await app.pickFile(JSON.stringify(panelWith([itemLike('slider', { props: { max: 0 } })])));
   await look('import-refused');
   await app.closeWith('OK');
+  await app.pickFile(JSON.stringify({ ...everyItem, heartBeat: null, notes: '' }));
+  await look('import-warnings');
+  await app.closeWith('Cancel');
   await app.button('Add an example').tap();
   await look('examples');
   await app.text('Rover').tap();
@@ -31,6 +34,10 @@ export async function list({ app, page }, look) {
   await look('menu');
   await page.getByRole('menuitem', { name: 'Delete' }).tap();
   await look('delete');
+  await app.closeWith('Cancel');
+  await app.choose('Menu for Rover', 'Rename');
+  await app.field('Name').fill(everyItem.name);
+  await look('name-taken');
   await app.closeWith('Cancel');
   await app.set('storage', { writeMode: 'full' });
   await app.choose('Menu for Rover', 'Duplicate');

@@ -29,6 +29,10 @@ export function About() {
         <Row label="Your device reports" hint="An id, a space and a number, on one line">
           <Code text="t 23.5" />
         </Row>
+        <Row
+          label="Does your sketch use other messages?"
+          hint="Give a control its own message format in the Editor. To read other lines, connect and tap Find readings."
+        />
       </Section>
       <Section icon="shield-check-outline" title="Privacy and use">
         <Text style={styles.paragraph}>

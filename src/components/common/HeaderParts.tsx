@@ -27,6 +27,6 @@ export function HeaderTitle({ text, small }: { text: string; small?: boolean }) 
 const styles = StyleSheet.create({
   row: { flexShrink: 1, maxWidth: '100%', flexDirection: 'row' },
   name: { flexShrink: 1 },
-  title: { fontSize: 20, fontWeight: '500', color: colours.onDark },
+  title: { flexShrink: 0, fontSize: 20, fontWeight: '500', color: colours.onDark },
   smallTitle: { fontSize: 16 },
 });

@@ -81,6 +81,7 @@ function OpenMenu({ corner, entries, onClose }: OpenMenuProps) {
             <Menu.Item
               key={title}
               title={title}
+              containerStyle={styles.entry}
               titleStyle={destructive && styles.destructive}
               leadingIcon={() => (
                 <Icon name={icon} color={destructive ? colours.danger : colours.muted} />
@@ -101,5 +102,6 @@ const styles = StyleSheet.create({
   // Android's gesture-handler reaches through a backdrop with no colour, such as Menu's own.
   scrim: { flex: 1, backgroundColor: colours.scrim },
   menu: { borderRadius: RADIUS, paddingVertical: space.sm },
+  entry: { alignItems: 'center' },
   destructive: { color: colours.danger },
 });

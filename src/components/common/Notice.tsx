@@ -4,6 +4,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { type Tint, tints } from '../../constants/colours';
 import { RADIUS, space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
+import { HEADER_TEXT_SCALE } from './HeaderParts';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -11,7 +12,7 @@ interface Props {
   icon: IconName;
   lead?: string;
   text: string;
-  /** A strip from edge to edge, not a rounded box. */
+  /** A strip goes from edge to edge. It doesn't scroll, so its text grows only a little. */
   strip?: boolean;
 }
 
@@ -22,7 +23,10 @@ export function Notice({ tint, icon, lead, text, strip, children }: PropsWithChi
     <View aria-live="polite" style={[styles.notice, !strip && styles.box, { backgroundColor }]}>
       <View style={[styles.message, Boolean(children) && styles.besideButtons]}>
         <Icon name={icon} size={20} color={color} />
-        <Text style={[styles.text, { color }]}>
+        <Text
+          maxFontSizeMultiplier={strip ? HEADER_TEXT_SCALE : undefined}
+          style={[styles.text, { color }]}
+        >
           {lead !== undefined && <Text style={styles.lead}>{lead} </Text>}
           {text}
         </Text>
