@@ -1,4 +1,5 @@
 // A tour passes through screens, sheets and states, and calls `look(name)` at each of them.
+export * from './controls';
 export * from './editor';
 export * from './examples';
 export * from './extremes';

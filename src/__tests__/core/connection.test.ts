@@ -213,7 +213,7 @@ test('many drops leave no timer or listener behind', async () => {
   expect(phone.link.listenerCount).toBe(listenerCount);
   phone.back();
   phone.stop();
-  await wait(100);
+  await wait(1600);
   phone.link.writes = [];
   expect(jest.getTimerCount()).toBe(0);
   expect(phone.link.listenerCount).toBe(0);

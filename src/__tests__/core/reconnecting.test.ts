@@ -1,39 +1,48 @@
 import { DEMO_ROVER } from '../../../dev/FakeSerialLink';
-import { item } from './support/panels';
+import { button, item, slider } from './support/panels';
 import { wait } from './support/Phone';
-import { expectOver, expectSent, phone, writesOver } from './support/transcript';
+import {
+  expectOver,
+  expectRepeats,
+  expectSent,
+  linesOver,
+  phone,
+  writesOver,
+} from './support/transcript';
 
-const CENTRED = 'x 0\ny 0\n';
 /** The first retry's wait, and the module's time to answer. */
 const BACK_MS = 2100;
 
+const stickWith = (props) => item('joystick', 'stick', { sendIdX: 'x', sendIdY: 'y', ...props });
+
 /** Drives on as the vehicle goes out of range, until the loss is noticed. */
-async function loseLinkDuring(touch) {
+async function loseLinkDuring(touch = () => {}) {
+  await wait(100);
   phone.link.writeMode = 'vanish';
   await touch();
   await wait(3000);
   phone.link.drop();
   phone.link.writeMode = 'deliver';
+  phone.link.writes = [];
 }
 
-test('a reconnect starts with the stop of each control that was used, then the heartbeat', async () => {
-  const items = [
-    item('button', 'back', { pressMsg: 'B', releaseMsg: 'S' }),
-    item('button', 'fire', { pressMsg: '', releaseMsg: 'fire' }),
-    item('button', 'lamp', { pressMsg: 'lamp', releaseMsg: '' }),
-  ];
+/** The different lines of the next link's first seconds, in order. */
+const resent = async () => [...new Set(await linesOver(BACK_MS + 2000))];
+
+test('a reconnect starts with the stops in order, then the heartbeat', async () => {
+  const items = [button('back', 'B', 'S'), button('fire', '', 'fire'), button('lamp', 'lamp')];
   await phone.drive({ items, heartbeat: { message: 'ping', everyMs: 1000 } });
-  await expectSent('ping\n');
   await loseLinkDuring(() => {
-    ['forward', 'back', 'fire', 'lamp'].forEach((name) => phone.press(name).release());
+    ['forward', 'back', 'fire', 'lamp'].forEach((name) => phone.tap(name));
     phone.steer('speed', 200).release();
     phone.steer('stick', 0, 100).release();
     return phone.switchTiltOn();
   });
   expect(phone.session.tilt.on.get()).toBe(false);
   const texts = (await writesOver(BACK_MS + 100)).map(([, text]) => text);
-  expect(texts).toEqual(['S\n', CENTRED, 'tx 0\nty 0\n', 'ping\n']);
+  expect(texts).toEqual(['\nS\n', '\nx 0\ny 0\n', '\ntx 0\nty 0\n', 'ping\n']);
   phone.back();
+  expect(await linesOver(2000)).toHaveLength(8);
 });
 
 test('nothing that was waiting is replayed, and driving again takes a new touch', async () => {
@@ -43,7 +52,7 @@ test('nothing that was waiting is replayed, and driving again takes a new touch'
   phone.steer('speed', 255).release();
   phone.link.drop();
   phone.link.writeMode = 'deliver';
-  await expectOver(4000, [BACK_MS, CENTRED], [BACK_MS, 'w\n']);
+  expect(await resent()).toEqual(['x 0', 'y 0', 'w']);
   stick.move(0, 90);
   winch.release();
   await expectOver(1000);
@@ -51,98 +60,155 @@ test('nothing that was waiting is replayed, and driving again takes a new touch'
   await expectSent('x 0\ny 80\n');
 });
 
-test('the stops are owed until a link closes cleanly', async () => {
-  await phone.drive();
-  await loseLinkDuring(() => phone.press('forward'));
-  await loseLinkDuring(() => {});
-  await expectOver(3000, [BACK_MS, 'S\n']);
-  phone.connection.disconnect();
-  await phone.connect();
-  await expectSent();
+test.each([
+  ['out of range', (pull) => loseLinkDuring(pull)],
+  ['during the retries', (pull) => loseLinkDuring().then(pull)],
+])(
+  'a slider that is pulled to its start value %s stops the motor on reconnecting',
+  async (_, when) => {
+    await phone.drive({ items: [slider('speed', 'sp')] });
+    phone.steer('speed', 200).release();
+    await when(() => phone.steer('speed', 0).release());
+    await expectOver(BACK_MS, [BACK_MS, '\nsp 0\n']);
+    await expectRepeats('\nsp 0\n');
+    expect(phone.shown('speed')).toMatchObject({ values: ['0'], unconfirmed: false });
+  },
+);
+
+test('nothing else that is done offline is sent, or cancels a stop', async () => {
+  await phone.drive({ items: [slider('speed', 'sp'), button('go', 'F')] });
+  await loseLinkDuring(() => [phone.steer('speed', 0).release(), phone.tap('forward')]);
+  phone.steer('speed', 90).release();
+  phone.tap('go');
+  expect(await resent()).toEqual(['sp 0', 'S']);
 });
 
-test('they wait for their own device, through Cancel, Back and another device', async () => {
+test('a report from the device cancels no stop, and neither does a horn', async () => {
+  await phone.drive({
+    items: [slider('speed', 'sp', { followDevice: true }), button('beep', 'H')],
+  });
+  phone.steer('speed', 0).release();
+  phone.tap('forward');
+  phone.tap('beep');
+  await wait(4000);
+  phone.link.push('sp 80\n');
+  expect(phone.shown('speed').values).toEqual(['80']);
+  await loseLinkDuring();
+  expect(await resent()).toEqual(['sp 0', 'S']);
+});
+
+test('a release that a newer value has replaced is never sent again', async () => {
+  const items = [
+    slider('speed', 'sp'),
+    button('boost', 'sp 255', 'sp 100'),
+    button('halt', 'sp 0'),
+  ];
+  await phone.drive({ items });
+  phone.tap('boost');
+  phone.tap('halt');
+  await loseLinkDuring();
+  expect(await resent()).toEqual(['sp 0']);
+});
+
+test.each([
+  [26_000, ['S']],
+  [28_000, []],
+])('a stop %d ms before the link went quiet gives %j', async (ms, lines) => {
+  await phone.drive();
+  phone.tap('forward');
+  await wait(ms);
+  await loseLinkDuring();
+  expect(await resent()).toEqual(lines);
+});
+
+test.each([
+  [59_000, ['x 0', 'y 0']],
+  [60_500, []],
+])('a link that opens %d ms after Disconnect starts with %j', async (ms, lines) => {
+  await phone.drive();
+  phone.steer('stick', 0, 100);
+  phone.connection.disconnect();
+  await writesOver(ms);
+  await phone.connect();
+  expect(await resent()).toEqual(lines);
+});
+
+test('a stop outlasts a retry that opens but carries nothing, and a Disconnect after it', async () => {
+  await phone.drive();
+  const finger = phone.press('forward');
+  await loseLinkDuring(finger.release);
+  phone.link.writeMode = 'vanish';
+  await wait(BACK_MS + 3000);
+  expect(phone.state.phase).toBe('connected');
+  phone.connection.disconnect();
+  phone.link.writeMode = 'deliver';
+  await phone.connect();
+  await expectSent('\nS\n');
+});
+
+test('after a lost link, stops wait for their own device for as long as it takes', async () => {
   await phone.drive();
   await loseLinkDuring(() => phone.press('forward'));
-  phone.connection.disconnect();
   phone.back();
+  await wait(3_600_000);
   phone.open();
   await phone.connect(DEMO_ROVER);
   await expectSent();
   await phone.connect();
-  await expectSent('S\n');
+  await expectSent('\nS\n');
+});
+
+test('another interface sends none of them, and the first still sends both axes', async () => {
+  await phone.drive();
+  await loseLinkDuring(() => phone.steer('stick', 50, 100));
+  phone.back();
+  await phone.drive({ id: 'other', items: [stickWith({ sendIdX: 'pan', min: 1000, max: 2000 })] });
+  expect(await resent()).toEqual([]);
+  phone.back();
+  await phone.drive();
+  expect(await resent()).toEqual(['x 0', 'y 0']);
 });
 
 describe('after an edit', () => {
-  const bytes = item('joystick', 'stick', { sendIdX: 'x', sendIdY: 'y', min: 0, max: 255 });
-
-  test('a rest value is that of the new range, where the old one would be full speed', async () => {
-    await phone.drive({ items: [bytes] });
-    await loseLinkDuring(() => phone.steer('stick', 128, 255));
-    phone.edit({ terminator: 'CR' });
-    await expectOver(3000, [BACK_MS, 'x 0\ry 0\r']);
-  });
-
-  test.each([
-    ['that was undone', [{ autoCenter: false }, {}]],
-    ['of its id', [{ sendIdY: 'arm' }]],
-  ])('%s, what was driven is still stopped', async (_, edits) => {
+  test('the rest of a range that nobody drove is not sent', async () => {
     await phone.drive();
-    const { props } = phone.item('stick');
-    await loseLinkDuring(() => phone.steer('stick', 0, 100));
-    for (const edit of edits)
-      phone.edit({ items: [item('joystick', 'stick', { ...props, ...edit })] });
-    await expectOver(3000, [BACK_MS, CENTRED]);
+    phone.steer('stick', 0, 100).release();
+    phone.edit({ items: [stickWith({ min: 0, max: 255, autoCenter: false })] });
+    phone.steer('stick', 128, 0).release();
+    await loseLinkDuring();
+    expect(await resent()).toEqual(['x 128']);
   });
 
-  test('another interface sends only stops of its own, and the rest wait', async () => {
-    const first = { items: [bytes, item('button', 'up', { pressMsg: 'U', releaseMsg: 'F' })] };
-    await phone.drive(first);
-    await loseLinkDuring(() => [phone.steer('stick', 128, 255), phone.press('up')]);
-    phone.back();
-    await phone.drive({ id: 'other' });
-    await expectSent(CENTRED);
-    phone.back();
-    await phone.drive(first);
-    await expectSent('F\n');
+  test('a stop takes the new terminator', async () => {
+    await phone.drive();
+    await loseLinkDuring(() => phone.press('forward'));
+    phone.edit({ terminator: 'CR' });
+    await expectOver(3000, [BACK_MS, '\rS\r']);
   });
 
   test('a release message that was corrected is not sent as it was', async () => {
-    await phone.drive({ items: [item('button', 'forward', { releaseMsg: 'B' })] });
+    await phone.drive({ items: [button('forward', 'F', 'B')] });
     await loseLinkDuring(() => phone.press('forward'));
     phone.edit();
-    await expectOver(3000, [BACK_MS, 'S\n']);
+    expect(await resent()).toEqual([]);
   });
 
-  test('a stop that another button shares is still owed', async () => {
-    const back = (releaseMsg) => [item('button', 'back', { pressMsg: 'B', releaseMsg })];
-    await phone.drive({ items: back('S') });
-    await loseLinkDuring(() => phone.press('forward'));
-    phone.edit({ items: back('b') });
-    expect(await writesOver(3000)).toContainEqual([BACK_MS, 'S\n']);
+  test('a stop that another button shares is still sent', async () => {
+    await phone.drive({ items: [button('back', 'B', 'S')] });
+    await loseLinkDuring(() => phone.press('back'));
+    phone.edit({ items: [button('back', 'B', 'b')] });
+    expect(await resent()).toEqual(['S']);
   });
 });
 
-describe('a Disconnect from a device that sends readings', () => {
-  async function stopAndReconnect(afterStop) {
-    await phone.drive();
-    const finger = phone.press('forward');
-    phone.link.push('t 1\n');
-    await expectSent('F\n');
-    finger.release();
-    await expectSent('S\n');
-    afterStop();
-    phone.connection.disconnect();
-    await phone.connect();
-  }
-
-  test('counts as a loss if it has not been heard since the last stop', async () => {
-    await stopAndReconnect(() => {});
-    await expectSent('S\n');
-  });
-
-  test('is clean if it has', async () => {
-    await stopAndReconnect(() => phone.link.push('t 1\n'));
-    await expectSent();
-  });
+test('a stop in a format takes the other ids in it to their start values', async () => {
+  const items = [
+    slider('left', 'l', { format: '{v},{r}' }),
+    slider('right', 'r', { format: '{l},{v}', value: 5 }),
+  ];
+  await phone.drive({ items });
+  phone.steer('right', 200).release();
+  await loseLinkDuring(() => phone.steer('left', 0).release());
+  expect(await resent()).toEqual(['0,5']);
+  expect(phone.shown('right')).toMatchObject({ values: ['5'], unconfirmed: false });
 });

@@ -97,7 +97,7 @@ describe('the budget', () => {
     const fingers = [phone.steer('a', -99, -99), phone.steer('b', -99, -99)];
     for (let ms = 0; ms < 1000; ms += 5) {
       await wait(5);
-      fingers.forEach((finger) => finger.move(-99, -99));
+      fingers.forEach((finger) => finger.move(-99, ms % 2 ? -99 : -98));
     }
     const texts = (await writesOver(0)).map(([, text]) => text);
     expect(await writesOver(100)).toHaveLength(2);
@@ -152,7 +152,7 @@ describe('while a write is stalled', () => {
     const finger = phone.press('winch');
     await wait(1050);
     phone.link.writeMode = 'deliver';
-    await expectOver(40, [0, 'lamp\n'], [0, 'W\n']);
+    await expectOver(40, [0, 'lamp\n'], [0, 'W\n'], [3, 'W\n']);
     finger.release();
     await expectSent('w\n');
     await expectRepeats('\nw\n');
@@ -196,6 +196,12 @@ describe('the heartbeat', () => {
     await expectRepeats('\nth 0\n');
   });
 
+  test('has no terminator if its setting says so', async () => {
+    await phone.drive({ heartbeat: { ...heartbeat, terminate: false } });
+    phone.back();
+    await expectSent('ping');
+  });
+
   test.each([
     ['the app', (inFront) => phone.lifecycle.set(inFront)],
     ['Run', (inFront) => phone.session.setRunInFront(inFront)],
@@ -224,7 +230,7 @@ describe('the heartbeat', () => {
     await phone.drive({ heartbeat, throttleMs: 0, items: [fixedStick('arm', 'a', 'b')] });
     const finger = phone.steer('arm', 100, 100);
     for (let ms = 0; ms < 1050; ms += 5) {
-      finger.move(100, 100);
+      finger.move(100, ms % 2 ? 100 : -99);
       await wait(5);
     }
     phone.back();

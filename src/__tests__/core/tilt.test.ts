@@ -115,16 +115,29 @@ describe('the toggle', () => {
     expect(phone.session.tilt.on.get()).toBe(false);
   });
 
-  test('shows the pose while offline, and goes off on connecting', async () => {
+  test('shows the pose while offline, and says why it goes off on connecting', async () => {
     phone.open();
     await phone.switchTiltOn();
     await settle();
     phone.sensor.set({ roll: 20 });
     await wait(300);
     expect(phone.session.tilt.pose.get().roll).toBeCloseTo(20, 0);
+    const interrupted = jest.fn();
+    phone.session.tilt.interrupted.subscribe(interrupted);
     await phone.connect();
+    expect(interrupted.mock.calls).toEqual([['connected']]);
     expect(phone.session.tilt.on.get()).toBe(false);
     await expectOver(1000);
+  });
+
+  test('skips a sample that is not a number', async () => {
+    await tiltFullyRight();
+    phone.sensor.set({ roll: NaN });
+    await expectOver(200);
+    phone.sensor.set({ roll: 5 });
+    expect((await writesOver(1000)).at(-1)[1]).toBe(MIDPOINT);
+    phone.session.tilt.switchOff();
+    await expectSwitchedOff();
   });
 
   test('stops every tilt control', async () => {

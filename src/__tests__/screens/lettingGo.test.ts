@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import * as page from '../../components/common/Page';
 import { drive, pass } from '../support/app';
 import { itemLike, panelWith } from '../support/everyItem';
 import { gestureOver, tap, touchItem } from '../support/touches';
@@ -81,4 +82,38 @@ it('ignores a press that arrives from the UI thread after Run has gone', async (
   await act(async () => handlers.onBegin({ x: 0, y: 0 }));
   await pass(1000);
   expect(wire()).toEqual([]);
+});
+
+it.each([
+  ['the Editor', 'Edit'],
+  ['a plot', /full screen/i],
+])('hands every stop to a slow link before %s renders', async (_screen, name) => {
+  const { link, wire } = await drive(
+    panelWith(['button', 'joystick', 'plot'].map((type) => itemLike(type))),
+  );
+  await touchItem('button');
+  await drag('joystick');
+  await pass(100);
+  const write = link.write.bind(link);
+  link.write = (bytes) => write(bytes).then(() => new Promise((done) => setTimeout(done, 5)));
+  const { Page } = page;
+  const writtenAtRender = [];
+  const render = jest.spyOn(page, 'Page').mockImplementation((props) => {
+    writtenAtRender.push(wire().slice(-2));
+    return Page(props);
+  });
+  await tap(name);
+  await pass(100);
+  render.mockRestore();
+  expect(writtenAtRender[0]).toEqual(['S\n', 'jx 0\njy 0\n']);
+});
+
+it('sends the stop inside the tap on Back, before the list renders', async () => {
+  const { wire } = await drive(panelWith([itemLike('button')]));
+  await touchItem('button');
+  const { handlers } = gestureOver(screen.getByRole('button', { name: 'Back' }));
+  await act(async () => {
+    handlers.onEnd({}, true);
+    expect(wire()).toEqual(['F\n', 'S\n']);
+  });
 });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import * as thumb from '../../components/items/parts/Thumb';
-import * as notice from '../../components/Run/ConnectionNotice';
+import * as status from '../../components/Run/Status';
 import { Traffic } from '../../core/protocol/Traffic';
 import * as reading from '../../hooks/useReading';
 import { drive, layOut, openRun, pass } from '../support/app';
@@ -102,7 +102,7 @@ describe('a crash', () => {
   });
 
   it('in a screen lets go, and leaves a way back', async () => {
-    const fault = jest.spyOn(notice, 'ConnectionNotice');
+    const fault = jest.spyOn(status, 'StatusLine');
     const { wire } = await drive(everyItem);
     await touchItem('button');
     fault.mockImplementation(explode);

@@ -1,10 +1,11 @@
 import './doubles/appState';
+import { database } from './doubles/database';
+import './doubles/expoModules';
 import { radio } from './doubles/radio';
 
-import { bluetooth } from '../../services/bluetooth';
-import { lifecycle } from '../../services/lifecycle';
-import { BluetoothLink } from '../../services/link/BluetoothLink';
+import { createServices } from '../../services';
 import { REASONS } from '../../services/link/reasons';
+import { button, slider } from '../core/support/panels';
 import { Phone, wait } from '../core/support/Phone';
 
 // The whole Session over the real link. A transcript holds the calls that reach the native module.
@@ -23,12 +24,15 @@ async function answer(...writes) {
   expect(phone.state.phase).toBe('connected');
 }
 
-beforeEach(async () => {
-  phone = new Phone(new BluetoothLink(bluetooth, lifecycle));
+async function start() {
+  const { link, storage } = createServices();
+  phone = new Phone(link, storage);
   phone.open();
   phone.connection.connect({ name: 'HC-05', address: 'A' });
   await answer();
-});
+}
+
+beforeEach(start);
 
 afterEach(async () => {
   phone.back();
@@ -73,4 +77,29 @@ test('behind a write that blocks the native thread go the stops, and retries run
   await wait(4000);
   radio.writes = 'pass';
   await answer('write A \nS\n', 'write A \nth 0\n');
+});
+
+test('raw bytes reach the native module unchanged, and text reaches it as UTF-8', async () => {
+  const servo = slider('servo', 's', { format: String.raw`\xF0{v:byte}`, terminate: false });
+  phone.edit({
+    items: [servo, button('raw', 'FF 00 80', '', { hex: true }), button('text', 'é→')],
+  });
+  phone.controls.set('servo', ['170']);
+  phone.tap('raw');
+  phone.tap('text');
+  await expectNext('write A \xf0\xaa', 'write A \xff\x00\x80', 'write A \xc3\xa9\xe2\x86\x92\n');
+});
+
+test('a slider’s value is stored once the storage has room, and is shown after a restart', async () => {
+  database.full = true;
+  phone.controls.set('speed', ['35']);
+  await expectNext('write A sp 35\n');
+  database.full = false;
+  phone.lifecycle.set(false);
+  phone.back();
+  await expectNext('close A', 'unlisten A');
+  expect([...database.rows.keys()]).toEqual(['values:A']);
+
+  await start();
+  expect(phone.shown('speed')).toMatchObject({ values: ['35'], unconfirmed: true });
 });

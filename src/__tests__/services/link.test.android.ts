@@ -250,10 +250,11 @@ describe('receiving', () => {
 });
 
 describe('writing', () => {
-  test('sends UTF-8, whatever the charset for reading', async () => {
+  test('sends each of the 256 bytes unchanged', async () => {
+    const bytes = String.fromCharCode(...Array(256).keys());
     await open('A');
-    write('é→\r\n');
-    await expectNext('write A \xc3\xa9\xe2\x86\x92\r\n', '→ sent');
+    write(bytes);
+    await expectNext(`write A ${bytes}`, '→ sent');
     await close('A');
   });
 

@@ -53,6 +53,12 @@ export class ControlValues {
     changes.forEach(([id]) => this.changed.emit(id));
   }
 
+  /** The device has said that it holds these. */
+  setReported(values: Values): void {
+    if (this.device !== null) this.sent.record(this.device, values);
+    this.set(values);
+  }
+
   markEdited(id: string): void {
     const known = this.values.get(id);
     if (known) this.values.set(id, { ...known, status: 'edited' });

@@ -1,6 +1,6 @@
 import { Emitter } from '../Emitter';
 import type { Panel } from '../panel/schema';
-import type { Command, WireLine } from '../protocol/commands';
+import type { Command, Values, WireLine } from '../protocol/commands';
 import type { LinkWriter } from '../protocol/LinkWriter';
 import type { PendingStops } from '../protocol/PendingStops';
 import type { ReceivedLine } from '../protocol/Receiver';
@@ -50,10 +50,7 @@ export class Controls {
       {
         isBusy: (id) =>
           this.driver.touches.driving(new Set([id])).length > 0 || this.sender.isWaiting(id),
-        apply: (values) => {
-          if (host.writer) sent.record(host.writer.target.address, values);
-          this.values.set(values);
-        },
+        apply: (values) => this.applyReports(values),
       },
       timers,
     );
@@ -169,12 +166,7 @@ export class Controls {
   }
 
   received(line: ReceivedLine): void {
-    const taken = [...reportedValues(line, this.protocol)].filter(([id, value]) =>
-      this.protocol
-        .controlsOn(id)
-        .some((control) => takesReport(control, this.shown(control).values, id, value)),
-    );
-    if (taken.length > 0) this.reports.add(new Map(taken));
+    this.reports.add(reportedValues(line, this.protocol));
   }
 
   publishAll(): void {
@@ -192,6 +184,17 @@ export class Controls {
       problem: control.problem,
     });
   };
+
+  private applyReports(reported: Values): void {
+    const taken = new Map(
+      [...reported].filter(([id, value]) =>
+        this.protocol
+          .controlsOn(id)
+          .some((control) => takesReport(control, this.shown(control).values, id, value)),
+      ),
+    );
+    this.values.setReported(taken);
+  }
 
   private shown(control: Control) {
     return shownValuesOf(control, this.values.get);

@@ -118,8 +118,12 @@ export class Driver {
   private release({ control, values }: Touch, taken: Values, spared: Touch[]): void {
     if (actsOnLift(control)) return;
     if (control.kind === 'values' && values) {
-      const final = control.returns ? startValuesOf(control) : values;
-      this.sendValues(control, valuesFor(control, final), taken, spared);
+      const final = [...valuesFor(control, control.returns ? startValuesOf(control) : values)];
+      // A button that was let go in the same moment may have set one of these ids since.
+      const newest = final.filter(
+        ([id, value]) => control.returns || this.values.get(id)?.value === value,
+      );
+      this.sendValues(control, new Map(newest), taken, spared);
     } else if (control.kind === 'messages') {
       const lines = control.release.filter(
         ({ drives }) => drives.length === 0 || !drives.every((id) => taken.has(id)),

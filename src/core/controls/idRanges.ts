@@ -1,6 +1,5 @@
-import type { ValueRange } from '../format/encodings';
+import { rangeOfValue, unionOf, type ValueRange } from '../format/encodings';
 import { fieldsInFormat } from '../format/MessageFormat';
-import { decimalsOf } from '../numbers';
 import type { MessageOutput, ValueField, ValueOutput } from '../panel/itemIo';
 import { parseLine } from '../protocol/parseLine';
 import { wireValue } from '../protocol/values';
@@ -26,13 +25,7 @@ function buttonRanges({ press, release, hex }: MessageOutput): IdRange[] {
   const released = hex ? [] : plainValuesIn(release);
   return [...released, ...plainValuesIn(press)]
     .filter(({ id }) => released.some((other) => other.id === id))
-    .map(({ id, value }) => ({
-      id,
-      min: value,
-      max: value,
-      decimals: decimalsOf(value),
-      start: wireValue(value),
-    }));
+    .map(({ id, value }) => ({ id, start: wireValue(value), ...rangeOfValue(value) }));
 }
 
 /** For each id, the values that all its controls together can send, and the first one's start. */
@@ -42,14 +35,8 @@ export function idRangesOf(outputs: (ValueOutput | MessageOutput)[]): Map<string
     ...outputs.flatMap((output) => (output.kind === 'values' ? sentFieldsOf(output) : [])),
     ...outputs.flatMap((output) => (output.kind === 'messages' ? buttonRanges(output) : [])),
   ]) {
-    const { id, start, min, max, decimals } = ranges.get(range.id) ?? range;
-    ranges.set(id, {
-      id,
-      start,
-      min: Math.min(min, range.min),
-      max: Math.max(max, range.max),
-      decimals: Math.max(decimals, range.decimals),
-    });
+    const first = ranges.get(range.id) ?? range;
+    ranges.set(range.id, { ...first, ...unionOf(first, range) });
   }
   return ranges;
 }

@@ -1,7 +1,7 @@
 import { clamp, plainDecimal } from '../numbers';
 import type { ValueField } from '../panel/itemIo';
 import { wireValue } from '../protocol/values';
-import type { Encoding, ValueRange } from './encodings';
+import { type Encoding, rangeOfValue, unionOf, type ValueRange } from './encodings';
 import { type FormatError, parseFormat, type Placeholder, placeholdersIn } from './parseFormat';
 
 interface Slot {
@@ -41,6 +41,13 @@ export function formatError(format: string, fields: ValueField[]): string | null
   return errors.find(Boolean) ?? null;
 }
 
+/** A button or a device can give an id any value. One that a slot can't hold is brought into range. */
+function fitted(value: string, { range, encoding }: Slot): string {
+  const number = Number(value);
+  const limit = encoding.limitFor(unionOf(range, rangeOfValue(number)));
+  return limit ? wireValue(clamp(number, range.min, range.max), range.decimals) : value;
+}
+
 /** A control's message format, bound to the ids of its interface. */
 export class MessageFormat {
   /** Every id whose value it writes. */
@@ -77,16 +84,12 @@ export class MessageFormat {
     return new MessageFormat(format, bound);
   }
 
-  /**
-   * The bytes for the given values, and the values that those bytes carry. A button or a device can
-   * give an id any value, so each is first brought into the range that the format was checked for.
-   */
+  /** The bytes for the given values, and the values that those bytes carry. */
   write(valueOf: (id: string) => string): { bytes: string; values: Map<string, string> } {
     const values = new Map<string, string>();
     const pieces = this.parts.map((part) => {
       if (typeof part === 'string') return part;
-      const { min, max, decimals } = part.range;
-      const value = wireValue(clamp(Number(valueOf(part.id)), min, max), decimals);
+      const value = fitted(valueOf(part.id), part);
       values.set(part.id, value);
       return part.encoding.write(value);
     });

@@ -1,10 +1,22 @@
-import { clamp, plainDecimal, type Range } from '../numbers';
+import { clamp, decimalsOf, plainDecimal, type Range } from '../numbers';
 
 /** The values that an id can take. */
 export interface ValueRange extends Range {
   /** The most decimals that a value can have. */
   decimals: number;
 }
+
+export const rangeOfValue = (value: number): ValueRange => ({
+  min: value,
+  max: value,
+  decimals: decimalsOf(value),
+});
+
+export const unionOf = (a: ValueRange, b: ValueRange): ValueRange => ({
+  min: Math.min(a.min, b.min),
+  max: Math.max(a.max, b.max),
+  decimals: Math.max(a.decimals, b.decimals),
+});
 
 /** One way to write a value in a message format. Bytes are text with one character for each byte. */
 export interface Encoding {

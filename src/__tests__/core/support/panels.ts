@@ -25,3 +25,9 @@ export function panelWith({ items = [], ...settings } = {}) {
   const kept = ITEMS.filter(({ id }) => !items.some((other) => other.id === id));
   return panelSchema.parse({ ...everyItem, ...settings, items: [...kept, ...items] });
 }
+
+export const button = (name, pressMsg, releaseMsg = '', props = {}) =>
+  item('button', name, { pressMsg, releaseMsg, ...props });
+
+/** From 0 to 255, starting at 0, unless `props` say otherwise. */
+export const slider = (name, sendId, props = {}) => item('slider', name, { sendId, ...props });

@@ -45,3 +45,8 @@ export async function expectOver(ms, ...writes) {
 
 /** The stop that has just been sent is sent twice more. */
 export const expectRepeats = (text) => expectOver(1500, [250, text], [1500, text]);
+
+/** Every line that is written from the last look until `ms` from now. */
+export async function linesOver(ms) {
+  return (await writesOver(ms)).flatMap(([, text]) => text.split('\n')).filter(Boolean);
+}
