@@ -15,6 +15,7 @@ test('the last used device is marked, also after a restart', async ({ app, page 
   await expect(page.getByRole('button', { name: /98:D3/ })).toHaveText([
     /^.?Loopback98:D3:31:F5:2A:08.*Last used$/u,
     /^.?Demo rover98:D3:31:F5:2A:07$/u,
+    /^.?Demo weather station98:D3:31:F5:2A:09$/u,
   ]);
 });
 

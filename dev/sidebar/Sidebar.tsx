@@ -2,6 +2,7 @@ import { standIns } from '../standIns';
 import { AngleCard } from './AngleCard';
 import './sidebar.css';
 import { GreenhouseCard } from './GreenhouseCard';
+import { MotorCard } from './MotorCard';
 import { SwitchesCard } from './SwitchesCard';
 import { edits, useLive } from './useLive';
 import { WeatherCard } from './WeatherCard';
@@ -9,12 +10,18 @@ import { WireCard } from './WireCard';
 import { YardCard } from './YardCard';
 
 const { rover, weatherStation } = standIns;
-const SCENES = { yard: YardCard, greenhouse: GreenhouseCard, weather: WeatherCard };
+const SCENES = {
+  yard: YardCard,
+  greenhouse: GreenhouseCard,
+  motor: MotorCard,
+  weather: WeatherCard,
+};
 
 export function Sidebar() {
   const scene = useLive((): keyof typeof SCENES => {
     if (weatherStation.connected) return 'weather';
     rover.catchUp();
+    if (rover.playing === rover.motor) return 'motor';
     return rover.playing === rover.vehicle ? 'yard' : 'greenhouse';
   });
   const Scene = SCENES[scene];

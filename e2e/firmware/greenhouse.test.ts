@@ -18,7 +18,7 @@ test('each sensor reaches its item, and a dead one is a failed reading', async (
   const ids = ['inside', 'outside', 'light', 'soil', 'dry'];
   expect(ids.map((id) => rig.reading(id))).toEqual([28.1, 12.5, 50, 20, 1]);
   expect(rig.session.traffic.ignored).toBe(0);
-  expect([...rig.session.traffic.unheardIds]).toEqual([]);
+  expect([...rig.session.traffic.unusedIds]).toEqual([]);
 
   rig.uno.analog[0] = 0;
   await rig.run(300);

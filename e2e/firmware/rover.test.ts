@@ -83,7 +83,7 @@ test('every indicator gets its reading, and no line is ignored', async () => {
   const ids = ['left', 'right', 'battery', 'range', 'obstacle'];
   expect(ids.map((id) => rig.reading(id))).toEqual([150, 0, 7.5, 15, 1]);
   expect(rig.session.traffic.ignored).toBe(0);
-  expect([...rig.session.traffic.unheardIds]).toEqual([]);
+  expect([...rig.session.traffic.unusedIds]).toEqual([]);
 });
 
 test('decimals are read, and the Lights slider’s value is reported', () => {

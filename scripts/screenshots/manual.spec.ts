@@ -34,6 +34,24 @@ test('the manual’s landscape pictures', async ({ app, page, fingers }) => {
   await shoot(page, 'plot');
 });
 
+test('the manual’s pictures of reading a sketch', async ({ app, page }) => {
+  await page.setViewportSize({ width: 384, height: 780 });
+  await app.start();
+  await app.create('Garden');
+  await app.button('Save').tap();
+  await app.connect('Demo weather station');
+  await app.button('Find readings').tap();
+  await page.waitForTimeout(9000);
+  await shoot(page, 'find-readings');
+  await app.closeWith('Confirm');
+  await page.waitForTimeout(30_000);
+  await shoot(page, 'weather');
+  await app.state.tap();
+  await app.field('Command').fill('help');
+  await app.button('Send').tap();
+  await shoot(page, 'traffic');
+});
+
 test('the manual’s portrait pictures', async ({ app, page, fingers }) => {
   await page.setViewportSize({ width: 384, height: 780 });
   await app.start();

@@ -177,7 +177,7 @@ test('the link survives the Editor, and readings survive Back too', async () => 
   expect(phone.state.phase).toBe('connected');
   expect(phone.session.readings.latest('t').value).toBe(31);
   expect(phone.session.readings.history('t').sampleCount).toBe(2);
-  expect([...phone.session.traffic.unheardIds]).toEqual(['T']);
+  expect([...phone.session.traffic.unusedIds]).toEqual(['T']);
 
   phone.back();
   await settle();

@@ -91,6 +91,14 @@ describe('what is offered', () => {
     expect(offer(listener)).toBe('recurring');
   });
 
+  test.each(['Cell #: 3.7 V', 'c# 3.7'])('each of 24 lines like "%s" is a reading', (line) => {
+    const cells = Array.from({ length: 24 }, (_, n) => `${line.replace('#', n + 1)}\n`);
+    const { readings } = hearing(cells.join('')).find();
+    expect(readings.map(({ values, recurs }) => [values.at(-1), recurs])).toEqual(
+      Array(24).fill([3.7, true]),
+    );
+  });
+
   test('a slow reading outlasts a flood of lines that are all different', () => {
     const listener = hearing('Tank: 40 L\n');
     for (let n = 0; n < 5000; n += 1)
@@ -115,6 +123,21 @@ describe('Confirm', () => {
     expect(listener.confirm()).toEqual({ fed: 1, plotted: 1, noRoom: 0 });
     expect(listener.panel.linePatterns).toEqual(['Temp: {temp} C Hum: {Hum} %']);
     expect(plotsOf(listener).map(({ props }) => props.listenIds)).toEqual([['Hum']]);
+  });
+
+  test('does not hand a measured value to a slider that has the same id', () => {
+    const slider = sampleItem('slider', { sendId: 'speed', autoReturn: false, followDevice: true });
+    const listener = hearing('speed=87\n', { items: [slider] });
+    expect(listener.confirm()).toEqual({ fed: 0, plotted: 1, noRoom: 0 });
+    expect(listener.panel.linePatterns).toEqual(['speed={speed2}']);
+  });
+
+  test('proposes the same ids again after it is undone', () => {
+    const listener = hearing('Temp: 21\n');
+    const before = listener.panel;
+    listener.confirm();
+    listener.push('Temp: 22\n').configure(before);
+    expect(latest(listener.find().readings)).toEqual([['Temp', 22]]);
   });
 
   test('adds no pattern for an id and a number, unless the id is changed', () => {

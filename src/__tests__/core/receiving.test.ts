@@ -153,7 +153,7 @@ test('an id that a control follows counts as shown', () => {
     }),
   ];
   const { traffic } = new Listener({ items }).push('kp 1\nki 2\npump 1\n');
-  expect([...traffic.unheardIds]).toEqual(['ki']);
+  expect([...traffic.unusedIds]).toEqual(['ki']);
 });
 
 describe('the traffic log', () => {
@@ -184,13 +184,13 @@ describe('the traffic log', () => {
     expect([logOf(result), result.traffic.lines().map(remarkOn)]).toEqual([[text], [remark]]);
   });
 
-  test('keeps the last 200 lines of both directions, and only a few unheard ids', () => {
+  test('keeps the last 200 lines of both directions, and only a few unused ids', () => {
     const result = receive(...Array.from({ length: 500 }, (_, n) => `other${n} 1\n`));
     result.traffic.recordWrite('\nx 0\ny 0\n', 1000);
     const texts = logOf(result);
     expect(texts).toHaveLength(200);
     expect([texts[0], ...texts.slice(-3)]).toEqual(['other302 1', 'other499 1', 'x 0', 'y 0']);
-    expect(result.traffic.unheardIds.size).toBe(12);
+    expect(result.traffic.unusedIds.size).toBe(12);
     expect(result.traffic).toMatchObject({ ignored: 0, bytesOut: 9 });
   });
 

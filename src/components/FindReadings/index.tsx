@@ -19,11 +19,18 @@ import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
 import { newItem } from '../items/registry';
 import { ReadingList } from './ReadingList';
-import { useFindings } from './useFindings';
+import { type ReadingChoice, useFindings } from './useFindings';
 
 interface Props extends OverlayProps {
   panelId: string;
   onConfirm: (confirmation: Confirmation) => void;
+}
+
+function problemWith(readings: ReadingChoice[], patternCount: number): string | null {
+  const invalid = readings.find(({ error }) => error !== undefined);
+  if (invalid) return `Fix the id of ${invalid.name || 'a reading'}.`;
+  if (patternCount <= MAX_PATTERNS) return null;
+  return `This needs ${patternCount} line patterns, and an interface holds at most ${MAX_PATTERNS}. Untick some readings.`;
 }
 
 /** Lists the numbers that the device prints and no item shows. Confirm makes readings of them. */
@@ -31,8 +38,8 @@ export function FindReadingsSheet({ panelId, onConfirm, ...overlay }: Props) {
   const panel = usePanel(panelId);
   const { newId } = useServices();
   const { findings, readings, chosen, choose } = useFindings();
-  const excess = patternsAfter(panel, findings, chosen).length - MAX_PATTERNS;
-  const blocked = chosen.length === 0 || excess > 0 || readings.some(({ error }) => error);
+  const problem = problemWith(readings, patternsAfter(panel, findings, chosen).length);
+  const blocked = chosen.length === 0 || problem !== null;
 
   const confirm = () => {
     const newPlot = () => newItem('plot', newId(), panel) as ItemOf<'plot'>;
@@ -52,13 +59,6 @@ export function FindReadingsSheet({ panelId, onConfirm, ...overlay }: Props) {
           text={`This sketch doesn’t end its lines, so the app will end a line at each “${lineEndText(findings.lineEnd)}”.`}
         />
       )}
-      {excess > 0 && (
-        <Notice
-          tint="error"
-          icon="alert-circle-outline"
-          text={`An interface holds at most ${MAX_PATTERNS} line patterns, and these readings need ${excess} more. Untick some of them.`}
-        />
-      )}
     </>
   );
 
@@ -67,7 +67,6 @@ export function FindReadingsSheet({ panelId, onConfirm, ...overlay }: Props) {
       {...overlay}
       title="Find readings"
       tall
-      warning={readings.some(({ error }) => error) ? 'Fix an id' : undefined}
       actions={<PillButton look="solid" label="Confirm" disabled={blocked} onPress={confirm} />}
     >
       {readings.length > 0 ? (
@@ -84,6 +83,7 @@ export function FindReadingsSheet({ panelId, onConfirm, ...overlay }: Props) {
           hint="Numbers that the device prints appear here, unless an item already shows them."
         />
       )}
+      {problem !== null && <Notice strip tint="error" icon="alert-circle-outline" text={problem} />}
     </Sheet>
   );
 }

@@ -43,7 +43,7 @@ export function RunTitle({ name, onPickDevice }: Props) {
         label="Link status"
         value={marked ? `${text}. Numbers arrive that no item shows.` : text}
         onPress={bluetooth.supported && traffic ? traffic.showTraffic : onPickDevice}
-        style={styles.target}
+        style={[styles.target, wide && styles.besideName]}
       >
         {!wide && <HeaderTitle text={name} small />}
         <StatusChip {...chip} text={text} small={!wide} marked={marked} testID="connection-state" />
@@ -60,4 +60,6 @@ const styles = StyleSheet.create({
     gap: 2,
     borderRadius: 12,
   },
+  // A long name is shortened before the chip is.
+  besideName: { flexShrink: 0, maxWidth: '65%' },
 });

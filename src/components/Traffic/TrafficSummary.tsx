@@ -21,13 +21,13 @@ const HINTS = {
   },
 };
 
-function UnshownNumbersOffer({ unheardIds }: Pick<TrafficSnapshot, 'unheardIds'>) {
+function UnshownNumbersOffer({ unusedIds }: Pick<TrafficSnapshot, 'unusedIds'>) {
   if (useUnshownNumbers() === 'none') return null;
   return (
     <View style={styles.offer}>
       <Text style={styles.offerText}>
-        {unheardIds.length > 0
-          ? `No item listens for ${unheardIds.join(', ')}.`
+        {unusedIds.length > 0
+          ? `No item listens for ${unusedIds.join(', ')}.`
           : 'Numbers arrive that no item shows.'}
       </Text>
       <FindReadingsOffer />
@@ -37,11 +37,11 @@ function UnshownNumbersOffer({ unheardIds }: Pick<TrafficSnapshot, 'unheardIds'>
 
 export function TrafficSummary({ snapshot }: { snapshot: TrafficSnapshot }) {
   const { device, lastError } = useConnection();
-  const { bytesIn, bytesOut, ignored, hint, unheardIds } = snapshot;
+  const { bytesIn, bytesOut, ignored, hint, unusedIds } = snapshot;
   const counts = { 'Bytes in': bytesIn, 'Bytes out': bytesOut, 'Ignored lines': ignored };
   return (
     <View style={styles.summary}>
-      <UnshownNumbersOffer unheardIds={unheardIds} />
+      <UnshownNumbersOffer unusedIds={unusedIds} />
       {hint !== null && <Notice tint="waiting" icon="lightbulb-on-outline" {...HINTS[hint]} />}
       {lastError !== null && (
         <Notice tint="error" icon="alert-circle-outline" lead="Last error:" text={lastError} />

@@ -13,7 +13,7 @@ function snapshotOf({ traffic, receiver }: Session) {
     bytesIn: traffic.bytesIn,
     bytesOut: traffic.bytesOut,
     ignored: traffic.ignored,
-    unheardIds: [...traffic.unheardIds],
+    unusedIds: [...traffic.unusedIds],
     hint: receiver.hint(now),
     lines: {
       all: traffic.lines('all').concat(unfinished),

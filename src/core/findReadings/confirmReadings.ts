@@ -15,6 +15,7 @@ import { proposePatterns } from './proposePatterns';
 /** A plot of readings that arrive less often than this gets the longest window. */
 const SLOW_INTERVAL_MS = 1500;
 const LONGEST_WINDOW_SEC = 120;
+const MAX_TITLE_LENGTH = 26;
 
 export interface PlotStyle {
   /** A plot with default settings and an id of its own. */
@@ -33,8 +34,7 @@ export function idError(reading: FoundReading, chosen: FoundReading[], findings:
   const { key, id } = reading;
   const proposed = findings.readings.find((found) => found.key === key)?.id;
   const arrivesAlready =
-    findings.readings.some(({ readAs }) => readAs === id) ||
-    (findings.shownIds.has(id) && !findings.waitingIds.includes(id));
+    findings.readings.some(({ readAs }) => readAs === id) || findings.heardIds.has(id);
   const taken =
     id !== proposed &&
     (arrivesAlready || chosen.some((other) => other.key !== key && other.id === id));
@@ -50,12 +50,15 @@ export const patternsAfter = (panel: Panel, findings: Findings, chosen: FoundRea
 const nameOf = ({ name, id }: FoundReading) => (name || id).slice(0, LIMITS.nameLength);
 
 /** "Accel" for `Accel X` and `Accel Y`, or else the names themselves if they are few. */
-function titleOf(names: string[]): string {
+function titleOf(readings: FoundReading[]): string {
+  const names = readings.map(nameOf);
   if (names.length === 1) return names[0]!;
   const [stem, ...otherStems] = new Set(names.map((name) => /^(.+) \S+$/.exec(name)?.[1]));
   if (stem && otherStems.length === 0) return stem;
   const title = names.join(names.length === 2 ? ' and ' : ', ');
-  return title.length > 26 ? 'Readings' : title;
+  return title.length > MAX_TITLE_LENGTH || readings.some(({ name }) => name === '')
+    ? 'Readings'
+    : title;
 }
 
 function readoutOf({ unit }: FoundReading): string {
@@ -77,7 +80,7 @@ function plotOf({ left, right }: PlotGroup, blank: ItemOf<'plot'>, nextColour: (
   );
   const slow = readings.some(({ intervalMs }) => intervalMs > SLOW_INTERVAL_MS);
   const windowSec = slow ? LONGEST_WINDOW_SEC : props.windowSec;
-  return { ...blank, label: titleOf(readings.map(nameOf)), props: { ...props, windowSec } };
+  return { ...blank, label: titleOf(readings), props: { ...props, windowSec } };
 }
 
 /** Saves the patterns for `chosen`, and plots those that no item is waiting for in the free space. */

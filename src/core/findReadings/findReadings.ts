@@ -40,8 +40,11 @@ export interface Findings {
   formats: LineFormat[];
   /** The line end that these readings need, if the sketch prints no CR or LF. */
   lineEnd: string | null;
-  /** The ids that items listen for, and those of them that haven't arrived. */
+  /** The ids that items show or follow. */
   shownIds: ReadonlySet<string>;
+  /** The ids that have arrived on this link. */
+  heardIds: ReadonlySet<string>;
+  /** The ids that indicators listen for, and that haven't arrived. */
   waitingIds: string[];
 }
 
@@ -97,8 +100,8 @@ function readingsIn(formats: LineFormat[], reader: LineReader): FoundReading[] {
 }
 
 /** Gives each reading that has no id one of its own. An item's `temp` is taken for a sketch's `Temp`. */
-function proposeIds(readings: FoundReading[], heardIds: string[], waitingIds: string[]): void {
-  const taken = new Set([...heardIds, ...readings.map(({ id }) => id)]);
+function proposeIds(readings: FoundReading[], usedIds: string[], waitingIds: string[]): void {
+  const taken = new Set([...usedIds, ...readings.map(({ id }) => id)]);
   const recurringFirst = [...readings].sort((a, b) => Number(b.recurs) - Number(a.recurs));
   for (const reading of recurringFirst.filter(({ id }) => id === '')) {
     const own = idFromName(reading.name || reading.unit) ?? 'value';
@@ -132,18 +135,25 @@ function formatsAndLineEnd(receiver: Receiver, now: number) {
 /** Proposes readings from the recent lines. Nothing is read until the user confirms them. */
 export function findReadings(receiver: Receiver, now: number): Findings {
   const { reader, heard } = receiver;
+  const { shownIds } = reader;
   const { formats, lineEnd } = formatsAndLineEnd(receiver, now);
-  const waitingIds = [...reader.shownIds].filter((id) => !heard.has(id));
+  const waitingIds = [...reader.listenIds].filter((id) => !heard.has(id));
   const all = readingsIn(formats, reader);
-  proposeIds(all, [...heard.keys()], waitingIds);
-  const isShown = ({ readAs }: FoundReading) => readAs !== null && reader.shownIds.has(readAs);
+  // A control's id is never proposed: a measured speed must not move the slider that sets the speed.
+  proposeIds(
+    all,
+    [...heard.keys(), ...shownIds].filter((id) => !waitingIds.includes(id)),
+    waitingIds,
+  );
+  const isShown = ({ readAs }: FoundReading) => readAs !== null && shownIds.has(readAs);
   const readings = all.filter((reading) => !isShown(reading));
   return {
     readings,
     shown: all.filter(isShown),
     formats,
     lineEnd,
-    shownIds: reader.shownIds,
+    shownIds,
+    heardIds: new Set(heard.keys()),
     waitingIds,
   };
 }

@@ -41,10 +41,10 @@ function patternsOfFormat(format: LineFormat, ids: string[], all: LineFormat[]):
 
 /** The new patterns that read `chosen`, each under its id. Lines that are read already need none. */
 export function proposePatterns(findings: Findings, chosen: FoundReading[]): string[] {
-  const { readings, shown, formats, waitingIds } = findings;
+  const { readings, shown, formats, shownIds } = findings;
   const ids = new Map([...shown, ...chosen].map(({ key, id }) => [key, id]));
   // A pattern must match its whole line, so a number that wasn't chosen gets an id that feeds no item.
-  const taken = new Set([...ids.values(), ...waitingIds]);
+  const taken = new Set([...ids.values(), ...shownIds]);
   for (const { key, id } of readings.filter(({ key }) => !ids.has(key))) {
     ids.set(key, unusedId(id, taken));
     taken.add(ids.get(key)!);

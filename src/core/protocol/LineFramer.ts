@@ -16,12 +16,11 @@ export class LineFramer {
   private lineEnd = '';
   private separator = /[\r\n]+/;
 
-  /** `lineEnd` is in bytes, and empty if only CR and LF end a line. */
-  setLineEnd(lineEnd: string): void {
+  /** `lineEnd` is in bytes, and may be empty. This gives the lines that it ends in the pending bytes. */
+  setLineEnd(lineEnd: string): string[] {
     this.lineEnd = lineEnd;
     this.separator = new RegExp(`[\r\n]+${lineEnd && `|${escapeRegExp(lineEnd)}`}`);
-    // What the new line end cuts from the pending bytes arrived earlier, and is not read now.
-    this.push('');
+    return this.push('');
   }
 
   /** The lines that `chunk` ends. Some may be empty. An overlong line is given once, and early. */

@@ -19,13 +19,17 @@ function followedIdsOf(item: Item): string[] {
 /** How one interface reads lines: its patterns, and the ids that its items show. */
 export class LineReader {
   readonly lineEnd: string | null;
+  /** The ids that indicators listen for. */
+  readonly listenIds: ReadonlySet<string>;
+  /** Those, and the ids that controls follow. */
   readonly shownIds: ReadonlySet<string>;
   private readonly patterns: LinePattern[];
 
   constructor({ linePatterns, lineEnd, items }: Pick<Panel, 'linePatterns' | 'lineEnd' | 'items'>) {
     this.lineEnd = lineEnd;
     this.patterns = linePatterns.map((source) => new LinePattern(source));
-    this.shownIds = new Set([...items.flatMap(listenIdsOf), ...items.flatMap(followedIdsOf)]);
+    this.listenIds = new Set(items.flatMap(listenIdsOf));
+    this.shownIds = new Set([...this.listenIds, ...items.flatMap(followedIdsOf)]);
   }
 
   readonly shows = ({ id }: LineReading): boolean => this.shownIds.has(id);

@@ -60,11 +60,13 @@ export class Receiver {
 
   configure(panel: Pick<Panel, 'linePatterns' | 'lineEnd' | 'items'>): void {
     if (panel.lineEnd !== this.reader.lineEnd) {
-      this.framer.setLineEnd(toBytes(panel.lineEnd ?? ''));
+      // These lines arrived some time ago, so they are not read as new.
+      const earlier = this.framer.setLineEnd(toBytes(panel.lineEnd ?? ''));
+      if (earlier.length > 0) this.mayBeMidLine = false;
       this.recent.clear();
     }
     this.reader = new LineReader(panel);
-    this.reader.shownIds.forEach((id) => this.traffic.unheardIds.delete(id));
+    this.rereadIds();
     this.unshownNumbers.recount();
   }
 
@@ -151,13 +153,26 @@ export class Receiver {
     const parsed = reader.parse(text, previousLine);
     const kind = this.kindOf(parsed);
     const shape = this.recent.add(text, previousLine, now);
-    for (const { id, value } of parsed.readings) {
-      if (this.heard.size < MAX_HEARD_IDS || this.heard.has(id)) this.heard.set(id, value);
-      if (kind === 'unused') traffic.noteUnheard(id);
-    }
+    this.noteIds(parsed.readings);
     traffic.recordLine(kind, bytes, lineStartedAt, shape);
     if (kind !== 'reading') this.unshownNumbers.consider(shape);
     return { bytes, text, readings: parsed.readings };
+  }
+
+  private noteIds(readings: LineReading[]): void {
+    const unused = !readings.some(this.reader.shows);
+    for (const { id, value } of readings) {
+      if (this.heard.size < MAX_HEARD_IDS || this.heard.has(id)) this.heard.set(id, value);
+      if (unused) this.traffic.noteUnused(id);
+    }
+  }
+
+  /** Other patterns give the recent lines other ids. */
+  private rereadIds(): void {
+    this.heard.clear();
+    this.traffic.unusedIds.clear();
+    for (const { lines } of this.recent.shapes())
+      this.noteIds(this.reader.readingsOf(lines.at(-1)!.text));
   }
 
   private kindOf({ readings, problem }: ParsedLine): LineKind {
@@ -178,7 +193,7 @@ export class Receiver {
   private forgetLines(): void {
     this.linkEnded();
     this.recent.clear();
-    this.heard.clear();
+    this.rereadIds();
     this.unshownNumbers.recount();
   }
 }

@@ -4,7 +4,7 @@ import type { LineShape } from './RecentLines';
 import { toBytes, toText } from './utf8';
 
 export const LOG_LINES = 200;
-const MAX_UNHEARD_IDS = 12;
+const MAX_UNUSED_IDS = 12;
 const MAX_RECENT_COMMANDS = 10;
 
 export type LineKind =
@@ -44,7 +44,7 @@ export class Traffic {
   bytesOut = 0;
   ignored = 0;
   /** The first few ids that arrived with no item listening. */
-  readonly unheardIds = new Set<string>();
+  readonly unusedIds = new Set<string>();
   /** What the user has typed, newest first. */
   recentCommands: string[] = [];
 
@@ -81,8 +81,8 @@ export class Traffic {
     );
   }
 
-  noteUnheard(id: string): void {
-    if (this.unheardIds.size < MAX_UNHEARD_IDS) this.unheardIds.add(id);
+  noteUnused(id: string): void {
+    if (this.unusedIds.size < MAX_UNUSED_IDS) this.unusedIds.add(id);
   }
 
   /** Oldest first. A prompt comes before its answer, although its line ends later. */
@@ -92,7 +92,7 @@ export class Traffic {
 
   reset(): void {
     this.bytesIn = this.bytesOut = this.ignored = 0;
-    this.unheardIds.clear();
+    this.unusedIds.clear();
     this.logs = { all: [], text: [] };
     this.recentCommands = [];
     this.linked = false;
