@@ -9,11 +9,19 @@ interface Props {
   /** The reference size that the children are laid out in. */
   size: Size;
   maxScale?: number;
+  /** The space that it expects to get. With it, the children needn't wait to be measured. */
+  expectedArea?: Size;
 }
 
 /** Scales its children in proportion to fill the space that it is given, and centres them. */
-export function Canvas({ size, maxScale = Infinity, children }: PropsWithChildren<Props>) {
-  const [area, onLayout] = useSize();
+export function Canvas({
+  size,
+  maxScale = Infinity,
+  expectedArea,
+  children,
+}: PropsWithChildren<Props>) {
+  const [measured, onLayout] = useSize();
+  const area = measured ?? expectedArea ?? null;
   const scale = area && Math.min(maxScale, scaleToFit(size, area));
   return (
     <View style={styles.area} onLayout={onLayout}>

@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
 import { RADIUS, space } from '../../constants/layout';
@@ -30,10 +30,12 @@ function LiveItem({ item, previewed }: Pick<Props, 'item' | 'previewed'>) {
 
 /** The item as it will look, over an example of what it sends or listens for. */
 export function ItemPreview({ item, previewed, panel, fill }: Props) {
+  const margins = 2 * (space.lg + space.md);
+  const area = { w: useWindowDimensions().width - margins, h: clamp(item.h, 64, 168) };
   return (
-    <View style={[styles.stage, fill && styles.fill]}>
-      <View aria-hidden style={fill ? styles.fill : { height: clamp(item.h, 64, 168) }}>
-        <Canvas size={item} maxScale={1}>
+    <View style={[styles.frame, fill && styles.fill]}>
+      <View aria-hidden style={fill ? styles.fill : { height: area.h }}>
+        <Canvas size={item} maxScale={1} expectedArea={fill ? undefined : area}>
           <LiveItem item={item} previewed={previewed} />
         </Canvas>
       </View>
@@ -43,6 +45,6 @@ export function ItemPreview({ item, previewed, panel, fill }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stage: { gap: space.sm, padding: space.md, borderRadius: RADIUS, backgroundColor: colours.desk },
+  frame: { gap: space.sm, padding: space.md, borderRadius: RADIUS, backgroundColor: colours.desk },
   fill: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import type { Item } from '../../core/panel/itemSchema';
 import type { Field } from '../../hooks/useDraft';
 import { Group, Suggestions, TextField } from '../form';
+import { TemplateMeanings } from '../form/ExpressionField';
 import { definitionOf } from '../items/registry';
 
 /** Without this mark, a phone draws the left and right arrows as emoji. */
@@ -30,7 +31,13 @@ export function LabelSection({ item }: { item: Field<Item> }) {
         label="Label"
         prose
         field={label}
-        footer={offersArrows && <Suggestions label="Arrows" suggestions={arrows} />}
+        footer={
+          offersArrows ? (
+            <Suggestions label="Arrows" suggestions={arrows} />
+          ) : (
+            <TemplateMeanings field={label} />
+          )
+        }
       />
     </Group>
   );

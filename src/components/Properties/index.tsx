@@ -1,26 +1,22 @@
-import { useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDeferredValue, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { colours } from '../../constants/colours';
-import { space } from '../../constants/layout';
 import { formSchemaOf } from '../../core/panel/formSchema';
 import { isVertical, type Item } from '../../core/panel/itemSchema';
 import type { Panel } from '../../core/panel/schema';
 import { useDraft } from '../../hooks/useDraft';
 import type { OverlayProps } from '../../hooks/useOverlay';
-import { useSize } from '../../hooks/useSize';
 import { IconButton } from '../common/IconButton';
-import { FormScroll, FormSheet } from '../form';
+import { FormSheet } from '../form';
 import { definitionOf } from '../items/registry';
 import { CopyNotice } from './CopyNotice';
 import { adjustDependentFields } from './dependentFields';
 import { ItemPreview } from './ItemPreview';
 import { LabelSection } from './LabelSection';
+import { PreviewLayout, SIDE_BY_SIDE_WIDTH } from './PreviewLayout';
 import { hasInvisibleText } from './textContrast';
 import { TextSection } from './TextSection';
-
-/** The preview stays in sight beside the form from this width, or above it from this height. */
-const PINNED = { width: 560, height: 520 };
 
 interface Props extends OverlayProps {
   panel: Panel;
@@ -56,10 +52,9 @@ export function PropertiesSheet({
     isVertical(edited) === isVertical(item) ? edited : { ...edited, w: item.h, h: item.w };
   const edited = sized(draft.lastValid);
 
-  const window = useWindowDimensions();
-  const [room, onLayout] = useSize();
-  const beside = window.width >= PINNED.width;
-  const pinned = beside || (room?.h ?? window.height) >= PINNED.height;
+  // The sheet starts to slide in with its top part, and the other fields are rendered meanwhile.
+  const complete = useDeferredValue(true, false);
+  const beside = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
   const preview = (
     <ItemPreview item={edited} previewed={draft.previewed} panel={panel} fill={beside} />
   );
@@ -92,24 +87,17 @@ export function PropertiesSheet({
         </>
       }
     >
-      <View style={[styles.body, beside && styles.columns]} onLayout={onLayout}>
-        {pinned && <View style={beside ? styles.side : styles.top}>{preview}</View>}
-        <FormScroll>
-          {isCopy && <CopyNotice item={root} panel={panel} />}
-          {!pinned && preview}
-          <LabelSection item={root} />
-          <Form props={root.at('props')} panel={panel} itemId={item.id} />
-          <TextSection item={root} />
-          {MoreForm && <MoreForm props={root.at('props')} panel={panel} itemId={item.id} />}
-        </FormScroll>
-      </View>
+      <PreviewLayout preview={preview} beside={beside}>
+        {isCopy && <CopyNotice item={root} panel={panel} />}
+        <LabelSection item={root} />
+        {complete && (
+          <>
+            <Form props={root.at('props')} panel={panel} itemId={item.id} />
+            <TextSection item={root} />
+            {MoreForm && <MoreForm props={root.at('props')} panel={panel} itemId={item.id} />}
+          </>
+        )}
+      </PreviewLayout>
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  body: { flex: 1 },
-  columns: { flexDirection: 'row' },
-  side: { width: '40%', paddingLeft: space.lg, paddingBottom: space.lg },
-  top: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-});

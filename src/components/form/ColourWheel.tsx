@@ -1,14 +1,28 @@
 import { useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import Picker, { BrightnessSlider, Panel3, useColorPickerContext } from 'reanimated-color-picker';
+import Picker, {
+  BrightnessSlider,
+  Panel3,
+  type RenderThumbProps,
+  useColorPickerContext,
+} from 'reanimated-color-picker';
 
-import { space, TOUCH_TARGET } from '../../constants/layout';
+import { colours } from '../../constants/colours';
+import { ownLayer, space, TOUCH_TARGET } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 
 const WHEEL_SIZE = 176;
 const FULL_BRIGHTNESS = 100;
+/** The thumb follows every move. The item's preview is rendered at most this often. */
+const PREVIEW_INTERVAL_MS = 50;
+
+/** A ring that shows the colour under it, so that a move draws nothing anew. */
+function Thumb({ positionStyle, width, height }: RenderThumbProps) {
+  return <Animated.View style={[positionStyle, styles.thumb, { width, height }]} />;
+}
 
 function WheelAndBrightness() {
   const { brightnessValue, onGestureChange, onGestureEnd } = useColorPickerContext();
@@ -64,9 +78,13 @@ interface Props {
 export function ColourWheel({ colour, onPreview, onPick }: Props) {
   /** The colour under a finger that is still down. */
   const touched = useRef<string | null>(null);
+  const previewTimer = useRef<ReturnType<typeof setTimeout>>(null);
   const preview = (hex: string) => {
     touched.current = hex.slice(0, 7).toUpperCase();
-    onPreview(touched.current);
+    previewTimer.current ??= setTimeout(() => {
+      previewTimer.current = null;
+      if (touched.current !== null) onPreview(touched.current);
+    }, PREVIEW_INTERVAL_MS);
   };
   const pick = () => {
     if (touched.current !== null) onPick(touched.current);
@@ -79,6 +97,7 @@ export function ColourWheel({ colour, onPreview, onPick }: Props) {
       thumbSize={32}
       sliderThickness={TOUCH_TARGET}
       boundedThumb
+      renderThumb={Thumb}
       enableColorAnnouncements={false}
       onChange={({ hex }) => {
         'worklet';
@@ -104,5 +123,12 @@ const styles = StyleSheet.create({
   },
   part: { alignItems: 'center', gap: space.xs },
   wheel: { width: WHEEL_SIZE, height: WHEEL_SIZE },
-  brightness: { height: WHEEL_SIZE, borderRadius: 16 },
+  thumb: {
+    ...ownLayer,
+    borderRadius: TOUCH_TARGET / 2,
+    borderWidth: 4,
+    borderColor: colours.card,
+    boxShadow: '0 0 0 1px rgba(0, 0, 0, 0.45), inset 0 0 0 1px rgba(0, 0, 0, 0.25)',
+  },
+  brightness: { ...ownLayer, height: WHEEL_SIZE, borderRadius: 16 },
 });

@@ -57,5 +57,3 @@ export function newItemFrom(
 
 export const newItem = (type: ItemType, id: string, panel: Panel) =>
   newItemFrom(templateOf(type), id, panel);
-
-export { minSizeOf };

@@ -28,7 +28,7 @@ export const range = { min: field.number, max: field.number };
 export const refuse = (context: z.RefinementCtx, path: PropertyKey[], message: string) =>
   context.addIssue({ code: 'custom', path, message });
 
-export function checkRange(bounds: Range, context: z.RefinementCtx, low = 'min', _high = 'max') {
+export function checkRange(bounds: Range, context: z.RefinementCtx, low = 'min') {
   if (bounds.min >= bounds.max) refuse(context, [low], 'must be less than max');
   else if (spanOf(bounds) < LIMITS.smallestStep) {
     refuse(context, [low], `must be at least ${smallestStep} below max`);
