@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { useEditHistory, useRecordEdits } from '../../context/EditHistoryContext';
+import { useEditHistory } from '../../context/EditHistoryContext';
 import { useServices } from '../../context/ServicesContext';
 import { useToast } from '../../context/ToastContext';
 import { canvasOf } from '../../core/panel/geometry';
@@ -17,7 +17,6 @@ const NO_SPACE = 'There was no free space, so this item lies on top of others.';
 
 /** The interface being edited, and every edit. Each one is an undo step, and is saved at once. */
 export function useEditor(opened: Panel) {
-  useRecordEdits(opened);
   const { state, getState, dispatch } = useEditHistory(opened);
   const { past, panel, future } = state;
   /** An open sheet keeps the callbacks that it opened with, so they read the interface from here. */

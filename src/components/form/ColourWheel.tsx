@@ -1,5 +1,5 @@
 import { useRef } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type ViewStyle } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -21,7 +21,7 @@ const PREVIEW_INTERVAL_MS = 50;
 
 /** A ring that shows the colour under it, so that a move draws nothing anew. */
 function Thumb({ positionStyle, width, height }: RenderThumbProps) {
-  return <Animated.View style={[positionStyle, styles.thumb, { width, height }]} />;
+  return <Animated.View style={[positionStyle as ViewStyle, styles.thumb, { width, height }]} />;
 }
 
 function WheelAndBrightness() {
