@@ -23,7 +23,7 @@ async function look({ bluetooth, link }: Services, mayAsk: boolean): Promise<Sea
   }
 }
 
-/** The paired devices, or what stands in the way. It looks again whenever the user comes back. */
+/** Gives the paired devices, or why they can't be listed. It checks again when the user returns. */
 export function usePairedDevices() {
   const services = useServices();
   const [search, setSearch] = useState<Search>({ status: 'loading' });
@@ -31,7 +31,7 @@ export function usePairedDevices() {
 
   useEffect(() => {
     let current = true;
-    // The permission dialog itself takes the app out of front, so asking on return would never end.
+    // The permission dialog puts the app in the background, so asking on return would never end.
     void look(services, round === 0).then((found) => current && setSearch(found));
     const unsubscribe = services.lifecycle.onFrontChange(
       (inFront) => inFront && setRound(round + 1),

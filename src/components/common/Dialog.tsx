@@ -9,14 +9,21 @@ import type { OverlayProps } from '../../hooks/useOverlay';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 
+/** Pressing its button also closes the dialog. */
+interface Action {
+  label: string;
+  run: () => void;
+  disabled?: boolean;
+}
+
 interface Props extends OverlayProps {
   title: string;
   message?: string;
   dismissLabel?: string;
   keepOpen?: boolean;
   onShown?: () => void;
-  /** Pressing it also closes the dialog. */
-  action?: { label: string; run: () => void; destructive?: boolean; disabled?: boolean };
+  action?: Action & { destructive?: boolean };
+  secondAction?: Action;
 }
 
 /** Its content scrolls if the window is too small, and its buttons always stay in view. */
@@ -24,14 +31,25 @@ export function Dialog({
   message,
   dismissLabel = 'Cancel',
   action,
+  secondAction,
   children,
   ...overlay
 }: PropsWithChildren<Props>) {
   const { top, bottom } = useSafeAreaInsets();
   const insets = { marginTop: top + space.sm, marginBottom: bottom + space.sm };
+  const buttonStyle = secondAction && styles.stretched;
+  const buttonFor = ({ label, disabled, run }: Action) => ({
+    label,
+    disabled,
+    style: buttonStyle,
+    onPress: () => {
+      overlay.onClose();
+      run();
+    },
+  });
   return (
     <Overlay {...overlay} from="centre">
-      <View style={[styles.dialog, insets]}>
+      <View style={[styles.dialog, secondAction && styles.wide, insets]}>
         <ScrollView
           style={styles.scroll}
           contentContainerStyle={styles.content}
@@ -44,17 +62,10 @@ export function Dialog({
           {children}
         </ScrollView>
         <View style={styles.buttons}>
-          <Button kind="quiet" label={dismissLabel} onPress={overlay.onClose} />
+          <Button kind="quiet" label={dismissLabel} style={buttonStyle} onPress={overlay.onClose} />
+          {secondAction && <Button kind="second" {...buttonFor(secondAction)} />}
           {action && (
-            <Button
-              kind={action.destructive ? 'danger' : 'main'}
-              label={action.label}
-              disabled={action.disabled}
-              onPress={() => {
-                overlay.onClose();
-                action.run();
-              }}
-            />
+            <Button kind={action.destructive ? 'danger' : 'main'} {...buttonFor(action)} />
           )}
         </View>
       </View>
@@ -72,16 +83,19 @@ const styles = StyleSheet.create({
     borderRadius: 20,
     backgroundColor: colours.card,
   },
+  wide: { maxWidth: 520 },
   scroll: { flexGrow: 0 },
   content: { gap: space.md, padding: 20, paddingBottom: space.sm },
   message: { ...typography.body, lineHeight: 22, color: colours.muted },
   buttons: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    // If the buttons don't fit in one row, the main one goes on top.
+    flexWrap: 'wrap-reverse',
     justifyContent: 'flex-end',
     gap: space.sm,
     paddingHorizontal: 20,
     paddingTop: space.sm,
     paddingBottom: space.lg,
   },
+  stretched: { flexGrow: 1 },
 });

@@ -1,11 +1,15 @@
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colours } from '../../constants/colours';
 import { space, TOUCH_TARGET } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import { useCurrentToast } from '../../context/ToastContext';
+import { statusFitsHeader } from '../../hooks/useRunArea';
 import { Tap } from './Tap';
+
+/** This clears Run's status line and the Editor's tools, where they aren't in the header. */
+const ABOVE_BOTTOM_BARS = 68;
 
 /**
  * The toast can lie over a Stop button, so it is small and only its action takes touches. Paper's
@@ -14,10 +18,12 @@ import { Tap } from './Tap';
 export function Toast() {
   const toast = useCurrentToast();
   const { bottom } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const lift = statusFitsHeader({ w: width, h: height }) ? space.lg : ABOVE_BOTTOM_BARS;
   if (toast === null) return null;
   const { message, action, hide } = toast;
   return (
-    <View style={[styles.toast, { bottom: bottom + space.lg }]}>
+    <View style={[styles.toast, { bottom: bottom + lift }]}>
       <View style={[styles.message, action && styles.besideAction]}>
         <Text style={[styles.text, !action && styles.centred]}>{message}</Text>
       </View>

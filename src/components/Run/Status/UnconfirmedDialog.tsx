@@ -8,7 +8,6 @@ import { type Control, startValuesOf, SWITCH_ON } from '../../../core/controls/C
 import type { Item } from '../../../core/panel/itemSchema';
 import { useControlState, useUnconfirmed } from '../../../hooks/useControl';
 import type { OverlayProps } from '../../../hooks/useOverlay';
-import { Button } from '../../common/Button';
 import { Dialog } from '../../common/Dialog';
 import { definitionOf } from '../../items/registry';
 
@@ -47,21 +46,23 @@ export function UnconfirmedDialog({ items, ...overlay }: OverlayProps & { items:
   const { controls } = useSession();
   const unconfirmed = useUnconfirmed();
   const itemIds = unconfirmed.map(({ itemId }) => itemId);
-  const choice = (label: string, send: () => void) => ({
-    label,
-    disabled: itemIds.length === 0,
-    style: styles.choice,
-    onPress: () => {
-      overlay.onClose();
-      send();
-    },
-  });
+  const disabled = itemIds.length === 0;
   return (
     <Dialog
       {...overlay}
       title="Unconfirmed values"
       message="The device may have restarted, so it may not hold what these controls show."
       dismissLabel="Not now"
+      action={{
+        label: 'Send these values',
+        disabled,
+        run: () => controls.sendShownValues(itemIds),
+      }}
+      secondAction={{
+        label: 'Send start values',
+        disabled,
+        run: () => controls.sendStartValues(itemIds),
+      }}
     >
       <View>
         <Row heading cells={['Control', 'Shows', 'Start']} />
@@ -69,13 +70,6 @@ export function UnconfirmedDialog({ items, ...overlay }: OverlayProps & { items:
           const control = unconfirmed.find(({ itemId }) => itemId === item.id);
           return control && <ControlRow key={item.id} item={item} control={control} />;
         })}
-      </View>
-      <View style={styles.choices}>
-        <Button {...choice('Send these values', () => controls.sendShownValues(itemIds))} />
-        <Button
-          kind="second"
-          {...choice('Send start values', () => controls.sendStartValues(itemIds))}
-        />
       </View>
     </Dialog>
   );
@@ -92,6 +86,4 @@ const styles = StyleSheet.create({
   cell: { ...typography.hint, color: colours.text },
   name: { flex: 3 },
   value: { ...typography.figures, flex: 2, textAlign: 'right' },
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  choice: { flexGrow: 1 },
 });

@@ -9,7 +9,6 @@ import { useConnection } from '../../../hooks/useConnection';
 import { useUnconfirmed } from '../../../hooks/useControl';
 import { useOverlay } from '../../../hooks/useOverlay';
 import { useSaveFailure } from '../../../hooks/useSaveFailure';
-import { Button } from '../../common/Button';
 import { Dialog } from '../../common/Dialog';
 import { Icon } from '../../common/Icon';
 import { UnconfirmedBadge } from '../../items/parts/ControlMarks';
@@ -53,11 +52,8 @@ function SaveMessage({ open }: MessageProps) {
         message={text}
         dismissLabel="Close"
         action={actions.at(-1)}
-      >
-        {actions.slice(0, -1).map(({ label, run }) => (
-          <Button key={label} kind="second" label={label} onPress={run} />
-        ))}
-      </Dialog>
+        secondAction={actions.at(-2)}
+      />
     ));
   const icon = <Icon name="content-save-alert-outline" size={18} color={tints.error.color} />;
   return <StatusMessage tint="error" icon={icon} lead={title} onPress={showDetails} />;
