@@ -121,7 +121,8 @@ class Simulation extends User {
     this.loseFingers();
     this.phone.session.setRunInFront(false);
     this.radio('deliver');
-    await this.settle();
+    // Nobody finishes an edit while a closed link is still repeating its stops.
+    await this.wait(this.online ? 0 : 1500);
     const { controls } = this.panel;
     if (control) controls[place % controls.length] = control;
     else if (controls.length > 1) controls.pop();
