@@ -12,7 +12,7 @@ struct Axis {
 
 const Axis AXES[] = {
   {"x ", 0, 2},   {"y ", 0, 3},   {"pan ", 0, 4}, {"lift ", 0, 5},
-  {"u ", 128, 6}, {"v ", 128, 7},
+  {"u ", 128, 6}, {"v ", 128, 7}, {"sp ", 0, 9},
 };
 const byte LETTER_PIN = 8;
 
