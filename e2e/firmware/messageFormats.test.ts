@@ -59,7 +59,9 @@ test('a sketch that reads three values in a frame follows three sliders and a St
 });
 
 test('a sketch that reads one raw byte follows a slider', async () => {
-  const rig = await connected('raw_byte', [slider('Lamp', { format: '{v:byte}', terminate: false })]);
+  const rig = await connected('raw_byte', [
+    slider('Lamp', { format: '{v:byte}', terminate: false }),
+  ]);
   for (const value of [10, 127, 128, 170, 255]) {
     rig.slide('Lamp', value);
     expect(await levels(rig)).toEqual([value, 0, 0]);

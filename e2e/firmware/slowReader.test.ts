@@ -72,11 +72,15 @@ test.each([
   ['a repeating button', (rig) => [rig.press('Forward')], letGo],
   ['a slider that is dragged to 0', throttle, letGo],
   ['a link that drops under a held stick', oneStick, loseLink],
-])('a sketch that reads one line per delay(100) ends at rest after %s', async (name, touch, end) => {
-  const atRest = await trialsAtRest(touch, end);
-  printFigure(`slow reader, ${name}: at rest in ${atRest} of ${TRIALS} trials`);
-  expect(atRest).toBe(TRIALS);
-}, TRIALS * 15_000);
+])(
+  'a sketch that reads one line per delay(100) ends at rest after %s',
+  async (name, touch, end) => {
+    const atRest = await trialsAtRest(touch, end);
+    printFigure(`slow reader, ${name}: at rest in ${atRest} of ${TRIALS} trials`);
+    expect(atRest).toBe(TRIALS);
+  },
+  TRIALS * 15_000,
+);
 
 test('the same sketch runs away when only the first stop reaches it', async () => {
   const atRest = await trialsAtRest(oneStick, async (rig, fingers) => {
