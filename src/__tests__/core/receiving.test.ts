@@ -141,19 +141,16 @@ test('each complete line is given to listeners as text, with its readings', () =
   ]);
 });
 
-test('an id that a control follows counts as shown', () => {
+test('a report of a control that stays where it is put is neither ignored nor offered', () => {
   const items = [
     sampleItem('slider', { sendId: 'kp', autoReturn: false, followDevice: true }),
     sampleItem('slider', { sendId: 'ki', autoReturn: false, followDevice: false }),
-    sampleItem('button', {
-      mode: 'switch',
-      pressMsg: 'pump 1',
-      releaseMsg: 'pump 0',
-      followDevice: true,
-    }),
+    sampleItem('button', { mode: 'switch', pressMsg: 'pump 1', releaseMsg: 'pump 0' }),
+    sampleItem('button', { mode: 'switch', pressMsg: 'LED1ON', releaseMsg: 'w' }),
   ];
-  const { traffic } = new Listener({ items }).push('kp 1\nki 2\npump 1\n');
-  expect([...traffic.unusedIds]).toEqual(['ki']);
+  const { traffic, receiver } = new Listener({ items }).push('kp 1\nki 2\npump 1\nLED1ON\nw\n');
+  expect([traffic.unusedIds.size, traffic.ignored]).toEqual([0, 0]);
+  expect(receiver.unshownNumbers.state.get()).toBe('none');
 });
 
 describe('the traffic log', () => {

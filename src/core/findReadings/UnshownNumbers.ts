@@ -37,7 +37,9 @@ export class UnshownNumbers {
     if (state === raised || state === 'recurring') return state;
     const { reader } = this.source;
     const newest = lines.slice(-RECURS_FROM);
-    const unshown = newest.filter(({ text }) => !reader.readingsOf(text).some(reader.shows));
+    const unshown = newest.filter(
+      ({ text, previous }) => !reader.expects(text, reader.parse(text, previous).readings),
+    );
     return splitLines(unshown).length > 0 ? raised : state;
   }
 }

@@ -5,6 +5,7 @@ import type { LineReader } from '../protocol/LineReader';
 import { valueOf } from '../protocol/lineSyntax';
 import { parseLine } from '../protocol/parseLine';
 import type { Receiver } from '../protocol/Receiver';
+import { withLabelLines } from './labelLines';
 import { cutAt, proposeLineEnd } from './lineEnd';
 import { formatsOf, type LineFormat } from './lineFormats';
 import { idFromName, unusedId } from './proposeId';
@@ -57,7 +58,8 @@ const PROBE = 987654.321;
 /** The id that `reader` gives to one number of a line, found by changing that number. */
 function idOfNumber(reader: LineReader, line: string, { index, text }: NumberInLine) {
   const probed = line.slice(0, index) + PROBE + line.slice(index + text.length);
-  const matches = reader.readingsOf(probed).filter(({ value }) => value === PROBE);
+  const [last = '', previous] = probed.split('\n').reverse();
+  const matches = reader.parse(last, previous).readings.filter(({ value }) => value === PROBE);
   // `301 77` is two columns, although 301 is a valid id.
   return (matches.find(reader.shows) ?? matches.find(({ id }) => !/^\d/.test(id)))?.id ?? null;
 }
@@ -119,7 +121,8 @@ function formatsAndLineEnd(receiver: Receiver, now: number) {
   const shapes = recent.shapes();
   const recurring = shapes.filter(({ lines }) => lines.length > RECURS_FROM);
   const ended = shapes
-    .flatMap(({ lines }) => lines.slice(-Math.ceil(MAX_LINES / recurring.length)))
+    .flatMap(({ lines }) => withLabelLines(lines).slice(-Math.ceil(MAX_LINES / recurring.length)))
+    .filter(({ text }) => !reader.switchMessages.has(text))
     // An item's id is never taken apart, whatever digits it holds.
     .filter(({ text }) => !parseLine(text).readings.some(reader.shows));
   const formats = formatsOf(ended);
@@ -128,7 +131,12 @@ function formatsAndLineEnd(receiver: Receiver, now: number) {
     unended.length <= MAX_LINE_BYTES && formats.some(({ lines }) => lines.length > 1);
   const lineEnd = isSlowLine ? null : proposeLineEnd(unended);
   if (lineEnd === null) return { formats, lineEnd };
-  const lines = cutAt(unended, lineEnd).map((text, serial) => ({ text, serial, at: now }));
+  const lines = cutAt(unended, lineEnd).map((text, serial) => ({
+    text,
+    previous: '',
+    serial,
+    at: now,
+  }));
   return { formats: formatsOf(lines), lineEnd };
 }
 

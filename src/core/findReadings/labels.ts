@@ -12,7 +12,7 @@ export interface ColumnLabel {
 const HAS_LETTER = new RegExp(LETTER);
 const WORD = new RegExp(String.raw`(?:${LETTER}|\d)(?:${LETTER}|[\d_]|[./](?=\w))*`, 'g');
 const NAMING_KEY = new RegExp(`^(?:${NAMING_KEYS}) (?=${LETTER}{2})`);
-const BREAK = /[,;|\t!]| {2,}| [-/] |->/;
+const BREAK = /[,;|\t!]| {2,}| [-/:] |->|<\/\w+>/;
 const IS_UNIT = new RegExp(`^(?:${UNITS})$`);
 /** A unit and then the next label, as in `C Hum` or `%Temp`. */
 const UNIT_THEN_LABEL = new RegExp(`^(${UNITS})(?: +|(?=[A-Z][a-z])|(?<=%))(${LETTER}.*)$`);

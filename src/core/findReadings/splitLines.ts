@@ -15,6 +15,7 @@ const NOT_READINGS = [
   String.raw`\b20\d\d[-/]\d\d?[-/]\d\d?(?:T[\d:.+-]+Z?|\b(?![-/.]\d))`,
   String.raw`(?<![\d./-])\d\d?[-/]\d\d?[-/]20\d\d\b(?![-/.]\d)`,
   String.raw`(?<![\d.]|\d:)(?:[01]?\d|2[0-3]):[0-5]?\d:[0-5]?\d(?:\.\d{3})?(?![\d]|[:.]\d)(?: ?[AP]M)?`,
+  String.raw`(?<=(?:[Tt]ime|TIME)[ :=]{1,3})\d\d?:\d\d\b`,
   // Hexadecimal numbers and bytes, and the checksum of a GPS sentence.
   String.raw`\b(?=(?:\d\d ){0,6}\d?[A-F])[\dA-F]{2}(?: [\dA-F]{2}){3,}\b`,
   String.raw`\b0x[\dA-Fa-f]+`,

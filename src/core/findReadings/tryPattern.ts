@@ -22,19 +22,16 @@ export function tryPattern(
   const newestFirst = recent
     .shapes()
     .map(({ lines }) => lines.at(-1)!)
-    .sort((a, b) => b.serial - a.serial)
-    .map(({ text }) => text);
+    .sort((a, b) => b.serial - a.serial);
   if (linePatternSchema.safeParse(source).success) {
     const pattern = new LinePattern(source);
-    for (const text of newestFirst) {
-      const line = pattern.twoLines ? text : text.slice(text.indexOf('\n') + 1);
+    for (const { text, previous } of newestFirst) {
+      const line = pattern.twoLines ? `${previous}\n${text}` : text;
       const readings = pattern.match(collapseBlanks(line));
       if (readings) return { line, readings };
     }
   }
-  const closest = greatest(
-    newestFirst.filter((text) => /\d/.test(text)),
-    (text) => sharedStart(text, source),
-  );
-  return { line: closest ?? newestFirst[0] ?? null, readings: [] };
+  const withNumbers = newestFirst.filter(({ text }) => /\d/.test(text));
+  const closest = greatest(withNumbers, ({ text }) => sharedStart(text, source)) ?? newestFirst[0];
+  return { line: closest?.text ?? null, readings: [] };
 }

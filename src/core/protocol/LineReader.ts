@@ -1,20 +1,24 @@
-import { ioOf, listenIdsOf } from '../panel/itemIo';
-import type { Item } from '../panel/itemSchema';
+import { ioOf, listenIdsOf, type MessageOutput, type ValueOutput } from '../panel/itemIo';
 import type { Panel } from '../panel/schema';
 import { LinePattern } from './linePattern';
-import { collapseBlanks, type LineReading } from './lineSyntax';
+import { collapseBlanks, type LineReading, trimBlanks } from './lineSyntax';
 import { type ParsedLine, parseLine } from './parseLine';
 
-/** The ids of a control that follows the device. A switch's are in its messages, as in `pump 1`. */
-function followedIdsOf(item: Item): string[] {
-  const { sends } = ioOf(item);
-  if (!sends?.followDevice) return [];
-  const followed =
-    sends.kind === 'values'
-      ? sends.fields
-      : [sends.press, sends.release].flatMap((message) => parseLine(message).readings);
-  return followed.map(({ id }) => id);
-}
+type Output = ValueOutput | MessageOutput;
+
+const messagesOf = (sends: Output) =>
+  sends.kind === 'messages' ? [sends.press, sends.release] : [];
+
+/** A switch's ids are in its messages, as in `pump 1`. */
+const idsOf = (sends: Output) =>
+  (sends.kind === 'values'
+    ? sends.fields
+    : messagesOf(sends).flatMap((message) => parseLine(message).readings)
+  ).map(({ id }) => id);
+
+/** A sketch may report the state of a control that stays where it is put. */
+const staysPut = (sends: Output) =>
+  sends.kind === 'values' ? !sends.returns : sends.mode === 'switch';
 
 /** How one interface reads lines: its patterns, and the ids that its items show. */
 export class LineReader {
@@ -23,13 +27,19 @@ export class LineReader {
   readonly listenIds: ReadonlySet<string>;
   /** Those, and the ids that controls follow. */
   readonly shownIds: ReadonlySet<string>;
+  readonly switchMessages: ReadonlySet<string>;
+  private readonly expectedIds: ReadonlySet<string>;
   private readonly patterns: LinePattern[];
 
   constructor({ linePatterns, lineEnd, items }: Pick<Panel, 'linePatterns' | 'lineEnd' | 'items'>) {
     this.lineEnd = lineEnd;
     this.patterns = linePatterns.map((source) => new LinePattern(source));
     this.listenIds = new Set(items.flatMap(listenIdsOf));
-    this.shownIds = new Set([...this.listenIds, ...items.flatMap(followedIdsOf)]);
+    const reported = items.flatMap((item) => ioOf(item).sends ?? []).filter(staysPut);
+    const followed = reported.filter(({ followDevice }) => followDevice);
+    this.shownIds = new Set([...this.listenIds, ...followed.flatMap(idsOf)]);
+    this.expectedIds = new Set([...this.listenIds, ...reported.flatMap(idsOf)]);
+    this.switchMessages = new Set(reported.flatMap(messagesOf).map(trimBlanks));
   }
 
   readonly shows = ({ id }: LineReading): boolean => this.shownIds.has(id);
@@ -38,10 +48,9 @@ export class LineReader {
     return parseLine(text, this.patterns, previous);
   }
 
-  /** The readings of a `RecentLine`'s text, which may start with the line before it. */
-  readingsOf(recentText: string): LineReading[] {
-    const [text = '', previous] = recentText.split('\n').reverse();
-    return this.parse(text, previous).readings;
+  /** Whether the interface has a use for a line: an item shows it, or it reports a control's state. */
+  expects(text: string, readings: LineReading[]): boolean {
+    return readings.some(({ id }) => this.expectedIds.has(id)) || this.switchMessages.has(text);
   }
 
   /**

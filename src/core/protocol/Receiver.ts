@@ -151,16 +151,16 @@ export class Receiver {
     }
     this.previousLine = text;
     const parsed = reader.parse(text, previousLine);
-    const kind = this.kindOf(parsed);
+    const kind = this.kindOf(text, parsed);
     const shape = this.recent.add(text, previousLine, now);
-    this.noteIds(parsed.readings);
+    this.noteIds(text, parsed.readings);
     traffic.recordLine(kind, bytes, lineStartedAt, shape);
     if (kind !== 'reading') this.unshownNumbers.consider(shape);
     return { bytes, text, readings: parsed.readings };
   }
 
-  private noteIds(readings: LineReading[]): void {
-    const unused = !readings.some(this.reader.shows);
+  private noteIds(text: string, readings: LineReading[]): void {
+    const unused = !this.reader.expects(text, readings);
     for (const { id, value } of readings) {
       if (this.heard.size < MAX_HEARD_IDS || this.heard.has(id)) this.heard.set(id, value);
       if (unused) this.traffic.noteUnused(id);
@@ -171,14 +171,15 @@ export class Receiver {
   private rereadIds(): void {
     this.heard.clear();
     this.traffic.unusedIds.clear();
-    for (const { lines } of this.recent.shapes())
-      this.noteIds(this.reader.readingsOf(lines.at(-1)!.text));
+    for (const { lines } of this.recent.shapes()) {
+      const { text, previous } = lines.at(-1)!;
+      this.noteIds(text, this.reader.parse(text, previous).readings);
+    }
   }
 
-  private kindOf({ readings, problem }: ParsedLine): LineKind {
-    if (problem) return problem;
+  private kindOf(text: string, { readings, problem }: ParsedLine): LineKind {
     if (readings.some(isFailed)) return 'failed';
-    return readings.some(this.reader.shows) ? 'reading' : 'unused';
+    return this.reader.expects(text, readings) ? 'reading' : (problem ?? 'unused');
   }
 
   private checkEndingLater(): void {

@@ -10,11 +10,12 @@ const STREAM_MS = 60_000;
 const SENSOR_NUMBER = String.raw`(?<=[A-Za-z_] ?)\d\d?(?= ?[:=])|(?<=^[A-Za-z_]+)\d\d?(?= [^ ]+$)`;
 const VALUES = new RegExp(`(?=\\d)(${SENSOR_NUMBER})|${NUMBER}|\\b${FAILED_WORD}(?![a-z])`, 'g');
 /** A line such as `Temp:` or `Probe 2 =`. */
-const LABEL_ONLY = new RegExp(String.raw`^(?![+-]?\d|${FAILED_WORD})\D+(?:\d\d? ?)?[:=]$`);
+export const LABEL_ONLY = new RegExp(String.raw`^(?![+-]?\d|${FAILED_WORD})\D+(?:\d\d? ?)?[:=]$`);
 
 export interface RecentLine {
-  /** A value on a line of its own comes after its label's line, as in `Temp:\n21`. */
   text: string;
+  /** The line before it, which may be its label. It is empty unless this line starts with a value. */
+  previous: string;
   /** Counts up with each line. */
   serial: number;
   at: number;
@@ -44,14 +45,13 @@ export class RecentLines {
   private readonly recurring = new Map<string, LineShape>();
   private serial = 0;
 
-  add(line: string, previous: string, at: number): LineShape {
+  add(text: string, lineBefore: string, at: number): LineShape {
     // CR marks the place of each value, because no line can hold one.
-    const ownKey = line.replace(VALUES, '$1\r').replace(/[ \t\0]+/g, '');
-    const labelled = ownKey[0] === '\r' && LABEL_ONLY.test(previous);
-    const shape = this.shapeOf(labelled ? `${previous}\n${ownKey}` : ownKey);
-    const text = labelled ? `${previous}\n${line}` : line;
-    if (shape.lines.push({ text, serial: this.serial++, at }) > LINES_PER_SHAPE)
-      shape.lines.shift();
+    const key = text.replace(VALUES, '$1\r').replace(/[ \t\0]+/g, '');
+    const previous = key[0] === '\r' ? lineBefore : '';
+    const shape = this.shapeOf(LABEL_ONLY.test(previous) ? `${previous}\n${key}` : key);
+    shape.lines.push({ text, previous, serial: this.serial++, at });
+    if (shape.lines.length > LINES_PER_SHAPE) shape.lines.shift();
     return shape;
   }
 

@@ -9,7 +9,7 @@ const MAX_RECENT_COMMANDS = 10;
 
 export type LineKind =
   | 'sent'
-  /** Its readings went to an item. */
+  /** It went to an item, or it reports a control's state. */
   | 'reading'
   /** It has readings, but no item listens for them. */
   | 'unused'
