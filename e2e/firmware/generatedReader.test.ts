@@ -18,9 +18,9 @@ import { withTracing } from './support/trace';
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 /** Starts a panel's sketch. `calls()` gives the calls of its functions since it was last asked. */
-function start(panel, options = {}) {
+function start(panel, options = {}, edit = (source) => source) {
   const sketch = generateSketch(panel, { ...DEFAULT_SKETCH_OPTIONS, ...options });
-  const { source, record } = withTracing(sketch.source);
+  const { source, record } = withTracing(edit(sketch.source));
   const { image, warnings } = compileSource(source);
   expect(warnings).toEqual([]);
   const terminal = new Terminal(image, panel.baudRate);
@@ -132,4 +132,36 @@ test.each([9600, 19_200])('SoftwareSerial at %d baud loses no command to a repor
   expect(new Set(readings.map(({ id, value }) => `${id} ${value}`))).toEqual(
     new Set(['mj -170.1', 'lv1 66']),
   );
+});
+
+test('SoftwareSerial’s own printing would lose commands', () => {
+  const panel = panelOf([joystick('Drive', 'x', 'y'), level('Tank', 'mj'), level('Battery', 'lv1')]);
+  const { terminal, calls } = start(panel, { board: 'softwareSerial' }, (source) =>
+    source.replaceAll('reporter.print', 'phone.print'),
+  );
+  times(100, (index) => terminal.send('y 0\n', 40 + ((index * 7.31) % 20)));
+  const lost = 100 - calls().length;
+  printFigure(`SoftwareSerial’s own printing: ${lost} of 100 commands lost`);
+  expect(lost).toBeGreaterThan(5);
+});
+
+test('the ESP32 form runs on an Uno with stand-ins for its two libraries', () => {
+  const standIns = `
+struct BluetoothSerial {
+  void begin(String) { Serial.begin(9600); }
+  int available() { return Serial.available(); }
+  int read() { return Serial.read(); }
+  void print(const char *text) { Serial.print(text); }
+};
+struct StreamString : Print, String {
+  size_t write(uint8_t data) { return concat((char)data); }
+};`;
+  const { terminal, calls } = start(car(), { board: 'esp32' }, (source) =>
+    source.replace('#include <BluetoothSerial.h>\n#include <StreamString.h>', standIns),
+  );
+  terminal.send('b2 1\nsl1 55.5\n', 250);
+  expect(calls()).toEqual(['onBack(1)', 'onSpeed(55.5)']);
+  expect(terminal.lines).toEqual(['lv1 0', 'sl1 55.500', 'lv1 0', 'sl1 55.500']);
+  terminal.run(1000);
+  expect(calls()).toContain('onBack(0)');
 });

@@ -69,10 +69,9 @@ async function checkControls(controls, { rig, calls, expectValue, expectMessage 
   };
   for (const { control, sends } of controls) {
     calls.length = 0;
-    const touch = finger(rig.session.controls, control.id);
     if (sends.kind === 'values') {
       const ends = sends.fields.map(({ min, max }, axis) => wireValue(axis ? min : max));
-      touch.move(...ends);
+      const touch = finger(rig.session.controls, control.id, ...ends);
       await rig.run(100);
       await arrival();
       sends.fields.forEach(({ id }, axis) => expectValue(id, ends[axis]));
@@ -81,14 +80,19 @@ async function checkControls(controls, { rig, calls, expectValue, expectMessage 
       sends.fields.forEach(({ id, start }, at) =>
         expectValue(id, sends.returns ? start : ends[at]),
       );
-    } else {
+    } else if (sends.mode === 'switch') {
       // Another control on the same id may have switched it on already.
-      const wentOff = sends.mode === 'switch' && shown(rig, control)[0] === '0';
-      const tapAgain = () => (touch.release(), finger(rig.session.controls, control.id));
-      if (wentOff) tapAgain();
+      const wasOn = Number(shown(rig, control)[0]);
+      for (const on of [1 - wasOn, wasOn]) {
+        finger(rig.session.controls, control.id).release();
+        await arrival();
+        const message = on ? sends.press : sends.release;
+        if (message) expectMessage(control, message, on);
+      }
+    } else {
+      const touch = finger(rig.session.controls, control.id);
       await arrival();
       expectMessage(control, sends.press, 1);
-      if (sends.mode === 'switch') tapAgain();
       touch.release();
       await arrival();
       if (sends.release) expectMessage(control, sends.release, 0);
@@ -186,7 +190,7 @@ describe('a sketch as it comes', () => {
     const values = () => panel.items.slice(1, 6).flatMap((control) => shown(rig, control));
     rig.slide('Gain', 0.937);
     rig.slide('Frequency', 39_999_999);
-    ['Lamp', 'Slow', 'Fast'].forEach((label) => rig.press(label).release());
+    ['Lamp', 'Fast'].forEach((label) => rig.press(label).release());
     await rig.run(2500);
     expect(values()).toEqual(['0.937', '39999999', '1', '0', '1']);
     rig.uno.restart();

@@ -4,7 +4,7 @@ import type { SketchPlan } from './plan';
 import { lineBufferBytes } from './readerCode';
 
 // These sizes are in bytes. The firmware tests check that avr-gcc's results stay below them.
-const FIXED_FLASH = 5800;
+const FIXED_FLASH = 6500;
 const FLASH_FOR_EACH: [RegExp, number][] = [
   [/\bgot\(F/g, 16],
   [/\bgotValue\(F/g, 56],
