@@ -60,3 +60,13 @@ test('the demo rover answers the One-letter car', async ({ app, fingers }) => {
   await finger.up();
   await expect.poll(async () => (await app.writes()).join('')).toMatch(/^F+S+$/);
 });
+
+test('the demo rover answers Motor tuning, and Stop switches it off', async ({ app, fingers }) => {
+  await app.start();
+  await driveExample(app, 'Motor tuning');
+  await fingers.tap(app.item('button').first());
+  await expect.poll(rover(app, ({ motor }) => motor.rpm)).toBeGreaterThan(110);
+  await expect(app.item('plot')).toContainText(/1[12]\d(\.\d)? rpm/);
+  await fingers.tap(app.item('button').last());
+  await expect.poll(rover(app, ({ motor }) => motor.rpm)).toBe(0);
+});

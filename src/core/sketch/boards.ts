@@ -23,8 +23,8 @@ export interface Board {
   /** What the sketch reads from, and what it prints to. */
   input: string;
   output: string;
-  /** The type of a fixed text, how one is written, and the cast that the `_P` functions need. */
-  text: { type: string; literal: (text: string) => string; cast: string };
+  /** An Uno keeps fixed texts in flash, so C's string functions need a suffix and a cast. */
+ text: { type: string; literal: (text: string) => string; suffix: string; cast: string };
   declarations: Code;
   begin: (name: string, baudRate: number) => string;
   /** What printing needs: its definitions, and the code before each line and after each round. */
@@ -64,7 +64,8 @@ const uno: Board = {
   text: {
     type: 'const __FlashStringHelper *',
     literal: (text) => `F(${stringLiteral(text)})`,
-    cast: '(PGM_P)',
+    suffix: '_P',
+ cast: '(PGM_P)',
   },
   declarations: false,
   begin: (_, baudRate) => `Serial.begin(${baudRate});`,
@@ -143,7 +144,7 @@ const esp32: Board = {
   analogMax: 4095,
   input: 'phone',
   output: 'reports',
-  text: { type: 'const char *', literal: stringLiteral, cast: '' },
+  text: { type: 'const char *', literal: stringLiteral, suffix: '', cast: '' },
   declarations: `\
 #include <BluetoothSerial.h>
 #include <StreamString.h>

@@ -36,8 +36,8 @@ export const lineBufferBytes = (plan: SketchPlan) =>
 
 const gotValue = ({ board: { text } }: SketchPlan) =>
   block(`bool gotValue(${text.type}id, float low, float high)`, [
-    `char *start = line + strlen_P(${text.cast}id), *end = start;`,
-    `if (strncmp_P(line, ${text.cast}id, start - line) == 0) number = strtod(start, &end);`,
+    `char *start = line + strlen${text.suffix}(${text.cast}id), *end = start;`,
+    `if (strncmp${text.suffix}(line, ${text.cast}id, start - line) == 0) number = strtod(start, &end);`,
     `return end > start && *end == '\\0' && number >= low && number <= high;`,
   ]);
 
@@ -108,7 +108,7 @@ function printers({ board, reports }: SketchPlan): Code[] {
 
 export function readerCode(plan: SketchPlan): string {
   const { board, reports, variables, baudRate, silenceMs } = plan;
-  const { type, cast, literal } = board.text;
+  const { type, suffix, cast, literal } = board.text;
   const { lines, unterminated } = knownLines(plan);
   const reporting = reports.length > 0;
   const clocks = ['lastByteAt', silenceMs !== null && 'lastHeardAt', reporting && 'lastReportAt'];
@@ -122,7 +122,7 @@ export function readerCode(plan: SketchPlan): string {
     ],
     [
       lines.length > 0 &&
-        `bool got(${type}message) { return strcmp_P(line, ${cast}message) == 0; }`,
+        `bool got(${type}message) { return strcmp${suffix}(line, ${cast}message) == 0; }`,
       variables.size > 0 && gotValue(plan),
     ],
     unterminated.length > 0 &&
