@@ -135,7 +135,11 @@ test.each([9600, 19_200])('SoftwareSerial at %d baud loses no command to a repor
 });
 
 test('SoftwareSerial’s own printing would lose commands', () => {
-  const panel = panelOf([joystick('Drive', 'x', 'y'), level('Tank', 'mj'), level('Battery', 'lv1')]);
+  const panel = panelOf([
+    joystick('Drive', 'x', 'y'),
+    level('Tank', 'mj'),
+    level('Battery', 'lv1'),
+  ]);
   const { terminal, calls } = start(panel, { board: 'softwareSerial' }, (source) =>
     source.replaceAll('reporter.print', 'phone.print'),
   );

@@ -148,7 +148,6 @@ test.each(range(7, 7 + PANELS))('random panel %d drives its sketch', async (seed
   await checkCutLink(controls, run);
   await run.rig.run(run.roundMs * 2);
   checkReadings(panel, run);
-  
 });
 
 describe('a sketch as it comes', () => {

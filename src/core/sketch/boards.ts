@@ -24,7 +24,7 @@ export interface Board {
   input: string;
   output: string;
   /** An Uno keeps fixed texts in flash, so C's string functions need a suffix and a cast. */
- text: { type: string; literal: (text: string) => string; suffix: string; cast: string };
+  text: { type: string; literal: (text: string) => string; suffix: string; cast: string };
   declarations: Code;
   begin: (name: string, baudRate: number) => string;
   /** What printing needs: its definitions, and the code before each line and after each round. */
@@ -65,7 +65,7 @@ const uno: Board = {
     type: 'const __FlashStringHelper *',
     literal: (text) => `F(${stringLiteral(text)})`,
     suffix: '_P',
- cast: '(PGM_P)',
+    cast: '(PGM_P)',
   },
   declarations: false,
   begin: (_, baudRate) => `Serial.begin(${baudRate});`,
