@@ -8,6 +8,7 @@ import { CrashGuard } from '../common/CrashGuard';
 import { Tap } from '../common/Tap';
 import type { ItemMode } from '../items/definition';
 import { Box } from '../items/parts/Box';
+import { ItemCard } from '../items/parts/ItemCard';
 import { ItemText } from '../items/parts/ItemText';
 import { innerRect } from '../items/parts/layout';
 import { definitionOf } from '../items/registry';
@@ -41,13 +42,15 @@ const GuardedView = memo(function GuardedView({ item, mode }: Props) {
   );
 });
 
-/** An item in its place. A `ghost` faintly marks where a dragged one came from. */
-export function CanvasItem({
-  item,
-  mode,
-  ghost,
-  children,
-}: PropsWithChildren<Props & { ghost?: boolean }>) {
+interface PlacedProps extends Props {
+  /** Draws it faintly, to mark where a dragged item came from. */
+  ghost?: boolean;
+  /** Draws only its card, while its contents are still being rendered. */
+  blank?: boolean;
+}
+
+/** An item in its place on the canvas. */
+export function CanvasItem({ item, mode, ghost, blank, children }: PropsWithChildren<PlacedProps>) {
   const name = mode === 'preview' ? 'preview' : `item-${item.type}`;
   return (
     <Box
@@ -55,7 +58,11 @@ export function CanvasItem({
       testID={ghost ? 'ghost' : name}
       style={[mode !== 'run' && styles.inert, ghost && styles.ghost]}
     >
-      <GuardedView item={item} mode={mode} />
+      {blank ? (
+        <ItemCard style={item.type === 'button' && { backgroundColor: item.props.fillColor }} />
+      ) : (
+        <GuardedView item={item} mode={mode} />
+      )}
       {children}
     </Box>
   );

@@ -1,4 +1,4 @@
-import { memo, use, useState, useSyncExternalStore } from 'react';
+import { memo, use, useDeferredValue, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 
@@ -11,10 +11,19 @@ import { Drag, type DragContext } from './Drag';
 import { Grid } from './Grid';
 import { CornerGrip, Selection } from './Selection';
 
-const PlacedItem = memo(function PlacedItem({ item, dragged }: { item: Item; dragged: boolean }) {
+/** With more items than this, their cards are shown first, and can be dragged at once. */
+const DRAWN_AT_ONCE = 24;
+
+interface PlacedProps {
+  item: Item;
+  dragged: boolean;
+  blank: boolean;
+}
+
+const PlacedItem = memo(function PlacedItem({ item, dragged, blank }: PlacedProps) {
   return (
-    <CanvasItem item={item} mode="edit" ghost={dragged}>
-      <CornerGrip />
+    <CanvasItem item={item} mode="edit" ghost={dragged} blank={blank}>
+      {!blank && <CornerGrip />}
     </CanvasItem>
   );
 });
@@ -25,6 +34,7 @@ export function EditorCanvas({ editor, onOpen }: Omit<DragContext, 'scale'>) {
   const context = { editor, onOpen, scale: use(CanvasScaleContext) };
   const [drag] = useState(() => new Drag());
   const draggedId = useSyncExternalStore(drag.preview.subscribe, () => drag.preview.get()?.id);
+  const blank = useDeferredValue(false, panel.items.length > DRAWN_AT_ONCE);
   const selected = panel.items.find(({ id }) => id === selectedId);
   const gesture = Gesture.Pan()
     .runOnJS(true)
@@ -39,7 +49,7 @@ export function EditorCanvas({ editor, onOpen }: Omit<DragContext, 'scale'>) {
       <View collapsable={false} style={styles.surface}>
         <Grid w={panel.canvasWidth} h={panel.canvasHeight} />
         {backToFront(panel.items).map((item) => (
-          <PlacedItem key={item.id} item={item} dragged={item.id === draggedId} />
+          <PlacedItem key={item.id} item={item} dragged={item.id === draggedId} blank={blank} />
         ))}
         {selected && <Selection item={selected} drag={drag} />}
       </View>
