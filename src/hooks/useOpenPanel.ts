@@ -26,7 +26,7 @@ export function useOpenPanel(panel: Panel): void {
   const toast = useToast();
 
   useLayoutEffect(() => session.configure(panel), [session, panel]);
-  useLayoutEffect(() => () => session.close(), [session]);
+  useEffect(() => () => session.close(), [session]);
   useRecordEdits(panel);
   useFocusEffect(
     useCallback(() => {

@@ -6,21 +6,14 @@ import type { PendingStops } from '../protocol/PendingStops';
 import type { ReceivedLine } from '../protocol/Receiver';
 import type { SentValues } from '../storage/SentValues';
 import type { Timers } from '../Timers';
-import {
-  canResend,
-  type Control,
-  isSwitch,
-  startValuesOf,
-  staysPut,
-  SWITCH_OFF,
-  SWITCH_ON,
-} from './Control';
+import { type Control, isSwitch, startValuesOf, SWITCH_OFF, SWITCH_ON } from './Control';
 import { ControlStates } from './ControlStates';
 import { ControlValues } from './ControlValues';
 import { DeviceReports } from './DeviceReports';
 import { Driver } from './Driver';
 import type { PanelProtocol, SendingPanel } from './PanelProtocol';
 import { reportedValues, takesReport } from './reportedValues';
+import { resendOrder } from './resendOrder';
 import { NO_PANEL, Sender } from './Sender';
 import { shownValuesOf } from './shownValues';
 
@@ -208,17 +201,12 @@ export class Controls {
     return control;
   }
 
-  /** Those that stay put go first, since a returning control on the same id follows them. */
+  /** A control whose id is under a finger is left to that finger. */
   private sendEach(itemIds: string[], send: (control: Control) => void): void {
-    const done = new Set<string>();
-    const controls = [...this.protocol.controls.values()]
-      .filter((control) => itemIds.includes(control.itemId) && canResend(control))
-      .sort((a, b) => Number(staysPut(b)) - Number(staysPut(a)));
-    for (const control of controls) {
-      const ids = control.ids.filter((id) => control.ids.length === 1 || !id.includes(' '));
-      const driven = this.driver.touches.driving(new Set(ids)).length > 0;
-      if (!driven && !ids.every((id) => done.has(id))) send(control);
-      ids.forEach((id) => done.add(id));
-    }
+    const controls = [...this.protocol.controls.values()].filter(
+      ({ itemId, ids }) =>
+        itemIds.includes(itemId) && this.driver.touches.driving(new Set(ids)).length === 0,
+    );
+    resendOrder(controls).forEach(send);
   }
 }

@@ -78,7 +78,7 @@ export function ExactValueStrip({ panel, slider, onClose }: Props) {
             icon="send"
             label="Send"
             color={exact.typing ? colours.onDark : colours.action}
-            style={exact.typing && styles.ready}
+            style={[styles.send, exact.typing && styles.ready]}
             onPress={exact.send}
           />
           <IconButton icon="close" label="Close" color={colours.muted} onPress={onClose} />
@@ -110,6 +110,7 @@ const styles = StyleSheet.create({
   problem: { color: colours.danger },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   round: { backgroundColor: colours.actionTint },
+  send: { marginLeft: space.xs },
   ready: { backgroundColor: colours.action },
   field: { flex: 1, marginHorizontal: space.xs },
   textButton: { flexShrink: 1, height: TOUCH_TARGET, paddingHorizontal: 6, borderRadius: 8 },
