@@ -20,6 +20,8 @@ const startsOf = (controls) =>
 class Simulation extends User {
   clock = new Clock();
   storage = memoryStorage();
+  /** An edit, a restart, another interface or a long Disconnect may have left a stop unsent. */
+  stopsExcused = false;
 
   constructor({ panels, throttleMs, echoMs }) {
     super();
@@ -127,6 +129,7 @@ class Simulation extends User {
     if (control) controls[place % controls.length] = control;
     else if (controls.length > 1) controls.pop();
     this.panel.parsed = undefined;
+    this.stopsExcused = true;
     this.device?.setByUser.clear();
     this.configure();
   }
@@ -134,6 +137,7 @@ class Simulation extends User {
   disconnect(ms) {
     if (this.online) this.loseFingers();
     this.phone.connection.disconnect();
+    this.stopsExcused ||= ms > 0;
     return this.wait(ms);
   }
 
@@ -148,6 +152,7 @@ class Simulation extends User {
     this.phone.back();
     await this.settle();
     this.panel = this.panels[panel];
+    this.stopsExcused ||= panel !== 0;
     this.configure();
   }
 
@@ -156,6 +161,7 @@ class Simulation extends User {
     await this.settle();
     await this.link.disconnect();
     this.phone.stop();
+    this.stopsExcused = true;
     await this.settle();
     this.clock.timers.clear();
     this.phone = new Phone(this.link, this.storage);
@@ -175,6 +181,8 @@ class Simulation extends User {
     if (!this.online) await this.connect(Number(this.panel.address === PAIRED[1].address));
     await this.wait(4000);
     if (this.device.hornsOwed > 0) throw new Error('A press was dropped.');
+    const running = (this.device.holds.get('motor') ?? 'S') !== 'S';
+    if (running && !this.stopsExcused) throw new Error('A stop was lost.');
     this.panel.controls.forEach((control, place) =>
       checkShown(control, this.shown(place), this.device),
     );
