@@ -34,7 +34,12 @@ test.each([
 
 test.each([
   ['empty', [' \r\n'], 'It is empty'],
-  ['prose', ['Dear diary'], 'It is not JSON'],
+  ['prose', ['Dear diary'], 'It is not JSON. An interface file starts with {'],
+  [
+    'right but for a quoted number',
+    [JSON.stringify({ ...everyItem, throttleMs: '50' })],
+    'throttleMs must be a whole number from 0 to 1000, but it is the text "50"',
+  ],
   ['other JSON', ['{"name":"tillerpad"}'], 'schemaVersion is missing'],
   ['null', ['null'], 'schemaVersion is missing'],
   ['a picture', ['\x89PNG\r\n\x1a\n\0\0\0\rIHDR', 'latin1'], NOT_UTF8],

@@ -21,8 +21,15 @@ export type ImportedPanel = { ok: true; panel: Panel; warnings: string[] } | Ref
 const fieldOf = (value: unknown, key: PropertyKey): unknown =>
   typeof value === 'object' && value !== null ? Reflect.get(value, key) : undefined;
 
-/** Such as "Item 3 (slider): min must be less than max". */
-function describe({ path, message }: z.core.$ZodIssue, data: unknown): string {
+/** A number or a boolean in quotes looks right to the user, so its message needs this ending. */
+const quotesHint = (value: unknown) =>
+  typeof value === 'string' && /^(-?[\d.]+|true|false|null)$/.test(value)
+    ? `, but it is the text "${value.slice(0, LIMITS.nameLength)}"`
+    : '';
+
+/** Gives a sentence such as "Item 3 (slider): min must be less than max". */
+function describe({ path, code, message: rule }: z.core.$ZodIssue, data: unknown): string {
+  const message = rule + (code === 'invalid_type' ? quotesHint(path.reduce(fieldOf, data)) : '');
   const [first, index, ...inItem] = path;
   const name = (keys: PropertyKey[]) =>
     keys.map((key) => (typeof key === 'number' ? `entry ${key + 1}` : String(key)));
@@ -58,8 +65,8 @@ export function parsePanel(text: string): ParsedPanel {
     return { ok: false, cause, name, newer: true };
   }
   if (version !== SCHEMA_VERSION) {
-    const cause = `schemaVersion ${version === undefined ? 'is missing' : `must be ${SCHEMA_VERSION}`}`;
-    return { ok: false, cause, name };
+    const rule = version === undefined ? 'is missing' : `must be ${SCHEMA_VERSION}`;
+    return { ok: false, cause: `schemaVersion ${rule}${quotesHint(version)}`, name };
   }
   const result = panelSchema.safeParse(data);
   if (result.success) return { ok: true, panel: result.data };

@@ -5,6 +5,8 @@ import { type JSONPath, printParseErrorCode, visit } from 'jsonc-parser';
 /** An interface is five levels deep. jsonc-parser is recursive, so much deeper text is not read. */
 const MAX_DEPTH = 32;
 
+const NOT_JSON = 'It is not JSON. An interface file starts with {';
+
 interface SyntaxMistake {
   code: ReturnType<typeof printParseErrorCode> | 'TooDeep';
   offset: number;
@@ -59,7 +61,8 @@ function describeSymbol(token: string): string {
   if (token.startsWith("'")) return `use double quotes (") in place of single quotes (')`;
   if (/[\s\u200B-\u200F]/.test(token)) return 'there is a special space. Use ordinary spaces';
   if (/^(true|false|null)$/i.test(token)) return `write ${token} as ${token.toLowerCase()}`;
-  if (/^[+.-]/.test(token)) return 'write a number in a form such as 12, -3 or 0.5';
+  if (/^([+.-]|NaN$|Infinity$)/.test(token))
+    return 'write a number in a form such as 12, -3 or 0.5';
   return `${shorten(token)} is not expected here. Text needs double quotes around it`;
 }
 
@@ -101,14 +104,14 @@ function describeCause({ code }: SyntaxMistake, token: string): string {
 /** Gives the line and the cause of the first mistake, for text that `JSON.parse` has refused. */
 export function describeSyntaxError(text: string): string {
   const { mistake } = inspect(text);
-  if (!mistake) return 'It is not JSON';
+  if (!mistake) return NOT_JSON;
   const { code, offset, length } = mistake;
   const before = text.slice(0, offset).trimEnd();
   const token = text.slice(offset, offset + length);
   const [line, lineBefore] = [lineAt(text, offset), lineAt(text, before.length)];
   const closes = token === '}' || token === ']';
 
-  if (before === '' && code !== 'InvalidCommentToken') return 'It is not JSON';
+  if (before === '' && code !== 'InvalidCommentToken') return NOT_JSON;
   if (token === '' || (offset + length === text.length && !closes && !before.endsWith('}'))) {
     return `Line ${token === '' ? lineBefore : line}: the text is cut short. Its end is missing`;
   }
