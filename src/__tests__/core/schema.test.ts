@@ -22,7 +22,7 @@ test('an item that is off the canvas is brought inside it', () => {
 
 test.each([
   [{ schemaVersion: undefined }, 'schemaVersion is missing'],
-  [{ schemaVersion: '1' }, 'schemaVersion must be 1'],
+  [{ schemaVersion: '1' }, 'schemaVersion must be 1, but it is the text "1"'],
   [{ schemaVersion: 2 }, 'It needs a newer version of Tillerpad (its schemaVersion is 2)'],
   [{ name: '  ' }, 'name must not be empty'],
   [{ name: 'n'.repeat(41) }, 'name must be at most 40 characters'],
@@ -75,7 +75,7 @@ test.each([
   ['slider', { sendId: 'a\n' }, `sendId ${ID_RULE}`],
   ['joystick', { sendIdY: 'jx' }, 'sendIdY must differ from the X id'],
   ['led', { listenId: 'i'.repeat(17) }, `listenId ${ID_RULE}`],
-  ['led', { threshold: '30' }, 'threshold must be a number'],
+  ['led', { threshold: '30' }, 'threshold must be a number, but it is the text "30"'],
   ['level', { min: 0, max: 1e-10 }, 'min must be at least 0.000000001 below max'],
   ['level', { labelExpr: '{x}' }, 'labelExpr can’t use “{x}”: the only placeholder is {v}'],
   ['plot', { listenIds: [] }, 'listenIds must be a list of 1 to 4 entries'],
