@@ -264,3 +264,18 @@ test('the 101st item is refused with the reason', async ({ app, page }) => {
   await expect(page.getByText('An interface holds at most 100 items')).toBeVisible();
   expect(await itemsOf(app)).toHaveLength(100);
 });
+
+test('an edit that is made on Run is one step to undo', async ({ app, fingers }) => {
+  await app.edit(panelWith([itemLike('slider')]));
+  await app.add('LED');
+  await app.button('Save').tap();
+  await app.connect();
+  await fingers.tap(await pointIn(app.item('slider'), 0.92, 0.2));
+  await app.field('Exact value').fill('40');
+  await app.field('Exact value').press('Enter');
+  await app.button('Make this the start value').tap();
+  await expect.poll(firstItem(app)).toMatchObject({ props: { value: 40 } });
+  await app.button('Edit').tap();
+  await app.button('Undo').tap();
+  await expect.poll(() => itemsOf(app)).toMatchObject([{ props: { value: 0 } }, { type: 'led' }]);
+});

@@ -235,9 +235,7 @@ test('connection settings change what is sent', async ({ app, fingers }) => {
 
   await fingers.tap(app.item('button'));
   await fingers.drag(await pointIn(app.item('slider'), 0.05), 370, 0);
-  await expect
-    .poll(app.writes)
-    .toEqual(expect.arrayContaining(['F', 'S', 'sp 255\r\n', 'ping']));
+  await expect.poll(app.writes).toEqual(expect.arrayContaining(['F', 'S', 'sp 255\r\n', 'ping']));
 });
 
 test('an error in a plot’s bounds names no field of the file', async ({ app }) => {
@@ -245,4 +243,23 @@ test('an error in a plot’s bounds names no field of the file', async ({ app })
   await app.item('plot').tap();
   await app.field('Y min').fill('10');
   await expect(app.dialog.getByRole('alert')).toHaveText('Must be less than max');
+});
+
+test('a field under More options is named and unfolded when it blocks Save', async ({ app }) => {
+  await app.edit(panelWith([itemLike('slider', { props: { format: '{v:byte}' } })]));
+  await app.item('slider').tap();
+  await app.button('More options').tap();
+  await app.field('Max').fill('1000');
+  await expect(app.field('Message format')).toBeHidden();
+  await app.button('Fix Message format').tap();
+  await expect(app.field('Message format')).toBeFocused();
+  await expect(app.dialog.getByRole('alert')).toBeInViewport();
+});
+
+test('a new slider’s form is no longer than it was in version 1.0', async ({ app }) => {
+  await app.edit(panelWith([]));
+  await app.add('Slider');
+  await app.item('slider').tap();
+  await expect(app.button('More options')).toHaveAttribute('aria-expanded', 'false');
+  expect((await app.testId('form').boundingBox()).height).toBeLessThanOrEqual(1044);
 });

@@ -10,7 +10,10 @@ const sameShape = (a: unknown, b: unknown) =>
 /** Applies to `target` what changed from `before` to `after`, and leaves the rest of it alone. */
 export function withChanges<Value>(target: Value, before: Value, after: Value): Value {
   if (Object.is(before, after)) return target;
-  if (!sameShape(before, after) || !sameShape(target, after)) return after;
+  if (!sameShape(before, after)) return after;
+  if (!sameShape(target, after)) {
+    return JSON.stringify(before) === JSON.stringify(after) ? target : after;
+  }
   const changed = Object.entries(after as Fields).map(([key, value]) => ({
     [key]: withChanges((target as Fields)[key], (before as Fields)[key], value),
   }));
