@@ -87,7 +87,7 @@ export async function plotForm({ app, fingers }, look) {
   await app.edit(panelWith([balance]));
   await fingers.tap(app.item('plot'));
   await app.field('Readout').fill('Tank 2 - {v} L');
-  await app.field('Line 1 name').scrollIntoViewIfNeeded();
+  await app.button('Tank 2: {v} L').scrollIntoViewIfNeeded();
   await look('meanings');
   await app.field('Right max').scrollIntoViewIfNeeded();
   await look('more-options');

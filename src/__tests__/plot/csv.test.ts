@@ -2,7 +2,7 @@ import { range } from 'd3-array';
 import * as fc from 'fast-check';
 
 import { seededRandom } from '../../../dev/random';
-import { countSamples, coverageLabel, coverageOf } from '../../core/plot/coverage';
+import { countSamples, coverageLabels, coverageOf } from '../../core/plot/coverage';
 import { holds } from '../core/support/holds';
 import { Recorder } from './support/Recorder';
 
@@ -26,7 +26,7 @@ test('a file has raw values, clock times, converted values and marks, and a row 
   ]);
   expect(recorder.csv()).toMatch(/^Time \(s\),a \(raw\),b \(raw\),Clock time,Sent\r\n/);
   const model = recorder.model();
-  expect(coverageLabel(coverageOf(model), countSamples(model))).toBe(
+  expect(coverageLabels(coverageOf(model), countSamples(model)).join(' · ')).toBe(
     'CSV covers 1.5 s · 4 samples',
   );
 });

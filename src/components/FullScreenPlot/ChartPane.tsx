@@ -99,6 +99,11 @@ export function ChartPane({ model, coverage, navigation, cursor, setCursorTime }
 const styles = StyleSheet.create({
   card: { ...card, flex: 1 },
   chart: { flex: 1 },
-  foot: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.xs },
+  foot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.xs,
+    paddingBottom: space.xs,
+  },
   hint: { ...typography.caption, paddingTop: space.sm, textAlign: 'center' },
 });

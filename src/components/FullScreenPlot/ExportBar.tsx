@@ -4,13 +4,14 @@ import { colours } from '../../constants/colours';
 import { space, TOUCH_TARGET } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import type { Observable } from '../../core/Observable';
-import { coverageLabel, coverageOf } from '../../core/plot/coverage';
+import { coverageLabels, coverageOf } from '../../core/plot/coverage';
 import type { PlotModel } from '../../core/plot/model';
 import { timesOf, type TimeView } from '../../core/plot/timeView';
 import type { TimeRange } from '../../core/readings/Readings';
 import type { Coverage } from '../../hooks/plot/useCoverage';
 import { useObservable } from '../../hooks/useObservable';
 import { Tap } from '../common/Tap';
+import { FigureList } from './FigureList';
 
 const EXPORT_VIEW = 'Export this view';
 
@@ -28,10 +29,8 @@ export function ExportBar({ model, view, coverage, onExport }: Props) {
   const shown = coverageOf(model, times());
   const isPart = shown.from <= shown.to && (shown.from > recorded.from || shown.to < recorded.to);
   return (
-    <View style={styles.bar}>
-      <Text style={[styles.note, !isPart && styles.centred]}>
-        {coverageLabel(recorded, samples)}
-      </Text>
+    <View style={[styles.bar, !isPart && styles.centred]}>
+      <FigureList figures={coverageLabels(recorded, samples)} />
       {isPart && (
         <Tap label={EXPORT_VIEW} onPress={() => onExport(times())} style={styles.button}>
           <Text style={styles.action}>{EXPORT_VIEW}</Text>
@@ -46,10 +45,11 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: space.sm,
+    justifyContent: 'space-between',
+    paddingLeft: space.md,
+    paddingRight: space.xs,
   },
-  note: { ...typography.caption, ...typography.figures, flex: 1, paddingLeft: space.xs },
-  centred: { textAlign: 'center' },
+  centred: { justifyContent: 'center' },
   button: {
     minHeight: TOUCH_TARGET,
     maxWidth: '60%',

@@ -11,6 +11,7 @@ import type { TimeView } from '../../core/plot/timeView';
 import { useLineValue, useStatistics } from '../../hooks/plot/useLineFigures';
 import { Tap } from '../common/Tap';
 import { Swatch, useInk } from '../items/plot/Swatch';
+import { FigureList } from './FigureList';
 
 interface Props {
   line: Line;
@@ -46,16 +47,7 @@ function ValueRow({ line, model, view, cursor }: Omit<Props, 'onToggle'>) {
 const StatisticsRow = memo(function StatisticsRow(props: Pick<Props, 'line' | 'model' | 'view'>) {
   const { line, model, view } = props;
   const labels = statisticsLabels(useStatistics(model, line, view), line.conversion);
-  // Each figure is a Text of its own, so that the row wraps only between figures.
-  return (
-    <View style={styles.statistics}>
-      {labels.map((label, index) => (
-        <Text key={index} style={styles.figure}>
-          {index < labels.length - 1 ? `${label} · ` : label}
-        </Text>
-      ))}
-    </View>
-  );
+  return <FigureList figures={labels} />;
 });
 
 const Toggle = memo(function Toggle({ line, onToggle }: Pick<Props, 'line' | 'onToggle'>) {
@@ -97,7 +89,5 @@ const styles = StyleSheet.create({
     borderRadius: space.sm,
     overflow: 'hidden',
   },
-  statistics: { flexDirection: 'row', flexWrap: 'wrap' },
-  figure: { ...typography.caption, ...typography.figures },
   dimmed: { color: colours.muted, fontWeight: '400' },
 });

@@ -36,7 +36,11 @@ const MarkView = memo(function MarkView({ x, plotHeight, text, width, inset = 0 
         testID="plot-mark"
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.label, inset === 0 && styles.flag, { left: x - inset, top, width }]}
+        style={[
+          styles.label,
+          inset === 0 ? styles.toRight : styles.toLeft,
+          { left: x - inset, top, width },
+        ]}
       >
         {text}
       </Text>
@@ -96,5 +100,6 @@ const styles = StyleSheet.create({
     backgroundColor: colours.actionTint,
     userSelect: 'none',
   },
-  flag: { borderTopLeftRadius: 0 },
+  toRight: { borderTopLeftRadius: 0 },
+  toLeft: { borderTopRightRadius: 0 },
 });

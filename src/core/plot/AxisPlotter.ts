@@ -2,7 +2,7 @@ import type { Range } from '../numbers';
 import type { Readings, TimeRange } from '../readings/Readings';
 import { isEmpty, noExtent } from './extent';
 import type { AxisModel, Line } from './model';
-import { approach, rangeFor, sameRange, valueToY } from './range';
+import { approach, mapRange, rangeFor, sameRange, valueToY } from './range';
 import { sameItems, type Surface, toPixel } from './surface';
 import { type Tile, TILE_WIDTH, TileCache, type YScale } from './TileCache';
 import { type AxisLayout, ValueAxis } from './ValueAxis';
@@ -43,6 +43,13 @@ export function screenYOf(value: number, axis: AxisModel, range: Range, height: 
   return isInverted(axis) ? height - y : y;
 }
 
+/** An axis with nothing on it lies beside its fixed bounds, or else around zero in its own units. */
+function emptyRangeOf({ bounds, linear }: AxisModel): Range {
+  const range = rangeFor(noExtent(), bounds);
+  if (bounds.min !== null || bounds.max !== null) return range;
+  return mapRange(range, (shown) => (shown - linear.offset) / linear.slope);
+}
+
 const stretchOf = (drawn: Range, shown: Range) => (drawn.max - drawn.min) / (shown.max - shown.min);
 
 /**
@@ -76,7 +83,7 @@ export class AxisPlotter {
     const extent = this.updateCache(times, msPerDp);
     const eases = !isEmpty(this.extent) && !isEmpty(extent);
     this.extent = extent;
-    this.target = rangeFor(extent, this.model.bounds);
+    this.target = isEmpty(extent) ? emptyRangeOf(this.model) : rangeFor(extent, this.model.bounds);
     const range = eases ? approach(this.range, this.target, now - this.measuredAt) : this.target;
     this.measuredAt = now;
     if (!sameRange(range, this.range)) {

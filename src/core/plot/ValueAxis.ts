@@ -1,10 +1,12 @@
 import type { Range } from '../numbers';
 import { LINE_HEIGHT, textWidth } from '../panel/fitText';
 import type { AxisModel } from './model';
-import { valueToY } from './range';
+import { mapRange, valueToY } from './range';
 import { sameItems, type Surface, toPixel } from './surface';
 import { longest, multiplesIn, valueLabels, valueStep } from './valueTicks';
 
+/** These units are too small to stand alone as a title, so they follow each number. */
+const SYMBOLS = ['°', '%'];
 const FEWEST_CHARACTERS = 3;
 /** A title is left out if the axis would then take more than this share of its widest gutter. */
 const TITLED_SHARE = 0.8;
@@ -44,8 +46,7 @@ export class ValueAxis {
   layOut(raw: Range): AxisLayout {
     const { h, textSize, density } = this.surface;
     const { slope, offset } = this.units.linear;
-    const ends = [raw.min * slope + offset, raw.max * slope + offset];
-    const range = { min: Math.min(...ends), max: Math.max(...ends) };
+    const range = mapRange(raw, (value) => value * slope + offset);
     this.step = valueStep(range, h, textSize, this.step);
     const values = multiplesIn(range, this.step);
     if (!sameItems(values, this.values)) this.relabel(values);
@@ -64,8 +65,9 @@ export class ValueAxis {
 
   private relabel(values: number[]): void {
     const { h, textSize, labelled } = this.surface;
-    const { title } = this.units;
-    const labels = valueLabels(values);
+    const symbol = SYMBOLS.includes(this.units.title) ? this.units.title : '';
+    const title = symbol ? '' : this.units.title;
+    const labels = valueLabels(values).map((label) => label + symbol);
     const needed = Math.max(FEWEST_CHARACTERS, longest(labels));
     // A new gutter means drawing every line again, so it doesn't shrink for one spare character.
     if (needed !== this.characters - 1) this.characters = needed;

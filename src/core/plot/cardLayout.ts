@@ -96,7 +96,7 @@ export function layOutCard(item: Plot) {
   const top = rect.y + rect.h + clamp(h / 24, 3, 6);
   const legend = layOutLegend(item, margin, h - top);
   const timed = legend.top - top >= 68 && w >= 152;
-  const bottom = legend.top - (timed ? TIME_AXIS : 2);
+  const bottom = legend.top - (timed ? TIME_AXIS : legend.cells.length > 0 ? 5 : 2);
   // An imported item may be smaller than the Editor would make it.
   const chart = { x: margin, y: top, w: Math.max(1, w - margin * 2), h: Math.max(1, bottom - top) };
   return {

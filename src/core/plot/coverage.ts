@@ -26,8 +26,8 @@ export const countSamples = ({ readings, lines }: PlotModel, { from, to } = ALL_
     return count + (history?.totals(history.indexAt(from), history.indexAfter(to)).count ?? 0);
   }, 0);
 
-export function coverageLabel({ from, to }: TimeRange, samples: number): string {
-  if (samples === 0) return 'No samples to export yet';
+export function coverageLabels({ from, to }: TimeRange, samples: number): string[] {
+  if (samples === 0) return ['No samples to export yet'];
   const count = `${samples.toLocaleString('en-US')} ${samples === 1 ? 'sample' : 'samples'}`;
-  return `CSV covers ${durationLabel(to - from)} · ${count}`;
+  return [`CSV covers ${durationLabel(to - from)}`, count];
 }

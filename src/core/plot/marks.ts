@@ -18,7 +18,7 @@ export interface PlacedMark {
   label: {
     text: string;
     width: number;
-    /** How far left of the mark the label starts. It is 0 except near the plot's right edge. */
+    /** How far left of the mark the label starts. It is 0 if there is room to the right. */
     inset: number;
   } | null;
 }
@@ -44,8 +44,8 @@ export function placeMarks(
     const x = (mark.time - times.from) / msPerDp;
     const text = shortened(mark.text);
     const labelWidth = Math.ceil(textWidth(text, textSize) + textSize);
-    const inset = Math.max(0, Math.round(x + labelWidth - width));
-    const fits = x - inset + labelWidth <= freeUntil;
+    const inset = x + labelWidth <= Math.min(width, freeUntil) ? 0 : labelWidth - 1;
+    const fits = x <= freeUntil;
     if (fits) freeUntil = x - inset - TICK_PITCH;
     placed.push({ time: mark.time, label: fits ? { text, width: labelWidth, inset } : null });
     mark = marks[byTime.right(marks, mark.time - TICK_PITCH * msPerDp) - 1];

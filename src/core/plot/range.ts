@@ -48,6 +48,12 @@ export function approach(shown: Range, target: Range, elapsedMs: number): Range 
   };
 }
 
+/** Converts both ends of a range by a formula that rises or falls throughout. */
+export function mapRange({ min, max }: Range, formula: (value: number) => number): Range {
+  const ends = [formula(min), formula(max)];
+  return { min: Math.min(...ends), max: Math.max(...ends) };
+}
+
 export const sameRange = (a: Range, b: Range) => a.min === b.min && a.max === b.max;
 
 /** How far below the top of a plot `value` lies. */

@@ -3,6 +3,7 @@ import { decimalsNeeded } from '../expression/decimals';
 import { clamp, NO_VALUE, plainDecimal, type Range } from '../numbers';
 import type { ReadonlyHistory } from '../readings/History';
 import type { TimeRange } from '../readings/Readings';
+import { mapRange } from './range';
 
 export interface Statistics extends Range {
   mean: number;
@@ -22,8 +23,7 @@ export function statisticsOf(
   if (count === 0) return null;
   const mean = clamp(sum / count, min, max);
   if (!linear) return { min, max, mean };
-  const ends = [formula(min), formula(max)];
-  return { min: Math.min(...ends), max: Math.max(...ends), mean: formula(mean) };
+  return { ...mapRange({ min, max }, formula), mean: formula(mean) };
 }
 
 /**

@@ -51,13 +51,17 @@ function clockTicks(view: TimeView, readings: Readings, step: number): TimeTick[
 
 /** Round times in `view`: as many as have room for their labels on an axis of `width`. */
 export function timeTicks(view: TimeView, readings: Readings, width: number, textSize: number) {
-  const ticksFor = usesClock(view, readings) ? clockTicks : ageTicks;
+  const byClock = usesClock(view, readings);
+  const widthOf = ({ label }: TimeTick) => textWidth(label, textSize);
+  const overhangs = (tick: TimeTick) =>
+    Math.min(tick.place, 1 - tick.place) * width < (widthOf(tick) - textSize) / 2;
   for (const step of STEPS_MS.filter((ms) => view.spanMs / ms <= MOST_STEPS)) {
-    const ticks = ticksFor(view, readings, step);
+    const ticks = (byClock ? clockTicks : ageTicks)(view, readings, step);
     const pitch = (step / view.spanMs) * width;
-    // A label at either end is moved inward by half its width.
-    const fits = ({ label }: TimeTick) => textWidth(label, textSize) * 1.5 + textSize <= pitch;
-    if (ticks.every(fits)) return ticks;
+    // At either end, an age is moved inward by half its width, and a clock time is left out.
+    if (ticks.some((tick) => widthOf(tick) * (byClock ? 1 : 1.5) + textSize > pitch)) continue;
+    const labelled = ticks.map((tick) => (overhangs(tick) ? { ...tick, label: '' } : tick));
+    return byClock && labelled.some(({ label }) => label !== '') ? labelled : ticks;
   }
   return [];
 }

@@ -42,13 +42,14 @@ export function LevelView({ item, mode }: ItemViewProps<'level'>) {
     value: value === null ? null : clamp(value, min, max),
     stale,
   }).full;
-  const { label, readout, body } = useMemo(() => {
-    const recentText = '0'.repeat(Math.ceil(width / textWidth('0', 1)));
-    return layOutCaption(item, widest([ABOVE.mark + usualText, recentText]), item.textSize * 1.15);
-  }, [item, usualText, width]);
+  const overflow = overflowOf(props, value);
+  const neededEms = width + textWidth(overflow?.mark ?? '', 1);
+  const { label, readout, body } = useMemo(
+    () => layOutCaption(item, ABOVE.mark + usualText, item.textSize * 1.15, neededEms),
+    [item, usualText, neededEms],
+  );
 
   const track = useMemo(() => trackUnder(props.barColor), [props.barColor]);
-  const overflow = overflowOf(props, value);
   const share = value === null ? 0 : normalize(props, value);
   const across = vertical ? body.w : body.h;
   const bar = barIn(body, vertical, clamp(across * 0.45, Math.min(14, across), 32));

@@ -46,16 +46,22 @@ interface CardLayout {
 
 /**
  * Shares a card between its label, a readout as wide as `sample`, and the body under them. The two
- * texts sit side by side, or stacked on a card that is tall and narrow.
+ * texts sit side by side, or stacked on a card that is tall and narrow. The label gives way so that
+ * a readout of `neededEms` is always shown whole.
  */
-export function layOutCaption(item: Item, sample: string, readoutSize: number): CardLayout {
+export function layOutCaption(
+  item: Item,
+  sample: string,
+  readoutSize: number,
+  neededEms = textWidth(sample, 1),
+): CardLayout {
   const inner = innerRect(item);
-  const readoutWidth = textWidth(sample, readoutSize) + 1;
+  const readoutWidth = Math.max(neededEms, textWidth(sample, 1)) * readoutSize + 1;
   const stacked =
     item.h >= item.w && textWidth(item.label, item.textSize) + readoutWidth + 2 * GAP > inner.w;
   const room = inner.h * (item.h >= item.w ? 0.4 : 0.55);
   const readoutRoom = clamp(
-    textWidth(sample, READABLE_NUMBER),
+    neededEms * READABLE_NUMBER,
     inner.w * (item.label ? 0.55 : 1),
     inner.w,
   );
