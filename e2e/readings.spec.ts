@@ -57,5 +57,5 @@ test('after a reconnect, each indicator is stale until its own id is heard', asy
   await expect(app.state).toHaveText(/^Connected/);
   await app.push('d 19\nbat 700\na 253\n');
   await expect(app.testId('stale')).toHaveCount(1);
-  await expect(app.item('led').getByRole('img')).toHaveAccessibleName(/off, stale$/);
+  await expect(app.item('led').getByLabel('Hot: off, stale')).toBeVisible();
 });

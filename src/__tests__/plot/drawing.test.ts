@@ -1,5 +1,6 @@
 import { max, min, pairs } from 'd3-array';
 
+import { UNITS_PER_DP } from '../../core/plot/path';
 import { Plotter } from '../../core/plot/Plotter';
 import { readFrame } from './support/readFrame';
 import { Recorder } from './support/Recorder';
@@ -7,10 +8,10 @@ import { Recorder } from './support/Recorder';
 const SURFACE = { w: 600, h: 200, textSize: 11, labelled: true, density: 2 };
 
 /** Gives a function that lets some time pass and then looks at the plot. */
-function watch(recording, spanMs = 10_000, props = {}) {
-  const plotter = new Plotter(SURFACE, recording.model(props));
+function watch(recorder, spanMs = 10_000, props = {}) {
+  const plotter = new Plotter(SURFACE, recorder.model(props));
   return (afterMs = 0) => {
-    const now = (recording.now += afterMs);
+    const now = (recorder.now += afterMs);
     const frame = plotter.draw(spanMs, now, now);
     return { ...frame.layers[0], ...readFrame(frame, SURFACE), until: now, frame };
   };
@@ -19,61 +20,62 @@ function watch(recording, spanMs = 10_000, props = {}) {
 const valuesOf = (points) => points.map(({ value }) => value);
 
 test.each([0.2, 10, 200, 1000])('a 120 s window is drawn from end to end at %d Hz', (rate) => {
-  const recording = new Recorder();
-  recording.stream(135 * rate, 1000 / rate, (index) => index % 7);
-  const { hasLineAt, until } = watch(recording, 120_000)();
+  const recorder = new Recorder();
+  recorder.stream(135 * rate, 1000 / rate, (index) => index % 7);
+  const { hasLineAt, until } = watch(recorder, 120_000)();
   for (let age = 119_876; age > 0; age -= 2345) expect(hasLineAt(until - age)).toBe(true);
 });
 
 test('a lone sample is a dot in the middle, which scrolls away with time', () => {
-  const recording = new Recorder().chunk(0, { a: [253] });
-  const arrival = recording.now;
-  const look = watch(recording);
+  const recorder = new Recorder().chunk(0, { a: [253] });
+  const arrival = recorder.now;
+  const look = watch(recorder);
   for (const afterMs of [0, 4000, 5000]) {
     const { dots, range, msPerDp } = look(afterMs);
     expect(valuesOf(dots)).toEqual([expect.closeTo(253)]);
     expect(Math.abs(dots[0].time - arrival)).toBeLessThan(msPerDp);
     expect((range.min + range.max) / 2).toBeCloseTo(253);
   }
-  expect(look(1100)).toMatchObject({ empty: true, tiles: [] });
+  const { range } = look();
+  expect(look(1100)).toMatchObject({ empty: true, tiles: [], range });
 });
 
 test('a one-sample spike at 1 kHz keeps its height until it scrolls out', () => {
-  const recording = new Recorder();
-  const look = watch(recording, 60_000);
-  recording.stream(1000, 1, (index) => (index === 500 ? 900 : 1));
+  const recorder = new Recorder();
+  const look = watch(recorder, 60_000);
+  recorder.stream(1000, 1, (index) => (index === 500 ? 900 : 1));
   for (let second = 1; second <= 60; second += 1) {
     expect(max(valuesOf(look().points))).toBeCloseTo(900, -0.5);
-    recording.stream(1000, 1, (index) => index % 2);
+    recorder.stream(1000, 1, (index) => index % 2);
   }
   expect(max(valuesOf(look().points))).toBeLessThan(2);
 });
 
 describe('a gap', () => {
   const interruptions = {
-    'a failed reading': (recording) => recording.chunk(500, { a: [NaN] }),
-    'a lost link': (recording) => recording.store.linkEnded((recording.now += 500)),
+    'a failed reading': (recorder) => recorder.chunk(500, { a: [NaN] }),
+    'a lost link': (recorder) => recorder.store.linkEnded((recorder.now += 500)),
   };
 
   test.each(Object.entries(interruptions))('is left by %s, however old', (_, interrupt) => {
-    const recording = new Recorder();
-    recording.stream(2000, 1, (index) => index % 5);
-    interrupt(recording);
-    const gapAt = recording.now;
-    recording.chunk(500, { a: [1] });
+    const recorder = new Recorder();
+    recorder.stream(2000, 1, (index) => index % 5);
+    interrupt(recorder);
+    const gapAt = recorder.now;
+    recorder.chunk(500, { a: [1] });
     for (const count of [1000, 50_000]) {
-      recording.stream(count, 1, (index) => index % 5);
-      const { hasLineAt } = watch(recording, 60_000)();
+      recorder.stream(count, 1, (index) => index % 5);
+      const { hasLineAt } = watch(recorder, 60_000)();
       const found = [-901, -301, 301, 901].map((offset) => hasLineAt(gapAt + offset));
       expect(found).toEqual([true, false, false, true]);
     }
   });
 
   test('is left where a steady sensor fell silent, but not between rare readings', () => {
-    const recording = new Recorder(0).chunk(0, { a: [5] }).chunk(12_000, { a: [7] });
-    recording.stream(50, 100, () => 1);
-    recording.chunk(12_000, { a: [9] }).stream(20, 100, () => 9);
-    const { hasLineAt } = watch(recording, 60_000)();
+    const recorder = new Recorder(0).chunk(0, { a: [5] }).chunk(12_000, { a: [7] });
+    recorder.stream(50, 100, () => 1);
+    recorder.chunk(12_000, { a: [9] }).stream(20, 100, () => 9);
+    const { hasLineAt } = watch(recorder, 60_000)();
     expect([6001, 16_951, 17_500, 28_500, 30_001].map((time) => hasLineAt(time))).toEqual([
       true,
       true,
@@ -84,21 +86,21 @@ describe('a gap', () => {
   });
 
   test('on both sides of a sample leaves a dot', () => {
-    const recording = new Recorder();
-    recording.stream(7, 500, (index) => [1, 2, NaN, 5, NaN, 2, 1][index]);
-    expect(valuesOf(watch(recording)().dots)).toEqual([expect.closeTo(5, 1)]);
+    const recorder = new Recorder();
+    recorder.stream(7, 500, (index) => [1, 2, NaN, 5, NaN, 2, 1][index]);
+    expect(valuesOf(watch(recorder)().dots)).toEqual([expect.closeTo(5, 1)]);
   });
 });
 
 test('a sine that arrives in bursts of several chunks is still a sine', () => {
   const sine = (ms) => Math.sin((ms / 1000) * Math.PI);
-  const recording = new Recorder(0).chunk(0, { a: [0] });
-  const look = watch(recording, 4000);
+  const recorder = new Recorder(0).chunk(0, { a: [0] });
+  const look = watch(recorder, 4000);
   for (let start = 0; start < 4000; start += 250) {
     const burst = Array.from({ length: 25 }, (_, index) => sine(start + (index + 1) * 10));
-    recording.chunk(246, { a: burst.slice(0, 4) });
+    recorder.chunk(246, { a: burst.slice(0, 4) });
     look();
-    recording.chunk(2, { a: burst.slice(4, 20) }).chunk(2, { a: burst.slice(20) });
+    recorder.chunk(2, { a: burst.slice(4, 20) }).chunk(2, { a: burst.slice(20) });
   }
   const { points } = look();
   expect(points.length).toBeGreaterThan(300);
@@ -106,19 +108,19 @@ test('a sine that arrives in bursts of several chunks is still a sine', () => {
 });
 
 describe('the range', () => {
-  const zigzag = (recording, low, high) =>
-    recording.stream(20, 100, (index) => (index % 2 ? high : low));
+  const zigzag = (recorder, low, high) =>
+    recorder.stream(20, 100, (index) => (index % 2 ? high : low));
 
   test('is what can be seen plus 5%, growing at once and shrinking smoothly', () => {
-    const recording = new Recorder();
-    const look = watch(recording, 3000);
-    zigzag(recording, 0, 10);
+    const recorder = new Recorder();
+    const look = watch(recorder, 3000);
+    zigzag(recorder, 0, 10);
     expect(look().range).toEqual({ min: -0.5, max: 10.5 });
-    recording.chunk(10, { a: [100] }).chunk(10, { a: [0] });
+    recorder.chunk(10, { a: [100] }).chunk(10, { a: [0] });
     expect(look().range).toEqual({ min: -5, max: 105 });
 
     const tops = Array.from({ length: 200 }, (_, index) => {
-      recording.chunk(33, { a: [(index % 2) * 10] });
+      recorder.chunk(33, { a: [(index % 2) * 10] });
       return look().range.max;
     });
     const falls = pairs(tops, (before, after) => before - after);
@@ -131,18 +133,18 @@ describe('the range', () => {
     [{ yMax: 0 }, { min: -105, max: 0 }, [-100]],
     [{ yMin: -20, yMax: 20 }, { min: -20, max: 20 }, []],
   ])('keeps to %j, and clips what lies beyond', (bounds, expected, seen) => {
-    const recording = new Recorder();
-    zigzag(recording, -100, 100);
-    const { range, points, hasLineAt, until } = watch(recording, 3000, bounds)();
+    const recorder = new Recorder();
+    zigzag(recorder, -100, 100);
+    const { range, points, hasLineAt, until } = watch(recorder, 3000, bounds)();
     expect(range).toEqual(expected);
     expect([...new Set(valuesOf(points).map(Math.round))]).toEqual(seen);
     expect(hasLineAt(until - 150)).toBe(true);
   });
 
   test('keeps tiles small when a value is far past a bound', () => {
-    const recording = new Recorder();
-    zigzag(recording, -1e30, 4e9);
-    const { tiles } = watch(recording, 3000, { yMin: 0, yMax: 1 })();
+    const recorder = new Recorder();
+    zigzag(recorder, -1e30, 4e9);
+    const { tiles } = watch(recorder, 3000, { yMin: 0, yMax: 1 })();
     expect(max(tiles, ({ height }) => height)).toBeLessThan(SURFACE.h * 1.25);
     tiles.forEach(({ paths }) => expect(paths[0]).toMatch(/^([ML]-?\d+ -?\d{1,7})+$/));
   });
@@ -156,8 +158,8 @@ test.each([
 ])(
   '%j between 0 and 100, read as %j, is marked at the edge that it passes',
   (a, labelExpr, top, bottom) => {
-    const recording = new Recorder().chunk(0, { a, b: [50] });
-    const { aboveTop, belowBottom } = watch(recording, 3000, {
+    const recorder = new Recorder().chunk(0, { a, b: [50] });
+    const { aboveTop, belowBottom } = watch(recorder, 3000, {
       yMin: 0,
       yMax: 100,
       labelExpr,
@@ -170,17 +172,28 @@ test.each([
   },
 );
 
+test('a close view between samples an hour apart has the true height, and small coordinates', () => {
+  const recorder = new Recorder(0).chunk(0, { a: [0] }).chunk(3_600_000, { a: [100] });
+  const model = recorder.model({ yMin: 0, yMax: 100 });
+  const [{ tiles }] = new Plotter(SURFACE, model).draw(50, 900_000, recorder.now).layers;
+  const [x0, y0, x1, y1] = tiles[0].paths[0].match(/-?\d+/g).map(Number);
+  expect([x0, x1, (y0 + y1) / 2 / UNITS_PER_DP]).toEqual([-1e6, 1e6, SURFACE.h * 0.75]);
+});
+
 describe('axes', () => {
-  /** The title of each axis, and what its first line's points read against its labels. */
+  /** The unit of each axis, and what its first line's points read against its labels. */
   function readAxes(props) {
-    const recording = new Recorder().chunk(0, { a: [100, 900], b: [-2, 2] });
-    const { frame } = watch(recording, 3000, props)();
+    const recorder = new Recorder().chunk(0, { a: [100, 900], b: [-2, 2] });
+    const { frame } = watch(recorder, 3000, props)();
     return frame.layers.map(({ axis: { title, ticks } }, layer) => {
       const [low, high] = [ticks[0], ticks.at(-1)];
       const read = ({ y }) =>
         low.value + ((low.y - y) / (low.y - high.y)) * (high.value - low.value);
       const values = readFrame(frame, SURFACE, layer).points.map(read);
-      return [title, ...new Set(values.map((value) => Number(value.toPrecision(1))))];
+      return [
+        title || low.label.replace(/[−\d.]/g, ''),
+        ...new Set(values.map((value) => Number(value.toPrecision(1)))),
+      ];
     });
   }
 
@@ -223,12 +236,12 @@ describe('axes', () => {
 
 describe('work is not done twice', () => {
   test('new samples change the newest tiles alone, and scrolling changes none', () => {
-    const recording = new Recorder();
-    const look = watch(recording);
-    const madeSince = ({ tiles }, next) => next.tiles.filter((strip) => !tiles.includes(strip));
-    recording.stream(3000, 5, (index) => index % 8);
+    const recorder = new Recorder();
+    const look = watch(recorder);
+    const madeSince = ({ tiles }, next) => next.tiles.filter((tile) => !tiles.includes(tile));
+    recorder.stream(3000, 5, (index) => index % 8);
     const live = Array.from({ length: 100 }, () => {
-      recording.stream(8, 5, (index) => index);
+      recorder.stream(8, 5, (index) => index);
       return look();
     });
     expect(min(live, ({ tiles }) => tiles.length)).toBeGreaterThan(10);

@@ -30,7 +30,7 @@ function signal(seed, oneIn) {
 }
 
 /** Begins with a failed reading, so that the first chunk has a time to be spread back to. */
-const recordingAt = (clock) => new Recorder(clock).chunk(0, { a: [NaN] });
+const recorderAt = (clock) => new Recorder(clock).chunk(0, { a: [NaN] });
 
 function expectTrueExtremes(frame, surface, spanMs, until, samples) {
   const { points, msPerDp, valuePerDp } = readFrame(frame, surface);
@@ -55,13 +55,13 @@ describe('the drawn extremes are the data’s, to within a column at the edge', 
     const stretches = fc.array(stretch, { minLength: 1, maxLength: 30, size: 'max' });
     const cases = fc.tuple(surfaces, between(2000, 120_000), clocks, fc.nat(), stretches);
     holds(60, cases, ([surface, spanMs, clock, seed, parts]) => {
-      const recording = recordingAt(clock);
-      const plotter = new Plotter(surface, recording.model());
+      const recorder = recorderAt(clock);
+      const plotter = new Plotter(surface, recorder.model());
       const valueAt = signal(seed, 60);
       const samples = [];
       for (const [count, everyMs] of parts) {
-        samples.push(...recording.stream(Math.min(count, 30_000 / everyMs), everyMs, valueAt));
-        const { now } = recording;
+        samples.push(...recorder.stream(Math.min(count, 30_000 / everyMs), everyMs, valueAt));
+        const { now } = recorder;
         expectTrueExtremes(plotter.draw(spanMs, now, now), surface, spanMs, now, samples);
       }
     });
@@ -70,10 +70,10 @@ describe('the drawn extremes are the data’s, to within a column at the edge', 
   test('as it scrolls on with no new samples, and as a paused one is panned and zoomed', () => {
     const view = fc.tuple(fc.constantFrom(50, 700, 8000), between(-9000, 15_000));
     holds(30, surfaces, clocks, fc.nat(), fc.array(view), (surface, clock, seed, views) => {
-      const recording = recordingAt(clock);
-      const samples = recording.stream(3000, 5, signal(seed, 100));
-      const { now } = recording;
-      const plotter = new Plotter(surface, recording.model());
+      const recorder = recorderAt(clock);
+      const samples = recorder.stream(3000, 5, signal(seed, 100));
+      const { now } = recorder;
+      const plotter = new Plotter(surface, recorder.model());
       for (const [spanMs, ageMs] of views) {
         for (const nudge of [0, 0.02, -0.02, 0.3]) {
           const until = now - ageMs + spanMs * nudge;
@@ -85,11 +85,11 @@ describe('the drawn extremes are the data’s, to within a column at the edge', 
   });
 
   test('in any window over minutes at 1 kHz, far beyond the raw samples', () => {
-    const recording = recordingAt(1e6);
-    const samples = recording.stream(150_000, 1, signal(1, 3000));
-    const { now } = recording;
+    const recorder = recorderAt(1e6);
+    const samples = recorder.stream(150_000, 1, signal(1, 3000));
+    const { now } = recorder;
     holds(25, surfaces, between(2000, 120_000), (surface, spanMs) => {
-      const frame = new Plotter(surface, recording.model()).draw(spanMs, now, now);
+      const frame = new Plotter(surface, recorder.model()).draw(spanMs, now, now);
       expectTrueExtremes(frame, surface, spanMs, now, samples);
     });
   });

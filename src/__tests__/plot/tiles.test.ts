@@ -18,10 +18,10 @@ test('a cache that has followed every chunk is the same as one made afresh', () 
   });
   const steps = fc.array(step, { maxLength: 60, size: 'max' });
   holds(40, steps, fc.constantFrom(4.1, 33.3, 401.7), (history, msPerDp) => {
-    const recording = new Recorder();
-    const { store } = recording;
+    const recorder = new Recorder();
+    const { store } = recorder;
     const look = (cache) => {
-      const { now } = recording;
+      const { now } = recorder;
       const { min, max } = cache.update(
         [store.history('a'), store.history('b')],
         now - WIDTH * msPerDp,
@@ -35,8 +35,8 @@ test('a cache that has followed every chunk is the same as one made afresh', () 
     };
     const following = new TileCache(msPerDp, 200);
     for (const { afterMs, chunk, event } of history) {
-      recording.chunk(afterMs, chunk);
-      if (event === 'lost') store.linkEnded(recording.now);
+      recorder.chunk(afterMs, chunk);
+      if (event === 'lost') store.linkEnded(recorder.now);
       if (event === 'cleared') store.clear(['a']);
       expect(look(following)).toEqual(look(new TileCache(msPerDp, 200)));
     }

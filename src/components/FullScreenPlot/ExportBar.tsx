@@ -2,7 +2,6 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
 import { space, TOUCH_TARGET } from '../../constants/layout';
-import { typography } from '../../constants/typography';
 import type { Observable } from '../../core/Observable';
 import { coverageLabels, coverageOf } from '../../core/plot/coverage';
 import type { PlotModel } from '../../core/plot/model';

@@ -62,7 +62,7 @@ export class AxisPlotter {
   private yScale: YScale | undefined;
   private extent = noExtent();
   private range = noExtent();
-  private target = noExtent();
+  private target: Range;
   private axis: AxisLayout = { gutter: 0, title: '', ticks: [] };
   private overMax: Line[] = NONE;
   private underMin: Line[] = NONE;
@@ -76,6 +76,7 @@ export class AxisPlotter {
     widestGutter: number,
   ) {
     this.valueAxis = new ValueAxis(surface, model, widestGutter);
+    this.target = emptyRangeOf(model);
   }
 
   /** Fits the range to the lines in `times`, and returns the width that the axis then needs. */
@@ -83,7 +84,8 @@ export class AxisPlotter {
     const extent = this.updateCache(times, msPerDp);
     const eases = !isEmpty(this.extent) && !isEmpty(extent);
     this.extent = extent;
-    this.target = isEmpty(extent) ? emptyRangeOf(this.model) : rangeFor(extent, this.model.bounds);
+    // When the lines scroll out of view, the axis stays as it was.
+    if (!isEmpty(extent)) this.target = rangeFor(extent, this.model.bounds);
     const range = eases ? approach(this.range, this.target, now - this.measuredAt) : this.target;
     this.measuredAt = now;
     if (!sameRange(range, this.range)) {

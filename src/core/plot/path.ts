@@ -26,12 +26,19 @@ export function pathOf(points: Points, from: number, to: number, projection: Pro
   let path = '';
   let joined = false;
   for (let index = Math.max(0, inside - 1); index < end; index += 1) {
-    const depth = (topValue - values[index]!) * unitsPerValue;
+    let depth = (topValue - values[index]!) * unitsPerValue;
     if (depth !== depth) {
       joined = false;
       continue;
     }
-    const x = round((times[index]! - leftTime) * unitsPerMs);
+    let x = round((times[index]! - leftTime) * unitsPerMs);
+    if (x < -FAR || x > FAR) {
+      // A point this far outside is moved closer, along the line to its neighbour.
+      const way = x < 0 ? 1 : -1;
+      const share = (-way * FAR - x) / ((times[index + way]! - times[index]!) * unitsPerMs);
+      depth += (values[index]! - values[index + way]!) * unitsPerValue * share;
+      x = -way * FAR;
+    }
     const y = depth > FAR ? FAR : depth < -FAR ? -FAR : round(depth);
     if (joined) path += `L${x} ${y}`;
     else if (index + 1 < end && !Number.isNaN(values[index + 1])) path += `M${x} ${y}`;

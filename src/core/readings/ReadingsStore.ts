@@ -68,8 +68,9 @@ export class ReadingsStore implements Readings {
     heard.forEach((id) => this.changes.emit(id));
   }
 
-  linkOpened(_now: number): void {
-    this.syncClock();
+  /** No sample of this link is given a time before `now`. */
+  linkOpened(now: number): void {
+    this.recording.interrupt(now);
   }
 
   /** Every reading is stale until its id is heard on the next link. */
