@@ -107,3 +107,10 @@ test('a file with any one value replaced is read, or refused in words of our own
     else expect(parsed.cause).toMatch(/^(Item \d.*: )?[\w ]+ (must|needs|can’t) /);
   });
 });
+
+test('the manual describes every field of an export', () => {
+  const manual = readFileSync(join(__dirname, '../../../docs/file-format.md'), 'utf8');
+  const panel = panelSchema.parse({ ...everyItem, heartbeat: { message: 'hb', everyMs: 250 } });
+  const fields = [...new Set(exportPanel(panel).text.match(/\w+(?=":)/g))];
+  expect(fields.filter((name) => !new RegExp(`[\`.]${name}\``).test(manual))).toEqual([]);
+});
