@@ -6,7 +6,7 @@ import type { PendingStops } from '../protocol/PendingStops';
 import type { ReceivedLine } from '../protocol/Receiver';
 import type { SentValues } from '../storage/SentValues';
 import type { Timers } from '../Timers';
-import { type Control, isSwitch, startValuesOf, SWITCH_OFF, SWITCH_ON } from './Control';
+import { type Control, isSwitch, startValuesOf, staysPut, SWITCH_OFF, SWITCH_ON } from './Control';
 import { ControlStates } from './ControlStates';
 import { ControlValues } from './ControlValues';
 import { DeviceReports } from './DeviceReports';

@@ -65,7 +65,7 @@ export class Driver {
     const pad = this.touches.padOf(touch).filter((other) => other !== touch);
     if (values && actsOnLift(control)) this.set(control, values);
     this.letGo([touch], NONE, pad);
-    const newest = pad.findLast((other) => this.touches.all.includes(other));
+    const newest = pad.filter((other) => this.touches.all.includes(other)).at(-1);
     if (newest?.control.kind === 'messages') this.press(newest, newest.control);
   }
 
