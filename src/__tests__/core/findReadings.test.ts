@@ -159,6 +159,20 @@ describe('Confirm', () => {
     ).toEqual(['a', 5, 'b', 6]);
   });
 
+  test('saves no pattern that would take an item’s lines, or an error message', () => {
+    const listener = hearing('12:00:01 23.4\nt 21\n', { items: [ledFor('t')] });
+    listener.confirm();
+    const taken = listener.push('t 22\nError 5\n13:10:00 23.5\n').taken;
+    expect(taken.filter(([id]) => id[0] !== '_').flat()).toEqual([
+      't',
+      22,
+      'Error',
+      5,
+      'value',
+      23.5,
+    ]);
+  });
+
   test('keeps reading when a state that was never seen appears', () => {
     const listener = hearing('Gas: 80 ppm Status: Safe\n');
     listener.confirm();

@@ -40,11 +40,13 @@ export function ReadingCard({ reading, waitingIds, onChange }: Props) {
           name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'}
           color={ticked ? colours.action : colours.muted}
         />
-        <Text style={styles.name}>{name}</Text>
-        <Text numberOfLines={1} style={styles.readout}>
-          <Text testID="found-value">{number.text}</Text>
-          {unit !== '' && <Text style={typography.hint}> {unit}</Text>}
-        </Text>
+        <View style={styles.words}>
+          <Text style={styles.name}>{name}</Text>
+          <Text style={styles.readout}>
+            <Text testID="found-value">{number.text}</Text>
+            {unit !== '' && <Text style={typography.hint}> {unit}</Text>}
+          </Text>
+        </View>
       </Pressable>
       <View style={styles.row}>
         <Text style={styles.idLabel}>Id</Text>
@@ -79,8 +81,17 @@ const styles = StyleSheet.create({
   card: { ...card, paddingHorizontal: space.md, paddingBottom: space.md },
   heading: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: space.sm },
   pressed: { opacity: 0.6 },
-  name: { ...typography.heading, flex: 1, paddingVertical: space.sm },
-  readout: { ...typography.title, ...typography.figures, maxWidth: '60%' },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingVertical: space.sm,
+  },
+  // A value that needs most of the row goes under the name, so that it is never cut.
+  name: { ...typography.heading, flexGrow: 1, flexBasis: '40%' },
+  readout: { ...typography.title, ...typography.figures, maxWidth: '100%' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginBottom: space.sm },
   idLabel: { ...typography.hint, minWidth: 24, textAlign: 'center' },
   id: { flex: 1 },

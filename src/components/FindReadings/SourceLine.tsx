@@ -5,8 +5,8 @@ import { typography } from '../../constants/typography';
 import type { FoundReading } from '../../core/findReadings/findReadings';
 import { escapeControls } from '../../core/protocol/trafficText';
 
-/** How many characters fit on the narrowest phone. A long line is cut so that the number is in view. */
-const VISIBLE = 31;
+/** A long line loses its start, so that the number ends within this many characters. */
+const VISIBLE = 36;
 
 const shown = (text: string) =>
   escapeControls(text.replaceAll('\n', ' ↵ ').replace(/[\t\0]+/g, '  '));
@@ -16,7 +16,7 @@ export function SourceLine({ line, number }: Pick<FoundReading, 'line' | 'number
   const before = line.slice(0, number.index);
   const lead = Math.max(2, VISIBLE - number.text.length);
   return (
-    <Text numberOfLines={1} style={styles.line}>
+    <Text numberOfLines={2} style={styles.line}>
       {shown(before.length > lead ? `…${before.slice(1 - lead)}` : before)}
       <Text style={styles.number}>{number.text}</Text>
       {shown(line.slice(number.index + number.text.length))}

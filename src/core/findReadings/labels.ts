@@ -81,9 +81,12 @@ export function labelsOf(gaps: string[]): ColumnLabel[] {
   const lead = first === '' && later.length === 0 ? (trailing[0] ?? '') : first;
   const divided = later.map((gap) => divideGap(gap, first));
   const units = [...divided.map(([unit]) => unit), last].map(tidyUnit);
-  return [lead, ...divided.map(([, label]) => label)]
-    .map(labelOf)
-    .map((column, index) => ({ ...column, unit: units[index] || column.unit }));
+  // The unit in `Gaps (cm): 1, 2` applies up to the next label.
+  let unitOfLabel = '';
+  return [lead, ...divided.map(([, label]) => label)].map(labelOf).map((column, index) => {
+    if (column.label !== '') unitOfLabel = column.unit;
+    return { ...column, unit: units[index] || unitOfLabel };
+  });
 }
 
 /** The labels in a line such as `time,temp (C)`, if it is a header for `count` columns. */

@@ -1,5 +1,5 @@
 import { linePatternSchema } from '../panel/receiveSettings';
-import { LinePattern } from '../protocol/linePattern';
+import { LinePattern, WILDCARD } from '../protocol/linePattern';
 import { collapseBlanks } from '../protocol/lineSyntax';
 import type { Findings, FoundReading } from './findReadings';
 import type { LineFormat } from './lineFormats';
@@ -25,18 +25,21 @@ function exactPatternOf({ text, numbers }: SplitLine, ids: string[]): string {
   return patternOf(gaps, ids);
 }
 
-/** One pattern with wildcards, unless they would let it take another reading's lines for its own. */
-function patternsOfFormat(format: LineFormat, ids: string[], all: LineFormat[]): string[] {
+/** One pattern with wildcards, unless they would let it take other lines for its own. */
+function patternsOfFormat(format: LineFormat, ids: string[], findings: Findings): string[] {
   const general = patternOf(format.gaps, ids);
+  const exact = () =>
+    [...new Set(format.lines.map((line) => exactPatternOf(line, ids)))].filter(isValid);
+  if (!isValid(general)) return exact();
+  if (!general.includes(WILDCARD)) return [general];
   const keys = new Set(format.columns.map(({ key }) => key));
-  const otherLines = all
+  const otherLines = findings.formats
     .filter(({ columns }) => !columns.some(({ key }) => keys.has(key)))
     .map(({ lines }) => collapseBlanks(lines.at(-1)!.text));
-  if (isValid(general)) {
-    const pattern = new LinePattern(general);
-    if (!otherLines.some((line) => pattern.match(line))) return [general];
-  }
-  return [...new Set(format.lines.map((line) => exactPatternOf(line, ids)))].filter(isValid);
+  // A line that a pattern matches is no longer read as an id and a number.
+  const idLines = ['id', ...findings.heardIds].map((id) => `${id} 1`);
+  const pattern = new LinePattern(general);
+  return [...otherLines, ...idLines].some((line) => pattern.match(line)) ? exact() : [general];
 }
 
 /** The new patterns that read `chosen`, each under its id. Lines that are read already need none. */
@@ -56,7 +59,7 @@ export function proposePatterns(findings: Findings, chosen: FoundReading[]): str
       patternsOfFormat(
         format,
         format.columns.map(({ key }) => ids.get(key)!),
-        formats,
+        findings,
       ),
     );
 }
