@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { canvasOf, scaleToFit } from '../../core/panel/geometry';
 import { rearranged } from '../../core/panel/layout';
@@ -7,6 +7,23 @@ import { useRunArea } from '../../hooks/useRunArea';
 import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
 import type { EditorModel } from './useEditor';
+
+interface OfferProps {
+  text: string;
+  action: string;
+  onAccept: () => void;
+}
+
+function Offer({ text, action, onAccept }: OfferProps) {
+  const [declined, setDeclined] = useState(false);
+  if (declined) return null;
+  return (
+    <Notice strip tint="waiting" icon="arrow-collapse-all" text={text}>
+      <PillButton look="quiet" label="No thanks" onPress={() => setDeclined(true)} />
+      <PillButton look="solid" label={action} onPress={onAccept} />
+    </Notice>
+  );
+}
 
 /** Says when items are too small to use well, and offers the edit that makes them larger. */
 export function LayoutOffer({ editor }: { editor: EditorModel }) {
@@ -19,26 +36,21 @@ export function LayoutOffer({ editor }: { editor: EditorModel }) {
   if (packed) {
     const percent = Math.round(100 * scaleToFit(canvasOf(panel), { w, h }));
     return (
-      <Notice
-        strip
-        tint="waiting"
-        icon="arrow-collapse-all"
-        text={`The items keep their arrangement, at ${percent}% size. Rearrange moves them and shows them larger.`}
-      >
-        <PillButton look="solid" label="Rearrange" onPress={() => setLayout(packed)} />
-      </Notice>
+      <Offer
+        key={panel.orientation}
+        text={`To keep their arrangement, the items are shown at ${percent}% of their size.`}
+        action="Rearrange"
+        onAccept={() => setLayout(packed)}
+      />
     );
   }
   const tiny = countTinyItems(panel);
   if (tiny === 0) return null;
   return (
-    <Notice
-      strip
-      tint="waiting"
-      icon="arrow-collapse-all"
+    <Offer
       text={`${tiny} ${tiny === 1 ? 'item is' : 'items are'} too small to use.`}
-    >
-      <PillButton look="solid" label="Enlarge" onPress={() => setLayout(enlargeTinyItems(panel))} />
-    </Notice>
+      action="Enlarge"
+      onAccept={() => setLayout(enlargeTinyItems(panel))}
+    />
   );
 }

@@ -1,3 +1,5 @@
+import { useWindowDimensions } from 'react-native';
+
 import type { Item } from '../../core/panel/itemSchema';
 import type { Field } from '../../hooks/useDraft';
 import { Group, Suggestions, TextField } from '../form';
@@ -18,6 +20,7 @@ function withArrow(label: string, arrow: string): string {
 
 export function LabelSection({ item }: { item: Field<Item> }) {
   const label = item.at('label');
+  const largeText = useWindowDimensions().fontScale > 1.5;
   const offersArrows = item.value.type === 'button';
   const arrows = Object.entries(ARROWS).map(([direction, arrow]) => ({
     text: arrow,
@@ -30,6 +33,7 @@ export function LabelSection({ item }: { item: Field<Item> }) {
       <TextField
         label="Label"
         prose
+        stacked={largeText}
         field={label}
         footer={
           offersArrows ? (

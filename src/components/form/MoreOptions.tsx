@@ -24,7 +24,10 @@ export function MoreOptions({ inUse, children }: PropsWithChildren<Props>) {
     setWanted({ row, done });
   }, []);
   useEffect(() => {
-    if (wanted) revealInForm(wanted.row, wanted.done);
+    if (!wanted) return;
+    // The form can't scroll to the row until the unfolded rows are on the screen.
+    const frame = requestAnimationFrame(() => revealInForm(wanted.row, wanted.done));
+    return () => cancelAnimationFrame(frame);
   }, [wanted, revealInForm]);
 
   return (
