@@ -1,3 +1,4 @@
+import { seededRandom } from '../../dev/random';
 import {
   button,
   car,
@@ -6,9 +7,11 @@ import {
   panelOf,
   slider,
 } from '../../src/__tests__/sketch/support/panels';
-import { AWKWARD } from '../../src/__tests__/sketch/support/randomPanel';
+import { AWKWARD, randomPanel } from '../../src/__tests__/sketch/support/randomPanel';
+import { valueAt } from '../../src/core/numbers';
 import { parseLine } from '../../src/core/protocol/parseLine';
 import { toBytes } from '../../src/core/protocol/utf8';
+import { steppedValue } from '../../src/core/protocol/values';
 import { DEFAULT_SKETCH_OPTIONS, generateSketch } from '../../src/core/sketch';
 import { compileSource } from './support/compile';
 import { printFigure } from './support/printFigure';
@@ -94,6 +97,33 @@ test('every awkward label and message stays text', () => {
   expect(called.map(({ length }) => length)).toEqual(AWKWARD.map(() => 1));
   expect(new Set(called.flat()).size).toBe(AWKWARD.length);
 });
+
+test('a slider’s value is reported exactly, up to the sixth digit', () => {
+  const random = seededRandom(1);
+  const steps = [1, 0.1, 0.001, 0.000001, 0.000000001];
+  const sliders = steps.map((step, index) => {
+    const max = Number((step * 1e6).toPrecision(1));
+    return slider('Fine', `s${index}`, { min: -max, max, step });
+  });
+  const { terminal } = start(panelOf(sliders, { baudRate: 115_200 }));
+  times(30, () => {
+    const sent = sliders.map(({ props }) => steppedValue(props, valueAt(props, random())));
+    sent.forEach((value, index) => terminal.send(`s${index} ${value}\n`, 2));
+    terminal.run(120);
+    const reported = Object.fromEntries(terminal.lines.map((line) => line.split(' ')));
+    expect(sent.map((_, index) => Number(reported[`s${index}`]))).toEqual(sent.map(Number));
+  });
+});
+
+test.each(['uno', 'softwareSerial'])(
+  'the example lines and an empty sketch compile on %s',
+  (board) => {
+    for (const panel of [panelOf([]), randomPanel(1, 40)]) {
+      const { source } = generateSketch(panel, { board, stopOnSilence: true });
+      expect(compileSource(source.replace(/^ {2}\/\/ (?=\w+Write)/gm, '')).warnings).toEqual([]);
+    }
+  },
+);
 
 test('many reports fit the module’s speed, and hold no stop back', () => {
   const levels = times(60, (index) => level('Level', `lv${index}`));

@@ -2,7 +2,7 @@
 
 import { toBytes } from '../protocol/utf8';
 
-const INVISIBLE = /[\p{C}\p{Zl}\p{Zp}]/gu;
+const INVISIBLE = /[\p{Cc}\p{Cf}\p{Cs}\p{Zl}\p{Zp}]/gu;
 const MAX_NAME_LENGTH = 24;
 const MAX_QUOTE_LENGTH = 40;
 const MAX_LINE_LENGTH = 100;
