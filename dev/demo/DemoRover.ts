@@ -17,7 +17,7 @@ export class DemoRover implements Peripheral {
   readonly vehicle = new Vehicle();
   readonly greenhouse = new Greenhouse();
   readonly motor = new Motor();
-  playing: Machine = this.vehicle;
+  active: Machine = this.vehicle;
 
   private readonly heardAt = new Map<Machine, number>([
     [this.vehicle, 0],
@@ -32,7 +32,7 @@ export class DemoRover implements Peripheral {
     for (const [, id = '', value = 0] of text.matchAll(/^(\w+)(?: (-?\d+(?:\.\d+)?))?$/gm)) {
       for (const machine of this.heardAt.keys()) {
         if (!machine.obey(id, Number(value))) continue;
-        this.playing = machine;
+        this.active = machine;
         this.heardAt.set(machine, this.time);
       }
     }
@@ -40,15 +40,15 @@ export class DemoRover implements Peripheral {
 
   /** CRLF lines, cut anywhere and at uneven times, as a module delivers them. */
   onOutput(listener: (chunk: string) => void): Unsubscribe {
-    this.playing = this.vehicle;
+    this.active = this.vehicle;
     let unsent = '';
     let reportedAt = -Infinity;
     const timer = setInterval(() => {
       this.catchUp();
       // Like the sketches, it skips a report that there is no room for.
-      if (this.time - reportedAt >= this.playing.reportMs && unsent.length < LARGEST_CHUNK) {
+      if (this.time - reportedAt >= this.active.reportMs && unsent.length < LARGEST_CHUNK) {
         reportedAt = this.time;
-        for (const line of Object.entries(this.playing.readings()))
+        for (const line of Object.entries(this.active.readings()))
           unsent += `${line.join(' ')}\r\n`;
       }
       const chunk = unsent.slice(0, Math.round(this.random() * LARGEST_CHUNK));

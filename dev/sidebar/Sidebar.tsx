@@ -21,8 +21,8 @@ export function Sidebar() {
   const scene = useLive((): keyof typeof SCENES => {
     if (weatherStation.connected) return 'weather';
     rover.catchUp();
-    if (rover.playing === rover.motor) return 'motor';
-    return rover.playing === rover.vehicle ? 'yard' : 'greenhouse';
+    if (rover.active === rover.motor) return 'motor';
+    return rover.active === rover.vehicle ? 'yard' : 'greenhouse';
   });
   const Scene = SCENES[scene];
 

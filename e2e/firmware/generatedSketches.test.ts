@@ -182,6 +182,7 @@ describe('a sketch as it comes', () => {
     rig.uno.analog.fill(5);
     await rig.run(300);
     expect(['volts', 'hot'].map((id) => rig.reading(id))).toEqual([8.4, 30]);
+    expect(rig.session.traffic.ignored).toBe(0);
   });
 
   test('confirms sliders and switches exactly, and moves them back after a restart', async () => {
