@@ -10,6 +10,17 @@ export interface FilePart {
   progress: number;
 }
 
+/** Joins as many parts as can be made in one slice of time. */
+function takeSlice(parts: Iterator<FilePart>): FilePart & { done: boolean } {
+  const end = performance.now() + SLICE_MS;
+  let text = '';
+  for (let part = parts.next(); !part.done; part = parts.next()) {
+    text += part.value.text;
+    if (performance.now() >= end) return { text, progress: part.value.progress, done: false };
+  }
+  return { text, progress: 1, done: true };
+}
+
 /** Writes and shares a large file, without holding it in memory or blocking the app. */
 export class FileExport {
   readonly state = new Observable({ progress: 0, ended: false });
@@ -20,7 +31,7 @@ export class FileExport {
   }
 
   /** A file that is cancelled, or can't be written, is deleted and not shared. */
-  async run(draft: FileDraft, parts: Iterable<FilePart>): Promise<void> {
+  async run(draft: FileDraft, parts: Iterator<FilePart>): Promise<void> {
     let complete = false;
     try {
       complete = await this.write(draft, parts);
@@ -31,20 +42,14 @@ export class FileExport {
     if (complete) await draft.share();
   }
 
-  private async write(draft: FileDraft, parts: Iterable<FilePart>): Promise<boolean> {
-    let pending = '';
-    let sliceStart = performance.now();
-    for (const { text, progress } of parts) {
-      pending += text;
-      if (performance.now() - sliceStart < SLICE_MS) continue;
-      await draft.append(pending);
-      pending = '';
-      this.state.set({ progress, ended: false });
+  private async write(draft: FileDraft, parts: Iterator<FilePart>): Promise<boolean> {
+    for (;;) {
       await new Promise<void>((resolve) => setTimeout(resolve, 0));
       if (this.cancelled) return false;
-      sliceStart = performance.now();
+      const { text, progress, done } = takeSlice(parts);
+      await draft.append(text);
+      if (done) return true;
+      this.state.set({ progress, ended: false });
     }
-    await draft.append(pending);
-    return true;
   }
 }

@@ -9,16 +9,11 @@ import { useSelector } from '../../hooks/useFeed';
 import type { OverlayProps } from '../../hooks/useOverlay';
 import { Dialog } from '../common/Dialog';
 
-/** Shows an export's progress until it ends. Closing the dialog cancels the export. */
-export function ExportDialog({ job, ...overlay }: OverlayProps & { job: FileExport }) {
-  const { visible, onClose } = overlay;
-  const ended = useSelector(job.state, (state) => state.ended);
+function Progress({ job }: { job: FileExport }) {
   const percent = useSelector(job.state, ({ progress }) => Math.floor(progress * 100));
-  useEffect(() => {
-    if (ended && visible) onClose();
-  }, [ended, visible, onClose]);
   return (
-    <Dialog {...overlay} title="Exporting CSV" onClose={() => job.cancel()}>
+    <>
+      {' '}
       <View
         accessible
         role="progressbar"
@@ -31,6 +26,20 @@ export function ExportDialog({ job, ...overlay }: OverlayProps & { job: FileExpo
         <View style={[styles.fill, { width: `${percent}%` }]} />
       </View>
       <Text style={styles.note}>{percent}% of the file is written.</Text>
+    </>
+  );
+}
+
+/** Shows an export's progress until it ends. Closing the dialog cancels the export. */
+export function ExportDialog({ job, ...overlay }: OverlayProps & { job: FileExport }) {
+  const { visible, onClose } = overlay;
+  const ended = useSelector(job.state, (state) => state.ended);
+  useEffect(() => {
+    if (ended && visible) onClose();
+  }, [ended, visible, onClose]);
+  return (
+    <Dialog {...overlay} title="Exporting CSV" onClose={() => job.cancel()}>
+      <Progress job={job} />
     </Dialog>
   );
 }

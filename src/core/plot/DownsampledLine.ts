@@ -28,8 +28,8 @@ export class DownsampledLine {
       from >= this.from &&
       from < this.openFrom &&
       !this.outlivesSamples;
-    points.remove(resumes ? points.indexAt(this.openFrom) : 0);
-    if (from > this.from) points.remove(0, points.indexAt(from) - 1);
+    points.keepFirst(resumes ? points.indexAt(this.openFrom) : 0);
+    if (from > this.from) points.dropFirst(points.indexAt(from) - 1);
     const keptUntil = points.times[points.length - 1] ?? -Infinity;
     if (history) {
       this.extend(history, resumes ? this.openFrom : from, to);

@@ -26,10 +26,12 @@ export class Points {
     return low;
   }
 
-  /** Removes the points from index `from` up to, but not including, `to`. */
-  remove(from: number, to = this.length): void {
-    if (from >= to) return;
-    this.times.splice(from, to - from);
-    this.values.splice(from, to - from);
+  keepFirst(count: number): void {
+    this.times.length = this.values.length = count;
+  }
+
+  dropFirst(count: number): void {
+    this.times.splice(0, count);
+    this.values.splice(0, count);
   }
 }
