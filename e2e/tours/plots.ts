@@ -92,3 +92,43 @@ export async function plotForm({ app, fingers }, look) {
   await app.field('Right max').scrollIntoViewIfNeeded();
   await look('more-options');
 }
+
+export async function plotExtremes({ app, page, fingers }, look) {
+  const ids = ['p', 'lat', 'echo', 'flag'];
+  const props = {
+    lineNames: ['Air pressure at the top of the mast', '緯度', 'Частота вращения вала', ''],
+    lineColors: ['#1B2326', '#FFD43B', '#7048E8', '#FFFFFF'],
+    labelExpr: 'Pressure now {v} pascals',
+    otherLabelExprs: ['{v}°', '60000/{v} об/мин', ''],
+    lineAxes: ['left', 'right', 'left', 'right'],
+    rightMax: 50,
+  };
+  await app.drive(
+    panelWith([
+      plot('A very long title for one small plot', [8, 8, 344, 280], ids, props),
+      plot('', [8, 296, 200, 160], ids, props),
+      plot('Tall', [216, 296, 136, 336], ids, props),
+      plot('Low', [8, 464, 200, 72], ids, props),
+      plot('Tiny', [8, 544, 96, 64], ids, props),
+    ]),
+  );
+  await record(
+    page,
+    600,
+    20,
+    (t) =>
+      `p ${Math.round(101325 + 9000 * Math.sin(t / 3))}\n` +
+      `echo ${Math.sin(t * 91) > 0.9 ? 'nan' : (2 + Math.sin(t)).toFixed(2)}\n` +
+      `flag ${t % 9 < 4 ? 4294967295 : 0}\n` +
+      (t % 7 < 0.05 ? 'lat 48.858372\n' : ''),
+  );
+  await look('cards');
+  await app.button('Full screen').first().tap();
+  await fingers.tap(await pointIn(page.getByRole('slider', { name: 'Cursor' }), 0.6));
+  await look('live-cursor');
+  await app.button('Remove cursor').tap();
+  await app.set('link', { connectMode: 'hang' });
+  await app.drop();
+  for (let step = 0; step < 4; step += 1) await app.button('Zoom out').tap();
+  await look('stale');
+}

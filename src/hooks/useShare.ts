@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { useDoubleTapGuard } from '../context/DoubleTapContext';
 import { useServices } from '../context/ServicesContext';
 import { useToast } from '../context/ToastContext';
 import type { SharedFile } from '../core/device/Files';
@@ -18,5 +19,9 @@ export function useExportFailure() {
 export function useShare() {
   const { files } = useServices();
   const showFailure = useExportFailure();
-  return (file: SharedFile) => files.share(file).catch(showFailure);
+  const guard = useDoubleTapGuard();
+  return (file: SharedFile) => {
+    guard.onContentChange();
+    return files.share(file).catch(showFailure);
+  };
 }

@@ -118,3 +118,11 @@ test('where marks crowd, the newest keeps its text and the others become ticks',
   ]);
   expect(placed.at(-1).label.inset).toBe(placed.at(-1).label.width - 1);
 });
+
+test('a mark’s text is never cut off at the left edge', () => {
+  const marks = [500, 1000].map((time) => ({ time, text: 'kp 17.3' }));
+  expect(placeMarks(marks, { from: 0, to: 10_000 }, 400, 11)[0]).toEqual({
+    time: 500,
+    label: null,
+  });
+});

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   chart: { flex: 1, padding: space.sm },
   chartAbove: { paddingBottom: 0 },
   chartBeside: { paddingRight: 0 },
-  beside: { width: '32%', minWidth: 232, maxWidth: 340 },
+  beside: { width: '32%', minWidth: 264, maxWidth: 340 },
   under: { maxHeight: '46%' },
   lines: { gap: 6, padding: space.sm, paddingBottom: space.xs },
   linesBeside: { flexGrow: 1 },

@@ -13,6 +13,8 @@ import { Tap } from '../common/Tap';
 import { FigureList } from './FigureList';
 
 const EXPORT_VIEW = 'Export this view';
+/** The bar doesn't scroll, so larger text would crowd out the lines' cards. */
+const TEXT_SCALE = 1.15;
 
 interface Props {
   model: PlotModel;
@@ -29,10 +31,12 @@ export function ExportBar({ model, view, coverage, onExport }: Props) {
   const isPart = shown.from <= shown.to && (shown.from > recorded.from || shown.to < recorded.to);
   return (
     <View style={[styles.bar, !isPart && styles.centred]}>
-      <FigureList figures={coverageLabels(recorded, samples)} />
+      <FigureList figures={coverageLabels(recorded, samples)} maxFontSizeMultiplier={TEXT_SCALE} />
       {isPart && (
         <Tap label={EXPORT_VIEW} onPress={() => onExport(times())} style={styles.button}>
-          <Text style={styles.action}>{EXPORT_VIEW}</Text>
+          <Text maxFontSizeMultiplier={TEXT_SCALE} style={styles.action}>
+            {EXPORT_VIEW}
+          </Text>
         </Tap>
       )}
     </View>

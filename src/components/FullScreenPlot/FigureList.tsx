@@ -4,8 +4,13 @@ import { typography } from '../../constants/typography';
 
 const DOT_WIDTH = 10;
 
+interface Props {
+  figures: string[];
+  maxFontSizeMultiplier?: number;
+}
+
 /** Figures with dots between them. It wraps only between figures, and hides the dot where it does. */
-export function FigureList({ figures }: { figures: string[] }) {
+export function FigureList({ figures, maxFontSizeMultiplier }: Props) {
   return (
     <View style={styles.window}>
       <View style={styles.list}>
@@ -20,7 +25,9 @@ export function FigureList({ figures }: { figures: string[] }) {
             >
               {index > 0 && ' · '}
             </Text>
-            <Text style={styles.figure}>{figure}</Text>
+            <Text maxFontSizeMultiplier={maxFontSizeMultiplier} style={styles.figure}>
+              {figure}
+            </Text>
           </View>
         ))}
       </View>
@@ -32,6 +39,6 @@ const styles = StyleSheet.create({
   window: { flexShrink: 1, overflow: 'hidden' },
   list: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -DOT_WIDTH },
   entry: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  dot: { ...typography.caption, width: DOT_WIDTH },
+  dot: { ...typography.caption, width: DOT_WIDTH, flexShrink: 0, textAlign: 'center' },
   figure: { ...typography.caption, ...typography.figures, flexShrink: 1 },
 });

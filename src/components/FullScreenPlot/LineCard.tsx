@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
   note: {
     ...typography.caption,
     ...typography.figures,
+    flexShrink: 0,
     paddingHorizontal: 6,
     borderRadius: space.sm,
     overflow: 'hidden',

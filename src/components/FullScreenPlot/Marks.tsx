@@ -85,8 +85,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   layer: { ...StyleSheet.absoluteFill, ...ownLayer },
-  tick: { position: 'absolute', width: 1.5, height: 6, backgroundColor: colours.action },
-  line: { position: 'absolute', width: 1, backgroundColor: colours.action, opacity: 0.45 },
+  tick: { position: 'absolute', width: 1.5, height: 6, backgroundColor: colours.muted },
+  line: { position: 'absolute', width: 1, backgroundColor: colours.faint },
   label: {
     ...typography.figures,
     position: 'absolute',

@@ -45,7 +45,7 @@ export function placeMarks(
     const text = shortened(mark.text);
     const labelWidth = Math.ceil(textWidth(text, textSize) + textSize);
     const inset = x + labelWidth <= Math.min(width, freeUntil) ? 0 : labelWidth - 1;
-    const fits = x <= freeUntil;
+    const fits = x <= freeUntil && x >= inset;
     if (fits) freeUntil = x - inset - TICK_PITCH;
     placed.push({ time: mark.time, label: fits ? { text, width: labelWidth, inset } : null });
     mark = marks[byTime.right(marks, mark.time - TICK_PITCH * msPerDp) - 1];

@@ -1,6 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useEffect, useRef } from 'react';
 
+import { useDoubleTapGuard } from '../../context/DoubleTapContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSession } from '../../context/SessionContext';
 import { FileExport } from '../../core/FileExport';
@@ -23,10 +24,12 @@ export function useCsvExport(
   const { files } = useServices();
   const store = useSession().readings;
   const showFailure = useExportFailure();
+  const guard = useDoubleTapGuard();
   const current = useRef<FileExport>(null);
   useEffect(() => () => current.current?.cancel(), []);
 
   return (times: TimeRange) => {
+    guard.onContentChange();
     const readings = model.readings.live ? store.snapshot(model.liveIds) : model.readings;
     const name = safeFileName(title, ` ${lightFormat(new Date(), 'yyyy-MM-dd HHmmss')}.csv`);
     current.current?.cancel();
