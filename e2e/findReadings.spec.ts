@@ -58,6 +58,8 @@ test('a waiting plot offers it, shows nothing until Confirm, and Undo takes it b
   await expect(app.dialog.getByRole('alert')).toContainText('must differ');
   await expect(app.button('Confirm')).toBeDisabled();
   await app.field('Id of Light').fill('lux');
+  await app.button('Close').tap();
+  await app.button('Keep editing').tap();
   await app.button('Show Water as a').tap();
   await app.closeWith('Confirm');
   await app.push('Water: 19.125 C Light: 667\n');
@@ -69,7 +71,9 @@ test('a waiting plot offers it, shows nothing until Confirm, and Undo takes it b
   await expect.poll(async () => (await app.stored())[0].linePatterns).toEqual([]);
 });
 
-test('a sketch that never ends a line gets a line end', async ({ app }) => {
+test('a sketch that never ends a line gets a line end, which the Editor can undo', async ({
+  app,
+}) => {
   await app.drive(panelWith([]));
   await app.push('7.2,140;7.1,150;'.repeat(3));
   await app.button('Find readings').tap();
@@ -78,6 +82,12 @@ test('a sketch that never ends a line gets a line end', async ({ app }) => {
   await app.push('6.875,163;');
   await expect(app.item('plot')).toContainText('6.875');
   expect((await app.stored())[0].lineEnd).toBe(';');
+  await app.button('Edit').tap();
+  await expect(app.text('Added 2 readings')).toHaveCount(0);
+  await app.button('Undo').tap();
+  await expect
+    .poll(() => app.stored())
+    .toMatchObject([{ items: [], linePatterns: [], lineEnd: null }]);
 });
 
 test('a full interface marks the chip, and says that there is no room', async ({ app }) => {

@@ -159,6 +159,7 @@ describe('the traffic log', () => {
     ['other 1', 'No item listens for this id'],
     ['t nan', 'The sensor’s reading failed'],
     ['Ready', null],
+    ['2) Go back', null],
     ['temp = 21', 'Needs a line pattern'],
     ['Температура 21.5', 'Needs a line pattern'],
     ['温度 21.5', 'Needs a line pattern'],

@@ -17,6 +17,7 @@ import { EmptyState } from '../common/EmptyState';
 import { Notice } from '../common/Notice';
 import { PillButton } from '../common/PillButton';
 import { Sheet } from '../common/Sheet';
+import { useAskToDiscard } from '../form/useAskToDiscard';
 import { newItem } from '../items/registry';
 import { ReadingList } from './ReadingList';
 import { type ReadingChoice, useFindings } from './useFindings';
@@ -37,7 +38,8 @@ function problemWith(readings: ReadingChoice[], patternCount: number): string | 
 export function FindReadingsSheet({ panelId, onConfirm, ...overlay }: Props) {
   const panel = usePanel(panelId);
   const { newId } = useServices();
-  const { findings, readings, chosen, choose } = useFindings();
+  const { findings, readings, chosen, typed, choose } = useFindings();
+  const [question, askToDiscard] = useAskToDiscard(overlay.onClose);
   const problem = problemWith(readings, patternsAfter(panel, findings, chosen).length);
   const blocked = chosen.length === 0 || problem !== null;
 
@@ -67,6 +69,7 @@ export function FindReadingsSheet({ panelId, onConfirm, ...overlay }: Props) {
       {...overlay}
       title="Find readings"
       tall
+      onClose={typed ? askToDiscard : overlay.onClose}
       actions={<PillButton look="solid" label="Confirm" disabled={blocked} onPress={confirm} />}
     >
       {readings.length > 0 ? (
@@ -84,6 +87,7 @@ export function FindReadingsSheet({ panelId, onConfirm, ...overlay }: Props) {
         />
       )}
       {problem !== null && <Notice strip tint="error" icon="alert-circle-outline" text={problem} />}
+      {question}
     </Sheet>
   );
 }

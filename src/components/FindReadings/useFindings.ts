@@ -36,5 +36,6 @@ export function useFindings() {
   }));
   const choose = (key: string, choice: Choice) =>
     setChoices((old) => new Map(old).set(key, { ...old.get(key), ...choice }));
-  return { findings, readings, chosen, choose };
+  const typed = [...choices.values()].some(({ id }) => id !== undefined);
+  return { findings, readings, chosen, typed, choose };
 }

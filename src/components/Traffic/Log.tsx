@@ -10,7 +10,7 @@ import { PillButton } from '../common/PillButton';
 import { LOG_LINE_HEIGHT, LogLine } from './LogLine';
 import { useFollowEnd } from './useFollowEnd';
 
-const NARROW = 400;
+const NARROW = 380;
 
 const NOT_CONNECTED = 'No lines yet. Connect to see what the device sends.';
 const NO_LINES: Record<TrafficFilter, string> = {

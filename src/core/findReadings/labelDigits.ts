@@ -17,6 +17,7 @@ const ENDS_IN_WORD = new RegExp(`${LETTER}[ _.-]?[#[(]?$`);
 const ENDS_LABEL = /^["'\])]? ?(?:[([][^)\]]*[)\]])? ?(?:[:=]|->)/;
 /** More words of a label, as in ` value:` or ` reads `. */
 const CONTINUES_LABEL = new RegExp(`^(?:[ _]?${LETTER})+["']? ?[:=]| (?:is|reads) $`);
+const MENU_TEXT = new RegExp(String.raw`^(?:[.)\]]| ?[-:]) ?${LETTER}{2} ?${LETTER}`);
 
 const isConstant = ({ values }: Column) => values.length === 1;
 /** Whole numbers that could count sensors: all small, or leaving no gap from 0 or 1 upward. */
@@ -39,7 +40,7 @@ const RULES: Record<string, (column: Column) => boolean> = {
     column.count === 1 &&
     isIndex(column) &&
     /^[[(]?$/.test(column.before) &&
-    /^(?:[.)\]]| ?[-:]) ?[A-Za-z]{3}/.test(column.after),
+    MENU_TEXT.test(column.after),
 
   // `Logger v2.1`, `HC-05`, `DHT11 ready`
   partNumber: ({ before, after, values: [value = '', ...others] }) =>

@@ -1,3 +1,4 @@
+import { splitLines } from '../findReadings/splitLines';
 import { NO_VALUE, plainDecimal } from '../numbers';
 import { MAX_LINE_BYTES } from './LineFramer';
 import { isPlainText, looksLikeText } from './lineSyntax';
@@ -21,7 +22,13 @@ const REMARKS: Record<LineKind, string | null> = {
 };
 
 /** Why a line changed no item, or null if nothing is wrong with it. */
-export const remarkOn = ({ kind }: TrafficLine) => REMARKS[kind];
+export function remarkOn({ kind, bytes, at }: TrafficLine): string | null {
+  // The digits of a menu entry or a version are no reading, so such a line needs no pattern.
+  const wordsOnly =
+    kind === 'other-shape' &&
+    splitLines([{ text: toText(bytes), previous: '', serial: 0, at }]).length === 0;
+  return wordsOnly ? null : REMARKS[kind];
+}
 
 const hex = (byte: string) => byte.charCodeAt(0).toString(16).padStart(2, '0');
 const escaped = (byte: string) => `\\x${hex(byte)}`;
