@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { toBytes } from '../../src/core/protocol/utf8';
 import { standIns } from '../standIns';
 import { Card } from './Card';
 import { useLive } from './useLive';
@@ -25,7 +26,7 @@ export function WireCard() {
         className="inject"
         onSubmit={(event) => {
           event.preventDefault();
-          link.push(`${line}\r\n`);
+          link.push(toBytes(`${line}\r\n`));
         }}
       >
         <input

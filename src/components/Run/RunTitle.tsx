@@ -46,7 +46,14 @@ export function RunTitle({ name, onPickDevice }: Props) {
         style={[styles.target, wide && styles.besideName]}
       >
         {!wide && <HeaderTitle text={name} small />}
-        <StatusChip {...chip} text={text} small={!wide} marked={marked} testID="connection-state" />
+        <StatusChip
+          {...chip}
+          text={text}
+          small={!wide}
+          opens
+          marked={marked}
+          testID="connection-state"
+        />
       </Tap>
     </>
   );

@@ -27,13 +27,14 @@ interface Props {
   icon: IconName;
   text: string;
   small?: boolean;
+  /** Adds an arrow, which says that tapping the chip opens something. */
+  opens?: boolean;
   /** Adds a dot, which says that there is something new behind the chip. */
   marked?: boolean;
   testID?: string;
 }
 
-/** The connection state. Its arrow shows that it opens something. */
-export function StatusChip({ tint, icon, text, small, marked, testID }: Props) {
+export function StatusChip({ tint, icon, text, small, opens, marked, testID }: Props) {
   const { color, backgroundColor } = tints[tint];
   const size = small ? 14 : 18;
   return (
@@ -47,7 +48,11 @@ export function StatusChip({ tint, icon, text, small, marked, testID }: Props) {
       >
         {text}
       </Text>
-      <OptionalIcon name="chevron-down" size={size} color={color} flexShrink={1} />
+      {opens ? (
+        <OptionalIcon name="chevron-down" size={size} color={color} flexShrink={1} />
+      ) : (
+        <View style={styles.end} />
+      )}
       {marked && <View testID="state-mark" style={styles.mark} />}
     </View>
   );
@@ -65,12 +70,13 @@ const styles = StyleSheet.create({
   smallChip: { minHeight: 22, paddingHorizontal: space.xs },
   optional: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', overflow: 'hidden' },
   spacer: { width: 1 },
+  end: { width: 3 },
   text: { maxWidth: '100%', flexShrink: 0, paddingHorizontal: 3, fontSize: 14, fontWeight: '500' },
   smallText: { paddingHorizontal: 1, fontSize: 12 },
   mark: {
     position: 'absolute',
-    top: -4,
-    right: -4,
+    top: -5,
+    right: -7,
     width: 14,
     height: 14,
     borderRadius: 7,
