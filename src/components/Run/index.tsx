@@ -1,19 +1,18 @@
-import { memo, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExactValueContext } from '../../context/ExactValueContext';
 import { canvasOf } from '../../core/panel/geometry';
 import type { Panel } from '../../core/panel/schema';
-import { backToFront } from '../../core/panel/stacking';
 import { statusFitsHeader } from '../../hooks/useRunArea';
 import { useSystemBack } from '../../hooks/useSystemBack';
 import { Canvas } from '../Canvas';
-import { CanvasItem } from '../Canvas/CanvasItem';
 import { IconButton } from '../common/IconButton';
 import { Page } from '../common/Page';
 import { ConnectButton } from './ConnectButton';
 import { EmptyInterface } from './EmptyInterface';
 import { ExactValue } from './ExactValue';
+import { Items } from './Items';
 import { RunTitle } from './RunTitle';
 import { StatusLine } from './Status';
 import { TiltToggle } from './TiltToggle';
@@ -27,10 +26,6 @@ interface Props {
   onEdit: () => void;
   onPickDevice: () => void;
 }
-
-const Items = memo(function Items({ items }: Pick<Panel, 'items'>) {
-  return backToFront(items).map((item) => <CanvasItem key={item.id} item={item} mode="run" />);
-});
 
 export function Run({ panel, editing, onBack, onEdit, onPickDevice }: Props) {
   const tilts = panel.items.filter((item) => item.type === 'tilt');
