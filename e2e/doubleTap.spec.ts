@@ -39,6 +39,14 @@ test('a double tap opens a menu, or chooses one entry', async ({ app, page, fing
   await expect(app.text('Interfaces (4)')).toBeVisible();
 });
 
+test('a double tap on Import opens one file picker', async ({ app, page, fingers }) => {
+  const pickers = [];
+  page.on('filechooser', (picker) => pickers.push(picker));
+  await app.start();
+  await doubleTap({ page, fingers }, app.button('Import'));
+  expect(pickers).toHaveLength(1);
+});
+
 test.describe('on a sheet whose buttons lie over the header’s', () => {
   test.use({ viewport: { width: 915, height: 412 } });
 

@@ -137,3 +137,11 @@ test('a mistake in the JSON is refused with its line', async ({ app }) => {
   await expect(app.dialog).toContainText('File is not a valid interface');
   await expect(app.dialog).toContainText('Line 2: a comma is missing');
 });
+
+test('a large interface opens with every control and indicator drawn', async ({ app }) => {
+  const items = Array.from({ length: 30 }, (_, index) => itemLike(index % 2 ? 'led' : 'button'));
+  await app.start(panelWith(items));
+  await app.open('Car');
+  await expect(app.item('button').getByRole('button')).toHaveCount(15);
+  await expect(app.item('led').getByRole('img', { name: /no reading/ })).toHaveCount(15);
+});

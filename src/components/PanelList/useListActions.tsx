@@ -1,3 +1,4 @@
+import { useDoubleTapGuard } from '../../context/DoubleTapContext';
 import { usePanelActions, usePanelList } from '../../context/PanelsContext';
 import { useServices } from '../../context/ServicesContext';
 import { messageOf } from '../../core/errors';
@@ -29,6 +30,7 @@ export function useListActions({ onOpen, onCreated, onSketch }: ListNavigation) 
   const [dialog, open] = useOverlay();
   const runArea = useRunArea();
   const share = useShare();
+  const doubleTapGuard = useDoubleTapGuard();
 
   const names = records.map(nameOf);
   const freeName = (name: string) => unusedName(name, names);
@@ -44,6 +46,8 @@ export function useListActions({ onOpen, onCreated, onSketch }: ListNavigation) 
   };
 
   const importFile = async () => {
+    // The system's picker takes a moment to appear, and it refuses to open twice.
+    doubleTapGuard.onContentChange();
     const file = await files.pick();
     if (!file) return;
     const parsed = await readPanelFile(file);
