@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { ExactValueContext } from '../../context/ExactValueContext';
@@ -33,6 +33,9 @@ export function Run({ panel, editing, onBack, onEdit, onPickDevice }: Props) {
   const inHeader = statusFitsHeader({ w: width, h: height });
   const status = <StatusLine items={panel.items} inHeader={inHeader} />;
 
+  // The items are removed only after the Editor's first frame, so that the Editor opens sooner.
+  const covered = useDeferredValue(editing) && editing;
+
   const [exactId, setExactId] = useState<string | null>(null);
   if (editing && exactId !== null) setExactId(null);
   const exact = panel.items.find(({ id }) => id === exactId);
@@ -61,7 +64,7 @@ export function Run({ panel, editing, onBack, onEdit, onPickDevice }: Props) {
         {panel.items.length > 0 ? (
           <ExactValueContext value={setExactId}>
             <TurnHint canvas={canvasOf(panel)} />
-            <Canvas size={canvasOf(panel)}>{!editing && <Items items={panel.items} />}</Canvas>
+            <Canvas size={canvasOf(panel)}>{!covered && <Items items={panel.items} />}</Canvas>
           </ExactValueContext>
         ) : (
           <EmptyInterface onEdit={onEdit} />
