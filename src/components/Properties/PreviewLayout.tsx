@@ -14,10 +14,12 @@ const BARS_HEIGHT = 130;
 interface Props {
   preview: ReactNode;
   beside: boolean;
+  /** Comes first in the scrolling part, so that a small screen shows it. */
+  notice: ReactNode;
 }
 
 /** Lays out an item's preview, and the form's sections that are its children. */
-export function PreviewLayout({ preview, beside, children }: PropsWithChildren<Props>) {
+export function PreviewLayout({ preview, beside, notice, children }: PropsWithChildren<Props>) {
   const [tall, setTall] = useState(useWindowDimensions().height - BARS_HEIGHT >= PINNED_HEIGHT);
   const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
     setTall(nativeEvent.layout.height >= PINNED_HEIGHT);
@@ -26,6 +28,7 @@ export function PreviewLayout({ preview, beside, children }: PropsWithChildren<P
     <View style={[styles.body, beside && styles.columns]} onLayout={onLayout}>
       {pinned && <View style={beside ? styles.side : styles.top}>{preview}</View>}
       <FormScroll>
+        {notice}
         {!pinned && preview}
         {children}
       </FormScroll>

@@ -87,8 +87,11 @@ export function PropertiesSheet({
         </>
       }
     >
-      <PreviewLayout preview={preview} beside={beside}>
-        {isCopy && <CopyNotice item={root} panel={panel} />}
+      <PreviewLayout
+        preview={preview}
+        beside={beside}
+        notice={isCopy && <CopyNotice item={root} panel={panel} />}
+      >
         <LabelSection item={root} />
         {complete && (
           <>
