@@ -17,8 +17,8 @@ interface State {
 }
 
 /**
- * One sheet or dialog at a time: the element to render, and the function that opens one. Each opens
- * with fresh state, and only after the one before has gone, since iOS can't present two at once.
+ * Gives the element to render, and a function that opens a sheet or dialog in it. Each one opens with
+ * fresh state. It waits until the one before has gone, because iOS can't show two at once.
  */
 export function useOverlay() {
   const [{ serial, visible, shown }, setState] = useState<State>({ serial: 0, visible: false });

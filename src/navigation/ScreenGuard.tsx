@@ -6,7 +6,7 @@ import { CrashGuard } from '../components/common/CrashGuard';
 import { EmptyState } from '../components/common/EmptyState';
 import { Page } from '../components/common/Page';
 
-/** Stands in for a screen that has crashed, with a way back. */
+/** Replaces a screen that has crashed with a message and a way back. */
 export function ScreenGuard({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   return (

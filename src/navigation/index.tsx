@@ -15,7 +15,7 @@ import { StackLayout } from './StackLayout';
 
 const Stack = createNativeStackNavigator<Routes>();
 
-/** On screens where fingers drag things, a swipe must not mean Back. Only iOS heeds this. */
+/** On screens where fingers drag things, a swipe must not mean Back. Only iOS uses this option. */
 const NO_SWIPE = { gestureEnabled: false };
 
 export function Navigation() {

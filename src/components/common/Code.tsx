@@ -4,7 +4,7 @@ import { logColours } from '../../constants/colours';
 import { space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 
-/** One line as it travels on the wire. */
+/** Shows one line exactly as it is sent or received. */
 export function Code({ text }: { text: string }) {
   return (
     <Text numberOfLines={1} style={styles.code}>

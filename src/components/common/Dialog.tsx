@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { colours } from '../../constants/colours';
 import { space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import type { OverlayProps } from '../../hooks/useOverlay';
+import { useSize } from '../../hooks/useSize';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 
@@ -37,6 +38,9 @@ export function Dialog({
 }: PropsWithChildren<Props>) {
   const { top, bottom } = useSafeAreaInsets();
   const insets = { marginTop: top + space.sm, marginBottom: bottom + space.sm };
+  const [viewport, onViewportLayout] = useSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const scrolls = viewport !== null && contentHeight > viewport.h + 1;
   const buttonStyle = secondAction && styles.stretched;
   const buttonFor = ({ label, disabled, run }: Action) => ({
     label,
@@ -54,6 +58,10 @@ export function Dialog({
           style={styles.scroll}
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
+          persistentScrollbar
+          tabIndex={scrolls ? 0 : undefined}
+          onLayout={onViewportLayout}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
           <Text role="heading" style={typography.title}>
             {overlay.title}
@@ -61,7 +69,7 @@ export function Dialog({
           {message !== undefined && <Text style={styles.message}>{message}</Text>}
           {children}
         </ScrollView>
-        <View style={styles.buttons}>
+        <View style={[styles.buttons, scrolls && styles.divided]}>
           <Button kind="quiet" label={dismissLabel} style={buttonStyle} onPress={overlay.onClose} />
           {secondAction && <Button kind="second" {...buttonFor(secondAction)} />}
           {action && (
@@ -96,6 +104,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 20,
     paddingTop: space.sm,
     paddingBottom: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colours.card,
   },
+  divided: { borderTopColor: colours.outline },
   stretched: { flexGrow: 1 },
 });

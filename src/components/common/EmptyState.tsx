@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, hint, children }: PropsWithChildren<Pr
       <Text role="heading" style={styles.title}>
         {title}
       </Text>
-      <Text style={styles.hint}>{hint}</Text>
+      <Text style={[styles.hint, short && styles.wideHint]}>{hint}</Text>
       <View style={styles.actions}>{children}</View>
     </ScrollView>
   );
@@ -37,5 +37,6 @@ const styles = StyleSheet.create({
   },
   title: { ...typography.title, textAlign: 'center' },
   hint: { ...typography.hint, maxWidth: 360, paddingHorizontal: space.sm, textAlign: 'center' },
+  wideHint: { maxWidth: 640 },
   actions: { alignItems: 'center', gap: space.sm, marginTop: space.md },
 });

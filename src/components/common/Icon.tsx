@@ -11,7 +11,7 @@ interface Props {
   color?: string;
 }
 
-/** Always decoration: whatever holds it carries the name for screen readers. */
+/** Screen readers skip an icon, so the element around it must have the name. */
 export function Icon({ name, size = 24, color = colours.text }: Props) {
   return <MaterialCommunityIcons name={name} size={size} color={color} aria-hidden />;
 }

@@ -34,7 +34,7 @@ export function ListRow({
   return (
     <View style={styles.card}>
       <TouchableRipple role="button" borderless onPress={press} style={styles.target}>
-        <View style={styles.content}>
+        <View style={[styles.content, children !== undefined && styles.besideButtons]}>
           {typeof lead === 'string' ? (
             <View style={styles.disc}>
               <Icon name={lead} color={colours.action} />
@@ -64,8 +64,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
-    paddingRight: space.xs,
   },
+  besideButtons: { paddingRight: space.xs },
   disc: {
     width: 44,
     height: 44,

@@ -10,9 +10,9 @@ import { Mark } from './Mark';
 import { SaveFailure } from './SaveFailure';
 
 interface Props {
-  /** Plain text, or the header's whole middle. */
+  /** It is plain text, or an element that fills the middle of the header. */
   title: ReactNode;
-  /** Without it, the app's mark takes Back's place. */
+  /** Without it, the header shows the app's logo in place of Back. */
   onBack?: () => void;
   actions?: ReactNode;
   /** The screen reports a failed save itself, because its content must never move. */

@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { colours } from '../../constants/colours';
 import { useGuardedPress } from '../../hooks/doubleTap';
 
-/** A tap would expire at 500 ms, but a finger that lingers on Disconnect still means it. */
+/** By default a tap expires after 500 ms, but a slow press on Disconnect must still count. */
 const LONGEST_PRESS_MS = 60_000;
 
 export interface TapProps {
