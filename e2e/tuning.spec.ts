@@ -1,4 +1,4 @@
-import { buttonAt, lastLineOf, linesOf, sliderAt, sliderNamed } from './support/controls';
+import { buttonAt, linesOf, sliderAt, sliderNamed } from './support/controls';
 import { expect, panelWith, pointIn, test } from './support/test';
 
 const tuning = (changes?) =>
@@ -129,4 +129,39 @@ test('a control whose format names a missing id says so, on Run and in the Edito
   await expect(app.button('Undo')).toBeVisible();
   await expect(app.item('slider')).toContainText('Red sends nothing');
   expect(await app.writes()).toEqual([]);
+});
+
+test('Stop acts on a second finger while the first rests on it', async ({ app, fingers }) => {
+  await app.drive(tuning());
+  await fingers.down(await pointIn(app.button('Stop'), 0.2));
+  await fingers.tap(motor(app));
+  await expect(motor(app)).toBeChecked();
+  await fingers.tap(await pointIn(app.button('Stop'), 0.8));
+  await expect(motor(app)).not.toBeChecked();
+});
+
+test('a tap that rolls on the readout opens the strip, and a drag clears what was typed', async ({
+  app,
+  fingers,
+}) => {
+  await app.drive(tuning());
+  await fingers.drag(await pointIn(sliderNamed(app, 'Gain'), 0.9, 0.2), 7, 0);
+  await app.field('Exact value').fill('0.9');
+  expect(await app.writes()).toEqual([]);
+  await fingers.drag(await pointIn(sliderNamed(app, 'Gain'), 0.05, 0.7), 370, 0);
+  await expect(app.field('Exact value')).toHaveValue('1');
+});
+
+test('the strip stands in for a Stop button that it has to cover', async ({
+  app,
+  page,
+  fingers,
+}) => {
+  await page.setViewportSize({ width: 568, height: 320 });
+  const stop = { ...buttonAt(3, 'Halt', 'halt', '', { mode: 'stop' }), y: 100, h: 48 };
+  const gain = { ...sliderAt(0, 'Gain'), y: 8, w: 200 };
+  await app.drive(panelWith([stop, gain], { canvasWidth: 600, canvasHeight: 240 }));
+  await fingers.tap(await pointIn(sliderNamed(app, 'Gain'), 0.9, 0.2));
+  await app.button('Stop', app.testId('exact-value')).tap();
+  await expect.poll(app.lastWrite).toMatch(/halt/);
 });

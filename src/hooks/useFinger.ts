@@ -8,16 +8,12 @@ import { useSession } from '../context/SessionContext';
 import type { Controls } from '../core/controls/Controls';
 import type { Point } from '../core/panel/geometry';
 
-/** A finger that wanders less than this, in dp, has only tapped. */
-export const TAP_SLOP = 4;
-
 /** Where a finger came down on a control. */
 export interface Finger extends Point {
   /** Tells this finger from the next, which the UI thread may see before JavaScript does. */
   serial: number;
   /** A Pan counts its translation from its first move. This is how far that move went. */
   firstMove: Point;
-  dragged: boolean;
 }
 
 interface Handlers {
@@ -25,10 +21,8 @@ interface Handlers {
   track?: (origin: Point, travel: Point | null) => void;
   /** No finger is driving the control, and it has these values. */
   settle?: (values: number[]) => void;
-  /** Whether a finger that lifts at this point completes its touch. Without it, every lift does. */
-  liftCounts?: (point: Point) => boolean;
-  /** A finger has lifted at the point where it came down. */
-  tap?: (point: Point) => void;
+  /** The finger has lifted at this point. Returning false abandons the touch, and doesn't complete it. */
+  lift?: (point: Point) => boolean;
 }
 
 /** The JavaScript side of one control's finger. `Controls` decides whether the finger is driving. */
@@ -36,7 +30,7 @@ function reportFinger(
   controls: Controls,
   itemId: string,
   finger: SharedValue<Finger | null>,
-  { settle, liftCounts, tap }: Handlers,
+  { settle, lift }: Handlers,
 ) {
   const state = controls.states.of(itemId);
   let reported = 0;
@@ -53,25 +47,25 @@ function reportFinger(
       controls.begin(itemId);
       showState();
     },
-    up: (point: Point, how: 'cancelled' | 'tapped' | 'dragged') => {
-      if (how === 'cancelled') controls.cancel();
-      else if (liftCounts?.(point) === false) controls.letGo(itemId);
+    downAgain: () => controls.pressAgain(itemId),
+    up: (point: Point, cancelled: boolean) => {
+      if (cancelled) controls.cancel();
+      else if (lift?.(point) === false) controls.letGo(itemId);
       else controls.end(itemId);
-      if (how === 'tapped') tap?.(point);
     },
   };
 }
 
 /** One finger on a control. However the touch ends, and even if the control goes away, it lets go. */
-export function useFinger(itemId: string, { track, settle, liftCounts, tap }: Handlers = {}) {
+export function useFinger(itemId: string, { track, settle, lift }: Handlers = {}) {
   const { controls } = useSession();
   const { display } = useServices();
   /** Null while no finger is driving the control. */
   const finger = useSharedValue<Finger | null>(null);
   const fingerCount = useSharedValue(0);
-  const { subscribe, down, up } = useMemo(
-    () => reportFinger(controls, itemId, finger, { settle, liftCounts, tap }),
-    [controls, itemId, finger, settle, liftCounts, tap],
+  const { subscribe, down, downAgain, up } = useMemo(
+    () => reportFinger(controls, itemId, finger, { settle, lift }),
+    [controls, itemId, finger, settle, lift],
   );
 
   useEffect(subscribe, [subscribe]);
@@ -89,9 +83,12 @@ export function useFinger(itemId: string, { track, settle, liftCounts, tap }: Ha
       .onBegin(({ x, y }) => {
         const serial = fingerCount.get() + 1;
         fingerCount.set(serial);
-        finger.set({ x, y, serial, firstMove: { x: 0, y: 0 }, dragged: false });
+        finger.set({ x, y, serial, firstMove: { x: 0, y: 0 } });
         scheduleOnRN(press, serial);
         track?.({ x, y }, null);
+      })
+      .onTouchesDown(({ numberOfTouches }) => {
+        if (numberOfTouches > 1) scheduleOnRN(downAgain);
       })
       .onStart(({ x, y, translationX, translationY }) => {
         const from = finger.get();
@@ -102,17 +99,13 @@ export function useFinger(itemId: string, { track, settle, liftCounts, tap }: Ha
       .onUpdate(({ translationX, translationY }) => {
         const from = finger.get();
         if (!from) return;
-        const travel = { x: from.firstMove.x + translationX, y: from.firstMove.y + translationY };
-        const far = Math.max(Math.abs(travel.x), Math.abs(travel.y)) >= TAP_SLOP;
-        if (far && !from.dragged) finger.set({ ...from, dragged: true });
-        track?.(from, travel);
+        track?.(from, { x: from.firstMove.x + translationX, y: from.firstMove.y + translationY });
       })
       .onFinalize(({ x, y, state }) => {
-        const lifted = finger.get()?.dragged === false ? 'tapped' : 'dragged';
         finger.set(null);
-        scheduleOnRN(up, { x, y }, state === State.CANCELLED ? 'cancelled' : lifted);
+        scheduleOnRN(up, { x, y }, state === State.CANCELLED);
       });
-  }, [down, up, track, finger, fingerCount, display]);
+  }, [down, downAgain, up, track, finger, fingerCount, display]);
 
   return { gesture, finger };
 }

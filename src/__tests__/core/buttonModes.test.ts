@@ -101,6 +101,13 @@ describe('a Stop button', () => {
     await expectRepeats('\ny 0\n');
   });
 
+  test('is not followed by the repeat of a start value that may be a speed', async () => {
+    await phone.drive({ items: [stop('STOP')] });
+    phone.controls.set('speed', ['10']);
+    phone.tap('stop');
+    expect(await linesOver(2000)).toEqual(['sp 10', 'STOP', 'STOP', 'STOP']);
+  });
+
   test('is not repeated once the user drives again', async () => {
     await phone.drive({ items: [stop('STOP')] });
     phone.tap('stop');

@@ -164,3 +164,28 @@ test.each([
   phone.tap('restart');
   await expectOver(2000, [0, `${message}\n`]);
 });
+
+describe('a control that is taken over still sends its stop first, if the new line may not replace it', () => {
+  const returning = (name, format) => slider(name, 'm', { format, autoReturn: true });
+
+  test.each([
+    ['another format', returning('second', 'B{v}'), ['A200', 'A0', 'B210']],
+    ['a plain line', button('second', 'm 0', '', { mode: 'stop' }), ['A200', 'A0', 'm 0']],
+  ])('as with %s', async (_, second, lines) => {
+    await phone.drive({ items: [returning('first', 'A{v}'), second] });
+    phone.steer('first', 200);
+    phone.steer('second', 210);
+    expect(await linesOver(100)).toEqual(lines);
+    await linesOver(2000);
+  });
+
+  test('as between two buttons whose id no slider has', async () => {
+    await phone.drive({
+      items: [button('pump', 'cmd 1', 'cmd 2'), button('fan', 'cmd 3', 'cmd 4')],
+    });
+    const pump = phone.press('pump');
+    phone.tap('fan');
+    pump.release();
+    expect(await linesOver(2000)).toEqual(['cmd 1', 'cmd 2', 'cmd 3', 'cmd 4']);
+  });
+});

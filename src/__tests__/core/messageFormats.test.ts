@@ -129,7 +129,7 @@ test('a byte never wraps round, whatever value a button gave its id', async () =
   await expectSent('sp 300\n', '\x01\xff');
 });
 
-test('a slider that sends only when let go sends once, and nothing if its touch is cut short', async () => {
+test('a slider that sends only when let go sends once, and only a stop if its touch is cut short', async () => {
   const props = { format: '{v}', terminate: false, sendOnRelease: true, value: 90 };
   await phone.drive({ items: [slider('servo', 's', props)] });
   const thumb = phone.steer('servo', 10);
@@ -140,7 +140,23 @@ test('a slider that sends only when let go sends once, and nothing if its touch 
   phone.steer('servo', 170);
   phone.controls.letGo();
   expect(phone.shown('servo').values).toEqual(['90']);
+  phone.steer('servo', 90);
+  phone.controls.letGo();
+  await expectSent('90');
 });
+
+test.each([
+  [0, '\n0\n'],
+  [90, '90\n'],
+])(
+  'a bare %d is repeated as %j, since a sketch may read an empty line as 0',
+  async (value, repeat) => {
+    await phone.drive({ items: [slider('servo', 's', { format: '{v}', value })] });
+    phone.controls.set('servo', [String(value)]);
+    await expectSent(`${value}\n`);
+    await expectRepeats(repeat);
+  },
+);
 
 test('a joystick that repeats does so while it is held still, and then stops', async () => {
   await phone.drive({ items: [item('joystick', 'stick', { format: 'X{x}Y{y};', repeatMs: 200 })] });

@@ -212,3 +212,34 @@ test('a stop in a format takes the other ids in it to their start values', async
   expect(await resent()).toEqual(['0,5']);
   expect(phone.shown('right')).toMatchObject({ values: ['5'], unconfirmed: false });
 });
+
+test('a button’s stop in such a format stays for the id that was not driven again', async () => {
+  const items = [
+    ...['l', 'r'].map((id) => slider(id, id, { format: '{l},{r}' })),
+    button('stop', '0,0', '', { mode: 'stop' }),
+  ];
+  await phone.drive({ items });
+  phone.steer('l', 200).release();
+  await loseLinkDuring(() => [phone.tap('stop'), phone.steer('r', 3).release()]);
+  expect(await resent()).toEqual(['0,0']);
+});
+
+test('an interface that writes the same id in another format changes neither stop nor value', async () => {
+  const [motor, lamp] = ['M{v}', 'L{v}'].map((format) => ({
+    id: format,
+    items: [slider('speed', 'sl1', { format })],
+  }));
+  await phone.drive(motor);
+  phone.steer('speed', 200).release();
+  await loseLinkDuring(() => phone.steer('speed', 0).release());
+  phone.back();
+  await phone.drive(lamp);
+  phone.controls.set('speed', ['255']);
+  await expectSent('L255\n');
+  phone.back();
+  await phone.drive(motor);
+  expect(await resent()).toEqual(['M0']);
+  phone.back();
+  await phone.drive(lamp);
+  expect(phone.shown('speed').values).toEqual(['255']);
+});

@@ -73,6 +73,7 @@ describe('a slider that stays put', () => {
   test.each([
     [{ max: 100 }, shows(0, true)],
     [{ autoReturn: true }, shows(0, true)],
+    [{ format: 'A{v}' }, shows(255, true)],
     [{ max: 1000, value: 7 }, shows(255, false)],
   ])('at 255, after the edit %j, has the state %j', async (edit, state) => {
     await setFan(255);
@@ -152,4 +153,42 @@ describe('a control that follows the device', () => {
     await writesOver(3000);
     expect(phone.shown('fan').values).toEqual(['5']);
   });
+});
+
+test('a switch that is on becomes unconfirmed when its press message is edited', async () => {
+  await phone.drive(fanWith());
+  phone.tap('lamp');
+  await expectSent('ON\n');
+  phone.edit(fanWith({ pressMsg: 'ON\nBRIGHT' }));
+  expect(phone.shown('lamp')).toMatchObject(shows(0, true));
+});
+
+test.each([
+  [
+    ['back', 'forward'],
+    ['B', 'F'],
+  ],
+  [['forward'], ['S', 'F']],
+  [['back'], ['S', 'B']],
+  [[], ['S']],
+])(
+  'after the switches %j were turned on, sending their values again gives %j',
+  async (taps, lines) => {
+    const mode = { mode: 'switch' };
+    await phone.drive({
+      items: [button('forward', 'F', 'S', mode), button('back', 'B', 'S', mode)],
+    });
+    taps.forEach((name) => phone.tap(name));
+    await writesOver(0);
+    phone.controls.sendShownValues(['forward', 'back']);
+    expect(await linesOver(2000)).toEqual(lines);
+  },
+);
+
+test('start values in a shared frame carry none of the values that the user declined', async () => {
+  await phone.drive({ items: ['l', 'r'].map((id) => slider(id, id, { format: '{l},{r}' })) });
+  ['l', 'r'].forEach((id) => phone.controls.set(id, ['200']));
+  await writesOver(0);
+  phone.controls.sendStartValues(['l', 'r']);
+  expect(new Set(await linesOver(2000))).toEqual(new Set(['0,0']));
 });

@@ -139,7 +139,7 @@ export class Session {
       return this.services.link.write(bytes);
     };
     const onWritten = (command: Command) => {
-      this.sentValues.record(address, command.sets);
+      this.sentValues.record(address, command.remembered);
       if (command.kind !== 'move') this.sentValues.save();
       this.controls.written(command);
       if (command.mark && this.writer) this.readings.mark(command.mark, performance.now());

@@ -1,6 +1,6 @@
 import type { MessageFormat } from '../format/MessageFormat';
 import type { MessageOutput, ValueOutput } from '../panel/itemIo';
-import type { WireLine } from '../protocol/commands';
+import type { Values, WireLine } from '../protocol/commands';
 
 interface Common {
   itemId: string;
@@ -48,3 +48,6 @@ export const startValuesOf = (control: Control) =>
 /** A switch that sends one message both ways would flip the device if that were sent again. */
 export const canResend = (control: Control) =>
   !control.problem && (control.kind === 'values' || (isSwitch(control) && control.distinct));
+
+export const valuesById = ({ ids }: ValueControl, values: string[]): Values =>
+  new Map(ids.flatMap((id, index) => (values[index] ? [[id, values[index]]] : [])));

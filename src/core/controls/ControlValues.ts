@@ -5,7 +5,7 @@ import type { SentValues } from '../storage/SentValues';
 /**
  * - `current`: it was commanded or reported since the link opened.
  * - `edited`: it was current, and then a control on its id was edited.
- * - `remembered`: the device was sent it on an earlier link, and may have been reset since.
+ * - `remembered`: it was sent on an earlier link or in another format, so the device may not hold it.
  * - `doubted`: it was sent on an earlier link, and may never have arrived.
  */
 export type ValueStatus = 'current' | 'edited' | 'remembered' | 'doubted';
@@ -23,7 +23,10 @@ export class ControlValues {
   private readonly values = new Map<string, KnownValue>();
   private device: string | null = null;
 
-  constructor(private readonly sent: SentValues) {}
+  constructor(
+    private readonly sent: SentValues,
+    private readonly storageKeyOf: (id: string) => string,
+  ) {}
 
   /** The address of the device whose values these are. */
   get address(): string | null {
@@ -37,7 +40,8 @@ export class ControlValues {
   }
 
   readonly get = (id: string): KnownValue | undefined => {
-    const sent = this.device === null ? undefined : this.sent.get(this.device, id);
+    const sent =
+      this.device === null ? undefined : this.sent.get(this.device, this.storageKeyOf(id));
     return (
       this.values.get(id) ??
       (sent && { value: sent.value, status: sent.doubted ? 'doubted' : 'remembered' })
@@ -55,12 +59,20 @@ export class ControlValues {
 
   /** The device has said that it holds these. */
   setReported(values: Values): void {
-    if (this.device !== null) this.sent.record(this.device, values);
+    const remembered = new Map([...values].map(([id, value]) => [this.storageKeyOf(id), value]));
+    if (this.device !== null) this.sent.record(this.device, remembered);
     this.set(values);
   }
 
-  markEdited(id: string): void {
+  /** The higher it is, the later the device was sent a new value for the id. */
+  readonly rankOf = (id: string): number =>
+    this.device === null ? -1 : this.sent.rankOf(this.device, this.storageKeyOf(id));
+
+  /** Gives a value that was set on this link, or else `value`, a status that is no better than before. */
+  lowerStatus(id: string, status: Exclude<ValueStatus, 'current'>, value?: string): void {
     const known = this.values.get(id);
-    if (known) this.values.set(id, { ...known, status: 'edited' });
+    if (status === 'edited' && known?.status !== 'current') return;
+    const kept = known?.value ?? value;
+    if (kept !== undefined) this.values.set(id, { value: kept, status });
   }
 }

@@ -6,16 +6,25 @@ import type { PendingStops } from '../protocol/PendingStops';
 import type { ReceivedLine } from '../protocol/Receiver';
 import type { SentValues } from '../storage/SentValues';
 import type { Timers } from '../Timers';
-import { type Control, isSwitch, startValuesOf, staysPut, SWITCH_OFF, SWITCH_ON } from './Control';
+import {
+  canResend,
+  type Control,
+  isSwitch,
+  startValuesOf,
+  staysPut,
+  SWITCH_OFF,
+  SWITCH_ON,
+} from './Control';
 import { ControlStates } from './ControlStates';
 import { ControlValues } from './ControlValues';
 import { DeviceReports } from './DeviceReports';
 import { Driver } from './Driver';
+import { markEdits } from './markEdits';
 import type { PanelProtocol, SendingPanel } from './PanelProtocol';
 import { reportedValues, takesReport } from './reportedValues';
-import { resendOrder } from './resendOrder';
 import { NO_PANEL, Sender } from './Sender';
-import { shownValuesOf } from './shownValues';
+import { eachIdOnce, switchesInOrder } from './sendingAgain';
+import { type ShownValues, shownValuesOf } from './shownValues';
 
 /** The open interface's controls, by item id. Views call these methods and subscribe to `states`. */
 export class Controls {
@@ -36,7 +45,7 @@ export class Controls {
     sent: SentValues,
     timers: Timers,
   ) {
-    this.values = new ControlValues(sent);
+    this.values = new ControlValues(sent, (id) => this.protocol.storageKeyOf(id));
     this.sender = new Sender(host, this.values, stops);
     this.driver = new Driver(this.sender, this.values, timers);
     this.reports = new DeviceReports(
@@ -62,6 +71,14 @@ export class Controls {
     if (!control) return;
     const flipped = this.shown(control).values[0] === SWITCH_ON ? SWITCH_OFF : SWITCH_ON;
     this.driver.begin({ control, values: isSwitch(control) ? [flipped] : null });
+  }
+
+  /** Another finger has come down on a held button. One with no release, such as Stop, acts again. */
+  pressAgain(itemId: string): void {
+    const control = this.protocol.controls.get(itemId);
+    if (control?.kind !== 'messages' || isSwitch(control) || control.release.length > 0) return;
+    this.end(itemId);
+    this.begin(itemId);
   }
 
   /** A touch's first values go even if they are on show already, since the device may hold others. */
@@ -103,15 +120,11 @@ export class Controls {
 
   /** Sends what each of these controls shows. An id that several of them share is sent once. */
   sendShownValues(itemIds: string[]): void {
-    this.sendEach(itemIds, (control) => {
-      const { values, otherLines } = this.shown(control);
-      if (otherLines.length > 0) this.sendText(otherLines.join('\n'));
-      else this.set(control.itemId, values);
-    });
+    this.sendAgain(itemIds, (control) => this.shown(control));
   }
 
   sendStartValues(itemIds: string[]): void {
-    this.sendEach(itemIds, (control) => this.set(control.itemId, startValuesOf(control)));
+    this.sendAgain(itemIds, (control) => ({ values: startValuesOf(control), otherLines: [] }));
   }
 
   /** The lines that set each slider that stays put to the value that it shows. */
@@ -127,10 +140,7 @@ export class Controls {
     if (panel.items !== before.panel.items) this.letGo();
     if (panel.id !== before.panel.id) this.values.reset(panel.lastDeviceAddress);
     this.sender.configure(panel);
-    for (const { itemId, signature, ids } of this.protocol.controls.values()) {
-      const edited = signature !== before.controls.get(itemId)?.signature;
-      if (edited) ids.forEach((id) => this.values.markEdited(id));
-    }
+    markEdits(this.values, before, this.protocol);
     for (const itemId of before.controls.keys()) {
       if (!this.protocol.controls.has(itemId)) this.states.publish(itemId);
     }
@@ -202,11 +212,27 @@ export class Controls {
   }
 
   /** A control whose id is under a finger is left to that finger. */
-  private sendEach(itemIds: string[], send: (control: Control) => void): void {
-    const controls = [...this.protocol.controls.values()].filter(
-      ({ itemId, ids }) =>
-        itemIds.includes(itemId) && this.driver.touches.driving(new Set(ids)).length === 0,
-    );
-    resendOrder(controls).forEach(send);
+  private sendAgain(
+    itemIds: string[],
+    wanted: (control: Control) => Omit<ShownValues, 'unconfirmed'>,
+  ): void {
+    const chosen = (control: Control) =>
+      itemIds.includes(control.itemId) &&
+      canResend(control) &&
+      this.driver.touches.driving(new Set(control.ids)).length === 0;
+    const settingsOf = <Kind extends Control>(controls: Kind[]) =>
+      controls.filter(chosen).map((control) => ({ control, ...wanted(control) }));
+    const values = eachIdOnce(settingsOf(this.protocol.valueControls));
+    const switches = settingsOf(this.protocol.switches);
+    // All values become current first, since one control's format may carry another's.
+    values.forEach(({ own }) => this.values.set(own));
+    values.forEach(({ control, own }) => this.driver.sendValues(control, own));
+    const plain = switches.filter(({ otherLines }) => otherLines.length === 0);
+    for (const setting of switchesInOrder(plain, this.values.rankOf)) {
+      this.driver.set(setting.control, setting.values);
+    }
+    for (const { control, otherLines } of switches) {
+      if (this.shown(control).unconfirmed) this.sendText(otherLines.join('\n'));
+    }
   }
 }

@@ -8,25 +8,28 @@ import {
   staysPut,
   SWITCH_ON,
   type ValueControl,
+  valuesById,
 } from './Control';
 import type { ControlValues } from './ControlValues';
 import { markOf } from './marks';
 import type { Sender } from './Sender';
 import { onSamePad, type Touch, Touches } from './Touches';
 
-const NONE: Values = new Map();
+/** Whether one of `lines` sets `id` as a line in `form` would. A sketch may read only one form. */
+const setsAlike = (lines: WireLine[], id: string, form: Pick<WireLine, 'format' | 'ending'>) =>
+  lines.some(
+    ({ drives, format, ending }) =>
+      drives.includes(id) && format?.key === form.format?.key && ending === form.ending,
+  );
 
-const valuesFor = ({ ids }: ValueControl, values: string[]): Values =>
-  new Map(ids.flatMap((id, index) => (values[index] ? [[id, values[index]]] : [])));
-
-/** It sends only when its finger lifts, so a touch that ends in any other way sends nothing. */
+/** It sends when its finger lifts. If its touch ends in any other way, it sends at most a stop. */
 const actsOnLift = (control: Control) =>
   control.kind === 'values' ? control.sendOnRelease : control.mode === 'switch';
 
 /**
  * Turns touches into commands, so that the last command wins. A command that sets an id ends the
- * touch of any other control that drives it. That control lets go of its other ids first, and of
- * those ids, which are called `taken` here, it says nothing more.
+ * touch of any other control that drives it. That control lets go first, and leaves out any line that
+ * the command replaces. Here, `next` holds the lines of such a command.
  */
 export class Driver {
   readonly touches = new Touches();
@@ -51,9 +54,9 @@ export class Driver {
     const first = touch.values === null;
     touch.values = values;
     if (!control.sendOnRelease) {
-      if (first) this.takeOver(valuesFor(control, values), [touch]);
-      else this.values.set(valuesFor(control, values));
+      if (first) this.takeOver(this.sender.protocol.linesFor(control, values), [touch]);
       if (first) this.startRepeating(touch);
+      this.values.set(valuesById(control, values));
       this.sender.offer(control);
     }
     this.touchChanged.emit(control);
@@ -63,29 +66,43 @@ export class Driver {
   end(touch: Touch): void {
     const { control, values } = touch;
     const pad = this.touches.padOf(touch).filter((other) => other !== touch);
-    if (values && actsOnLift(control)) this.set(control, values);
-    this.letGo([touch], NONE, pad);
+    if (values && actsOnLift(control)) {
+      touch.values = null;
+      this.set(control, values);
+    }
+    this.letGo([touch], [], pad);
     const newest = pad.filter((other) => this.touches.all.includes(other)).at(-1);
     if (newest?.control.kind === 'messages') this.press(newest, newest.control);
   }
 
   /** Ends the touches at once. Each sends its release, rest or final value, and nothing is pressed. */
-  letGo(touches = this.touches.all, taken = NONE, spared: Touch[] = []): void {
+  letGo(touches = this.touches.all, next: WireLine[] = [], spared: Touch[] = []): void {
     touches.forEach((touch) => this.remove(touch));
     touches.forEach((touch, index) => {
       const releasedAlready = touches.slice(0, index).some((other) => onSamePad(touch, other));
-      if (!releasedAlready) this.release(touch, taken, spared);
+      if (!releasedAlready) this.release(touch, next, spared);
     });
     touches.forEach(({ control }) => this.touchChanged.emit(control));
   }
 
   /** Sends a switch's state or a control's values, with no touch. */
   set(control: Control, values: string[]): void {
-    if (control.kind === 'values') return this.sendValues(control, valuesFor(control, values));
+    if (control.kind === 'values') return this.sendValues(control, valuesById(control, values));
     const [state = ''] = values;
     const lines = state === SWITCH_ON ? control.press : control.release;
-    const command = this.message(lines, control);
-    this.sendMessage({ ...command, sets: new Map(command.sets).set(control.stateId, state) });
+    this.sendMessage(this.message(lines, control, new Map([[control.stateId, state]])));
+  }
+
+  sendValues(control: ValueControl, values: Values, next: WireLine[] = [], spared: Touch[] = []) {
+    const { protocol } = this.sender;
+    const ids = [...values.keys()];
+    const valueOf = (id: string) => values.get(id) ?? protocol.startOf(id);
+    this.takeOver(protocol.valueLines(control, ids, valueOf), spared, next);
+    // The lines are made again now that the others have let go, since a format may carry their values.
+    this.values.set(values);
+    const lines = this.sender.valueLines(control, ids);
+    const mark = control.fields.length === 1 ? markOf(lines) : undefined;
+    this.sender.send({ ...protocol.command('final', lines), mark });
   }
 
   sendLines(lines: WireLine[]): void {
@@ -96,72 +113,75 @@ export class Driver {
     const pad = this.touches.padOf(touch);
     pad.forEach((held) => this.stopRepeating(held));
     if (control.press.length === 0) return;
-    this.sendMessage(this.message(control.press, control), NONE, pad);
+    this.sendMessage(this.message(control.press, control), [], pad);
     this.startRepeating(touch);
   }
 
   /** Lets go of everything, and centres each returning control that a button has moved. */
   private stopAll({ press }: ButtonControl): void {
     const { protocol } = this.sender;
-    const taken = valuesIn(press);
-    this.values.set(taken);
-    this.letGo(this.touches.all, taken);
+    const ownValues = valuesIn(press);
+    this.values.set(ownValues);
+    this.letGo(this.touches.all, press);
     const displaced = ([id, start]: [string, string]) =>
+      !ownValues.has(id) &&
       !protocol.stopRules.isRest(id, this.values.get(id)?.value ?? start) &&
       !protocol.controlsOn(id).some(staysPut);
     for (const control of protocol.valueControls.filter(({ problem }) => !problem)) {
-      const rests = [...valuesFor(control, startValuesOf(control))].filter(displaced);
-      this.sendValues(control, new Map(rests), taken);
+      const rests = [...valuesById(control, startValuesOf(control))].filter(displaced);
+      this.sendValues(control, new Map(rests));
     }
   }
 
-  private release({ control, values }: Touch, taken: Values, spared: Touch[]): void {
-    if (actsOnLift(control)) return;
+  private release({ control, values }: Touch, next: WireLine[], spared: Touch[]): void {
+    const { protocol } = this.sender;
     if (control.kind === 'values' && values) {
-      const final = [...valuesFor(control, control.returns ? startValuesOf(control) : values)];
-      // A button that was let go in the same moment may have set one of these ids since.
-      const newest = final.filter(
-        ([id, value]) => control.returns || this.values.get(id)?.value === value,
+      const final = this.finalValues(control, values).filter(
+        ([id]) => !setsAlike(next, id, control),
       );
-      this.sendValues(control, new Map(newest), taken, spared);
-    } else if (control.kind === 'messages') {
-      const lines = control.release.filter(
-        ({ drives }) => drives.length === 0 || !drives.every((id) => taken.has(id)),
-      );
-      this.sendMessage(this.sender.protocol.command('message', lines), taken, spared);
+      // A value that was sent during the drag is no new command, so it ends no other touch.
+      const isNew = control.returns || control.sendOnRelease;
+      this.sendValues(control, new Map(final), next, isNew ? spared : this.touches.all);
+    } else if (control.kind === 'messages' && control.mode === 'hold') {
+      // Between buttons alone, `cmd 2` and `cmd 3` may be different orders, and not values of one id.
+      const hasValue = (id: string) =>
+        protocol.controlsOn(id).some(({ kind }) => kind === 'values');
+      const replaced = (line: WireLine) =>
+        line.drives.length > 0 &&
+        line.drives.every((id) => hasValue(id) && setsAlike(next, id, line));
+      const lines = control.release.filter((line) => !replaced(line));
+      this.sendMessage(protocol.command('message', lines), next, spared);
     }
   }
 
-  private sendValues(control: ValueControl, values: Values, taken = NONE, spared: Touch[] = []) {
-    const own = new Map([...values].filter(([id]) => !taken.has(id)));
-    if (own.size === 0) return;
-    // The others let go before the lines are made, since a format may carry their values.
-    this.takeOver(own, spared, taken);
-    const lines = this.sender.valueLines(control, [...own.keys()]);
-    const mark = control.fields.length === 1 ? markOf(lines) : undefined;
-    this.sender.send({ ...this.sender.protocol.command('final', lines), mark });
+  /** What a control that a finger has moved to `values` sends as it is let go. */
+  private finalValues(control: ValueControl, values: string[]): [string, string][] {
+    if (control.returns) return [...valuesById(control, startValuesOf(control))];
+    const final = [...valuesById(control, values)];
+    if (control.sendOnRelease)
+      return this.sender.protocol.stopRules.restRepeatOf(final) ? final : [];
+    return final.filter(([id, value]) => this.values.get(id)?.value === value);
   }
 
-  private sendMessage(command: Command, taken = NONE, spared: Touch[] = []): void {
+  private sendMessage(command: Command, next: WireLine[] = [], spared: Touch[] = []): void {
     const stopped = this.touches.stoppedBy(command.lines).filter((held) => !spared.includes(held));
     stopped.forEach((held) => this.remove(held));
-    this.takeOver(valuesIn(command.lines), spared, taken);
+    this.takeOver(command.lines, spared, next);
     this.sender.send(command);
     stopped.forEach(({ control }) => this.touchChanged.emit(control));
   }
 
-  /** Makes `values` current, and ends every touch that drives one of their ids but the `spared`. */
-  private takeOver(values: Values, spared: Touch[], taken = NONE): void {
-    const others = this.touches.driving(values).filter((touch) => !spared.includes(touch));
-    this.values.set(values);
-    if (others.length === 0) return;
-    this.letGo(others, new Map([...taken, ...values]), spared);
-    // A release in a format of several ids may have set one of these again.
-    this.values.set(values);
+  /** Ends every touch but the `spared` that drives one of the ids that `lines` are sent for. */
+  private takeOver(lines: WireLine[], spared: Touch[], next: WireLine[] = []): void {
+    const ids = new Set(lines.flatMap(({ drives }) => drives));
+    const others = this.touches.driving(ids).filter((touch) => !spared.includes(touch));
+    this.values.set(new Map([...valuesIn(lines)].filter(([id]) => ids.has(id))));
+    this.letGo(others, [...lines, ...next], spared);
   }
 
-  private message(lines: WireLine[], control?: ButtonControl): Command {
-    return { ...this.sender.protocol.command('message', lines), mark: markOf(lines, control) };
+  private message(lines: WireLine[], control?: ButtonControl, states?: Values): Command {
+    const command = this.sender.protocol.command('message', lines, states);
+    return { ...command, mark: markOf(lines, control) };
   }
 
   private startRepeating(touch: Touch): void {

@@ -5,6 +5,7 @@ import {
   type Command,
   containsMessage,
   formatLine,
+  type Values,
   valuesIn,
   type WireLine,
 } from '../protocol/commands';
@@ -65,15 +66,23 @@ export class PanelProtocol {
     return this.idRanges.get(id)?.start ?? '0';
   }
 
-  /** What a control writes for those of its own ids that are in `ids`. */
+  /** Interfaces that write one id in different formats mean different things by it. */
+  storageKeyOf(id: string): string {
+    const [first] = this.controlsOn(id);
+    return first?.kind === 'values' && first.format ? `${id} ${first.format.key}` : id;
+  }
+
+  /** What a control writes to set `ids`. */
   valueLines(control: ValueControl, ids: string[], valueOf: (id: string) => string): WireLine[] {
     const { format, ending, sendOnRelease } = control;
-    // A sketch that reads up to a pause would join an unterminated repeat to the value before it.
-    const repeat = sendOnRelease && !ending ? 'never' : 'always';
-    const atRest = (id: string) => this.stopRules.isRest(id, valueOf(id));
+    const stopFor = (drives: string[]) => {
+      const repeat = this.stopRules.restRepeatOf(drives.map((id) => [id, valueOf(id)]));
+      // A sketch that reads up to a pause would join an unterminated repeat to the value before it.
+      return repeat && sendOnRelease && !ending ? 'never' : repeat;
+    };
     if (format) {
       const drives = ids.filter((id) => format.ids.includes(id));
-      const stop = drives.every(atRest) ? repeat : null;
+      const stop = stopFor(drives);
       return drives.length > 0 ? [formatLine({ ending, drives, stop }, format, valueOf)] : [];
     }
     return ids.map((id) => ({
@@ -82,15 +91,15 @@ export class PanelProtocol {
       sets: new Map([[id, valueOf(id)]]),
       drives: [id],
       format,
-      stop: atRest(id) ? repeat : null,
+      stop: stopFor([id]),
     }));
   }
 
   /** What a control writes for its own `values`, with any other id at its start value. */
-  linesFor(control: ValueControl, values: string[], ids = control.ids): WireLine[] {
+  linesFor(control: ValueControl, values: string[]): WireLine[] {
     if (control.problem) return [];
     const valueOf = (id: string) => values[control.ids.indexOf(id)] ?? this.startOf(id);
-    return this.valueLines(control, ids, valueOf);
+    return this.valueLines(control, control.ids, valueOf);
   }
 
   typedLines(text: string): WireLine[] {
@@ -98,7 +107,8 @@ export class PanelProtocol {
     return this.stopRules.mark(lines.map((line) => readLine(line, this.valueControls)));
   }
 
-  command(kind: Command['kind'], lines: WireLine[]): Command {
+  /** `states` holds the state of a switch that is tapped, which its lines alone may not tell. */
+  command(kind: Command['kind'], lines: WireLine[], states: Values = new Map()): Command {
     const sets = valuesIn(lines);
     for (const { distinct, press, release, stateId } of this.switches) {
       // One message may contain the other, and then the longer one is meant.
@@ -107,7 +117,9 @@ export class PanelProtocol {
       );
       if (on !== off) sets.set(stateId, on > off ? SWITCH_ON : SWITCH_OFF);
     }
-    return { kind, lines, sets, endedBy: this.stopRules.releasesFor(lines) };
+    states.forEach((state, id) => sets.set(id, state));
+    const remembered = new Map([...sets].map(([id, value]) => [this.storageKeyOf(id), value]));
+    return { kind, lines, sets, remembered, endedBy: this.stopRules.releasesFor(lines) };
   }
 
   /**
@@ -115,19 +127,16 @@ export class PanelProtocol {
    * ids in its format are at their start values. Undefined if no control has that stop any longer.
    */
   readonly currentStop = (stop: WireLine): WireLine | undefined => {
-    const rests = this.valueControls.flatMap((control) => {
-      const ids = stop.drives.filter((id) => control.ids.includes(id));
-      const values = control.fields.map(
-        ({ id, start }) => (ids.includes(id) && stop.sets.get(id)) || start,
-      );
-      return ids.length === stop.drives.length ? this.linesFor(control, values, ids) : [];
-    });
-    const messages = this.buttons.flatMap(({ press, release }) => [...press, ...release]);
-    const matches = [...(stop.format ? [] : messages), ...rests].filter(
-      (line) =>
-        line.stop &&
-        (stop.format ? line.format?.source === stop.format.source : line.bytes === stop.bytes),
-    );
+    const messages = this.buttons
+      .flatMap(({ press, release }) => [...press, ...release])
+      .filter(({ bytes }) => bytes === stop.bytes);
+    const valueOf = (id: string) =>
+      (stop.drives.includes(id) && stop.sets.get(id)) || this.startOf(id);
+    const rests = this.valueControls
+      .filter(({ problem, format }) => !problem && format?.key === stop.format?.key)
+      .filter(({ ids }) => ids.some((id) => stop.drives.includes(id)))
+      .flatMap((control) => this.valueLines(control, stop.drives, valueOf));
+    const matches = [...messages, ...rests].filter((line) => line.stop);
     return matches.find((line) => line.stop === stop.stop) ?? matches[0];
   };
 

@@ -40,6 +40,7 @@ export class Sender {
   }
 
   send(command: Command): void {
+    if (command.lines.length === 0 && command.sets.size === 0) return;
     const { writer } = this.link;
     const { address } = this.values;
     this.values.set(command.sets);

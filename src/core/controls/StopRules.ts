@@ -4,18 +4,28 @@ import type { ButtonControl, ValueControl } from './Control';
 /** Says which lines of an interface are stops, whatever sends them. */
 export class StopRules {
   private readonly restValues: Set<string>;
+  /** The ids of the controls that stay put. */
+  private readonly staying: Set<string>;
   private readonly stopButtons: ButtonControl[];
   private readonly releasing: ButtonControl[];
 
   constructor(valueControls: ValueControl[], buttons: ButtonControl[]) {
     const fields = valueControls.flatMap((control) => control.fields);
     this.restValues = new Set(fields.map(({ id, start }) => `${id} ${start}`));
+    this.staying = new Set(valueControls.flatMap(({ returns, ids }) => (returns ? [] : ids)));
     this.stopButtons = buttons.filter(({ mode }) => mode === 'stop');
     this.releasing = buttons.filter(({ releaseStops }) => releaseStops);
   }
 
   isRest(id: string, value: string): boolean {
     return this.restValues.has(`${id} ${value}`);
+  }
+
+  /** How a line with these values is repeated, or null unless all of them are rest values. */
+  restRepeatOf(values: [string, string][]): StopRepeat | null {
+    if (values.length === 0 || !values.every(([id, value]) => this.isRest(id, value))) return null;
+    const mayRun = values.some(([id, value]) => value !== '0' && this.staying.has(id));
+    return mayRun ? 'untilStopButton' : 'always';
   }
 
   /** The bytes of each release line that would end a press in `lines`. */
@@ -35,13 +45,13 @@ export class StopRules {
   private repeatOf(line: WireLine, message: WireLine[]): StopRepeat | null {
     const isPartOf = (stop: WireLine[]) =>
       containsMessage(stop, [line]) && containsMessage(message, stop);
-    const hasId = line.sets.size > 0;
-    if (hasId && [...line.sets].every(([id, value]) => this.isRest(id, value))) return 'always';
+    const rest = this.restRepeatOf([...line.sets]);
+    if (rest) return rest;
     if (this.stopButtons.some(({ press }) => isPartOf(press))) return 'untilDriving';
     const released = this.releasing.filter(({ release }) => isPartOf(release));
     if (released.length === 0) return null;
     if (released.every(({ repeatMs }) => repeatMs === null)) return 'never';
-    return hasId ? 'always' : 'untilPress';
+    return line.sets.size > 0 ? 'always' : 'untilPress';
   }
 
   /** A line stops nothing if the lines after it, in the same message, start the machine again. */

@@ -34,12 +34,11 @@ export function bindValueControl(
 
 /** Finds the values in a fixed line: those for which a format writes it, or its `<id> <number>`. */
 export function readLine(line: FramedLine, controls: ValueControl[]): WireLine {
-  const formatted = controls.map(
-    ({ format }) => format?.read(line.bytes) ?? format?.read(line.bytes + line.ending),
-  );
-  const sets =
-    formatted.find(Boolean) ??
-    new Map(plainValuesIn(line.bytes).map(({ id, value }) => [id, wireValue(value)]));
+  for (const { format } of controls) {
+    const sets = format?.read(line.bytes) ?? format?.read(line.bytes + line.ending);
+    if (sets) return { ...line, sets, drives: [...sets.keys()], format, stop: null };
+  }
+  const sets = new Map(plainValuesIn(line.bytes).map(({ id, value }) => [id, wireValue(value)]));
   return { ...line, sets, drives: [...sets.keys()], format: null, stop: null };
 }
 

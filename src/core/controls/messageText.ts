@@ -1,12 +1,10 @@
 import { bytesToHex } from '../format/hexBytes';
-import { writesRawBytes } from '../format/parseFormat';
 import type { WireLine } from '../protocol/commands';
 import { toBytes, toText } from '../protocol/utf8';
 import { canResend, startValuesOf, staysPut } from './Control';
 import type { PanelProtocol } from './PanelProtocol';
 
-const isText = ({ bytes, format }: WireLine) =>
-  !writesRawBytes(format?.source ?? null) && toBytes(toText(bytes)) === bytes;
+const isText = ({ bytes, format }: WireLine) => !format?.binary && toBytes(toText(bytes)) === bytes;
 
 /** The lines of a button's message that write `lines`. Only a hex button can write raw bytes. */
 export function messageLinesFor(lines: WireLine[], hex: boolean): string[] {

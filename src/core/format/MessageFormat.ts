@@ -54,10 +54,21 @@ export class MessageFormat {
   readonly ids: string[];
 
   private constructor(
-    readonly source: string,
+    /** The format with ids in place of `{v}`, `{x}` and `{y}`, so controls that share a frame share it. */
+    readonly key: string,
     private readonly parts: (string | Slot)[],
   ) {
     this.ids = [...new Set(parts.flatMap((part) => (typeof part === 'string' ? [] : part.id)))];
+  }
+
+  /** It writes some value as raw bytes, and not as text. */
+  get binary(): boolean {
+    return this.parts.some((part) => typeof part !== 'string' && part.encoding.binary);
+  }
+
+  /** It writes one value and nothing else. */
+  get bare(): boolean {
+    return this.parts.length === 1;
   }
 
   /** `others` holds the values that each id of the interface can take. */
@@ -69,9 +80,11 @@ export class MessageFormat {
     const parts = parseFormat(format);
     if ('error' in parts) return parts;
     const bound: (string | Slot)[] = [];
+    let key = '';
     for (const part of parts) {
       if (typeof part === 'string') {
         bound.push(part);
+        key += part;
         continue;
       }
       const own = ownField(fields, part.name);
@@ -79,9 +92,11 @@ export class MessageFormat {
       if (!range) return { error: `has ${part.source}, but no control sends the id ${part.name}` };
       const error = rangeError(part, range);
       if (error) return { error };
-      bound.push({ id: own?.id ?? part.name, range, encoding: part.encoding });
+      const id = own?.id ?? part.name;
+      bound.push({ id, range, encoding: part.encoding });
+      key += part.source.replace(part.name, id);
     }
-    return new MessageFormat(format, bound);
+    return new MessageFormat(key, bound);
   }
 
   /** The bytes for the given values, and the values that those bytes carry. */

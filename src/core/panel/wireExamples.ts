@@ -1,7 +1,6 @@
 import { type Control, startValuesOf } from '../controls/Control';
 import { type PanelProtocol, protocolWith } from '../controls/PanelProtocol';
 import { bytesToHex } from '../format/hexBytes';
-import { writesRawBytes } from '../format/parseFormat';
 import type { WireLine } from '../protocol/commands';
 import { joinLines } from '../protocol/framing';
 import { toText } from '../protocol/utf8';
@@ -56,8 +55,8 @@ export function wirePreviewOf(item: Item, panel: Panel): WireExample[] {
   const protocol = ioOf(item).sends && protocolWith(item, panel);
   const control = protocol?.controls.get(item.id);
   if (!protocol || !control) return [wireExampleOf(item)];
-  const format = control.kind === 'values' ? (control.format?.source ?? null) : null;
-  const raw = control.kind === 'messages' ? control.hex : writesRawBytes(format);
+  const format = control.kind === 'values' ? control.format : null;
+  const raw = control.kind === 'messages' ? control.hex : format?.binary;
   const show = ({ bytes, ending }: WireLine) =>
     raw ? bytesToHex(bytes + ending) : withVisibleBreaks(toText(format ? bytes + ending : bytes));
   const writes = writesOf(control, protocol).filter(([, lines]) => lines.length > 0);

@@ -20,6 +20,12 @@ const keyOf = ({ panelId, address }: Target) => `${address} ${panelId}`;
 const belongsTo = (target: Target) => (stop: PendingStop) =>
   stop.address === target.address && stop.panelId === target.panelId;
 
+/** Two interfaces mean the same by an id only if they write it in the same format. */
+function leftAfterOtherPanel(stop: WireLine, { lines, endedBy }: Command): WireLine[] {
+  const sets = valuesIn(lines.filter(({ format }) => format?.key === stop.format?.key));
+  return stopsLeftAfter([stop], { lines: [], sets, endedBy });
+}
+
 /** The stops that may not have arrived. The next link of their interface and device starts with them. */
 export class PendingStops {
   /** Oldest first. */
@@ -33,13 +39,19 @@ export class PendingStops {
    */
   add(target: Target, command: Command): () => void {
     const lines = command.lines.filter(({ stop }) => stop);
-    const older = this.stops.filter(({ address }) => address === target.address);
+    const own = this.stops.filter(belongsTo(target));
+    const others = this.stops.filter(
+      (stop) => stop.address === target.address && !own.includes(stop),
+    );
     if (lines.length > 0) {
       const stops = { lines, sets: valuesIn(lines), endedBy: new Set<string>() };
-      this.update(older.filter(belongsTo(target)), (old) => stopsLeftAfter(old, stops));
+      this.update(own, (old) => stopsLeftAfter(old, stops));
       this.stops.push({ ...target, lines, madeAt: performance.now() });
     }
-    return () => this.update(older, (old) => stopsLeftAfter(old, { ...command, lines: [] }));
+    return () => {
+      this.update(own, (old) => stopsLeftAfter(old, { ...command, lines: [] }));
+      this.update(others, (old) => old.flatMap((stop) => leftAfterOtherPanel(stop, command)));
+    };
   }
 
   /** After an edit, `current` gives each stop as the interface now sends it, or nothing. */

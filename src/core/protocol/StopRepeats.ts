@@ -7,8 +7,10 @@ import { type Command, stopsLeftAfter, type WireLine } from './commands';
  */
 const DELAYS_MS = [250, 1500];
 
-/** Whether the user has driven on with `command` in a way that ends this stop's repeats. */
+/** Whether a later command ends this stop's repeats, though it doesn't cancel the stop. */
 function endsRepeats({ kind, lines }: Command, { stop, drives }: WireLine): boolean {
+  // A start value that isn't zero may be a speed, and its repeat would undo a Stop button's message.
+  if (stop === 'untilStopButton' && lines.some((line) => line.stop === 'untilDriving')) return true;
   const driving = lines.filter((line) => !line.stop);
   if (driving.length === 0) return false;
   if (stop === 'untilPress') return kind === 'message';

@@ -5,10 +5,10 @@ import type { FramedLine } from './framing';
 export type Values = ReadonlyMap<string, string>;
 
 /**
- * Whether a stop is repeated, and what ends its repeats early: a later button press, or any later
- * driving. Whatever cancels the stop itself also ends its repeats.
+ * Whether a stop is repeated, and what ends its repeats early: a later button press, any later
+ * driving, or a Stop button. Whatever cancels the stop itself also ends its repeats.
  */
-export type StopRepeat = 'never' | 'untilPress' | 'untilDriving' | 'always';
+export type StopRepeat = 'never' | 'untilPress' | 'untilDriving' | 'untilStopButton' | 'always';
 
 /** One line to write, and what it means to the device. */
 export interface WireLine extends FramedLine {
@@ -16,7 +16,7 @@ export interface WireLine extends FramedLine {
   sets: Values;
   /** The ids that it is sent for. A message format may carry other controls' values beside them. */
   drives: string[];
-  /** The format that wrote it, if a control's format did. */
+  /** The message format that it is written in, if any. */
   format: MessageFormat | null;
   /** Null if the line is not a stop. */
   stop: StopRepeat | null;
@@ -32,6 +32,8 @@ export interface Command {
   lines: WireLine[];
   /** The values that the device holds afterwards, with the state of each switch that it sets. */
   sets: Values;
+  /** The same values, under the keys that they are remembered by. */
+  remembered: Values;
   /** The bytes of each release line that would end what this command starts. */
   endedBy: ReadonlySet<string>;
   /** Its text on a plot's time axis, if it is marked there. */
@@ -55,18 +57,27 @@ export const containsMessage = (lines: readonly FramedLine[], message: readonly 
 export const valuesIn = (lines: readonly WireLine[]) =>
   new Map(lines.flatMap(({ sets }) => [...sets]));
 
-/** The bare terminator in front ends any half line that the sketch is holding. */
-export const afterBareTerminator = (lines: readonly FramedLine[]): FramedLine[] => [
-  { bytes: '', ending: lines[0]?.ending ?? '' },
-  ...lines,
-];
+/**
+ * The bare terminator in front ends any half line that the sketch is holding. A sketch that reads bare
+ * numbers would take that empty line for 0, so it gets none ahead of any other number.
+ */
+export function afterBareTerminator(lines: readonly WireLine[]): readonly FramedLine[] {
+  const [first] = lines;
+  if (!first || (first.format?.bare && Number(first.bytes) !== 0)) return lines;
+  return [{ bytes: '', ending: first.ending }, ...lines];
+}
 
-function remainderOf(stop: WireLine, later: Omit<Command, 'kind'>): WireLine | null {
+type Effects = Pick<Command, 'lines' | 'sets' | 'endedBy'>;
+
+function remainderOf(stop: WireLine, later: Effects): WireLine | null {
   if (later.endedBy.has(stop.bytes)) return null;
   const newest = (id: string) => later.sets.get(id) ?? stop.sets.get(id) ?? '';
-  const drives = stop.drives.filter((id) => newest(id) === stop.sets.get(id));
-  if (!stop.format) return drives.length === stop.drives.length ? stop : null;
-  return drives.length > 0 ? formatLine({ ...stop, drives }, stop.format, newest) : null;
+  const unchanged = (id: string) => newest(id) === stop.sets.get(id);
+  if ([...stop.sets.keys()].every(unchanged)) return stop;
+  const drives = stop.drives.filter(unchanged);
+  return stop.format && drives.length > 0
+    ? formatLine({ ...stop, drives }, stop.format, newest)
+    : null;
 }
 
 const replaces = (newer: WireLine, older: WireLine) =>
@@ -79,7 +90,7 @@ const replaces = (newer: WireLine, older: WireLine) =>
  * does a press that it would end. The same stop, sent anew, replaces it. A stop in a format stays
  * while it still stops one of its ids, and then carries the newer values of the others.
  */
-export const stopsLeftAfter = (stops: readonly WireLine[], later: Omit<Command, 'kind'>) =>
+export const stopsLeftAfter = (stops: readonly WireLine[], later: Effects) =>
   stops
     .flatMap((stop) => remainderOf(stop, later) ?? [])
     .filter((stop) => !later.lines.some((line) => replaces(line, stop)));

@@ -44,6 +44,11 @@ export class SentValues {
     return this.devices.get(address)?.get(id);
   }
 
+  /** The higher it is, the later the id's value last changed. It is −1 for an id that has none. */
+  rankOf(address: string, id: string): number {
+    return [...this.deviceAt(address).keys()].indexOf(id);
+  }
+
   record(address: string, values: Values): void {
     const device = this.deviceAt(address);
     for (const [id, value] of values) {

@@ -16,13 +16,21 @@ export class Device {
   plausible = new Map();
   /** The ids that the user has set since the link opened or the interface was edited. */
   setByUser = new Set();
+  /** For each id, every value that was ever requested, written or reported. */
+  history = new Map();
+
+  remember({ id, value }) {
+    this.history.set(id, new Set(this.history.get(id)).add(value));
+  }
 
   request(values, order) {
+    values.forEach((value) => this.remember(value));
     this.requests.push(...values.map((value) => ({ ...value, order })));
     this.requests.sort((a, b) => a.order - b.order);
   }
 
   reported({ id, value }) {
+    this.remember({ id, value });
     this.plausible.set(id, [...(this.plausible.get(id) ?? []), value]);
   }
 
@@ -31,6 +39,19 @@ export class Device {
     this.requests = this.requests.filter(({ wasStop }) => wasStop);
     this.setByUser.clear();
     this.hornsOwed = 0;
+  }
+
+  /**
+   * Another interface, or an edited one, now drives this device. The app takes an id in another format
+   * for another thing. So for these ids it may not know what the device holds, or which stop is newest.
+   */
+  formatsMayDiffer(ids) {
+    for (const id of ids) {
+      const history = [...(this.history.get(id) ?? [])];
+      this.unknowable.add(id);
+      this.lastWritten.set(id, history);
+      this.plausible.set(id, history);
+    }
   }
 
   /**

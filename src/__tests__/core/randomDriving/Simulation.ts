@@ -22,6 +22,8 @@ class Simulation extends User {
   storage = memoryStorage();
   /** An edit, a restart, another interface or a long Disconnect may have left a stop unsent. */
   stopsExcused = false;
+  /** The ids of every control so far that has had a message format. */
+  formattedIds = new Set();
 
   constructor({ panels, throttleMs, echoMs }) {
     super();
@@ -52,8 +54,17 @@ class Simulation extends User {
       items,
       throttleMs: this.throttleMs,
     });
+    controls.forEach(
+      ({ ids, props }) => props.format && ids.forEach((id) => this.formattedIds.add(id)),
+    );
     this.phone.session.configure({ ...this.panel.parsed, lastDeviceAddress: address });
     this.phone.session.setRunInFront(true);
+  }
+
+  noteDriver(device) {
+    if (device.driver && device.driver !== this.panel.parsed) device.hadOtherDriver = true;
+    if (device.hadOtherDriver) device.formatsMayDiffer(this.formattedIds);
+    device.driver = this.panel.parsed;
   }
 
   /** Lets promises settle, and checks all that has been written. */
@@ -69,6 +80,7 @@ class Simulation extends User {
         this.linkPanel = this.panel;
         this.panel.address = this.phone.state.device.address;
         device.linkOpened();
+        this.noteDriver(device);
       }
       const controls = this.linkPanel?.controls;
       written?.forEach((value) => device.check(value, stopsOf(controls), startsOf(controls)));
@@ -132,6 +144,7 @@ class Simulation extends User {
     this.stopsExcused = true;
     this.device?.setByUser.clear();
     this.configure();
+    if (this.online) this.noteDriver(this.device);
   }
 
   disconnect(ms) {

@@ -66,9 +66,11 @@ export class User {
 
   /** A touch that the app ends may let go, but only before the command that ended it. */
   noteEndedTouches() {
-    for (const [place, { control }] of this.fingers) {
+    for (const [place, { control, onLift }] of this.fingers) {
       if (!this.shown(place).touched) {
-        this.request(letGoValuesOf(control), Math.floor(this.order));
+        const stops = stopsOf(this.panel.controls);
+        const draggedToRest = onLift.filter((value) => control.ids && stops.has(keyOf(value)));
+        this.request([...letGoValuesOf(control), ...draggedToRest], Math.floor(this.order));
         this.fingers.delete(place);
       } else if (this.mustEnd.has(place)) throw new Error(`A ${control.type} is still driving.`);
     }

@@ -6,8 +6,9 @@ import { colours } from '../../../constants/colours';
 import { card, space, TOUCH_TARGET } from '../../../constants/layout';
 import { typography } from '../../../constants/typography';
 import { plainDecimal } from '../../../core/numbers';
-import type { ItemOf } from '../../../core/panel/itemSchema';
+import type { Item, ItemOf } from '../../../core/panel/itemSchema';
 import type { Panel } from '../../../core/panel/schema';
+import { useControlAction } from '../../../hooks/useControl';
 import { HEADER_TEXT_SCALE } from '../../common/HeaderParts';
 import { IconButton } from '../../common/IconButton';
 import { Tap, type TapProps } from '../../common/Tap';
@@ -25,14 +26,27 @@ function TextButton(tap: TapProps) {
   );
 }
 
+function StopButton({ itemId }: { itemId: string }) {
+  const press = useControlAction(itemId, false);
+  return (
+    <Tap label="Stop" onPress={() => press()} style={styles.stopTarget}>
+      <Text maxFontSizeMultiplier={HEADER_TEXT_SCALE} style={[styles.buttonText, styles.stop]}>
+        Stop
+      </Text>
+    </Tap>
+  );
+}
+
 interface Props {
   panel: Panel;
   slider: ItemOf<'slider'>;
+  /** A Stop button that can't be reached while the strip is open. The strip stands in for it. */
+  coveredStop: Item | undefined;
   onClose: () => void;
 }
 
 /** Sets a slider one step at a time, or to a typed number. */
-export function ExactValueStrip({ panel, slider, onClose }: Props) {
+export function ExactValueStrip({ panel, slider, coveredStop, onClose }: Props) {
   const { sendId, min, max, step } = slider.props;
   const exact = useExactValue(panel, slider);
   const name = slider.label.trim().replace(/\s+/g, ' ') || sendId;
@@ -90,6 +104,7 @@ export function ExactValueStrip({ panel, slider, onClose }: Props) {
             onPress={exact.makeStartValue}
           />
           <TextButton label="Send all values" onPress={exact.sendAll} />
+          {coveredStop && <StopButton itemId={coveredStop.id} />}
         </View>
       </View>
     </GestureDetector>
@@ -114,5 +129,14 @@ const styles = StyleSheet.create({
   ready: { backgroundColor: colours.action },
   field: { flex: 1, marginHorizontal: space.xs },
   textButton: { flexShrink: 1, height: TOUCH_TARGET, paddingHorizontal: 6, borderRadius: 8 },
+  stopTarget: { height: TOUCH_TARGET, borderRadius: 8 },
+  stop: {
+    overflow: 'hidden',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: 8,
+    color: colours.onDark,
+    backgroundColor: colours.danger,
+  },
   buttonText: { fontSize: 14, fontWeight: '600', textAlign: 'center', color: colours.action },
 });

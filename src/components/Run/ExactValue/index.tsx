@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../../constants/layout';
 import { floatingPlace, type Obstacle } from '../../../core/panel/floatingPlace';
-import { canvasOf, scaleToFit, type Size } from '../../../core/panel/geometry';
+import { canvasOf, overlaps, scaleToFit, type Size } from '../../../core/panel/geometry';
 import { ioOf } from '../../../core/panel/itemIo';
 import type { Item, ItemOf } from '../../../core/panel/itemSchema';
 import type { Panel } from '../../../core/panel/schema';
@@ -11,16 +11,17 @@ import { useSize } from '../../../hooks/useSize';
 import { ExactValueStrip } from './ExactValueStrip';
 
 const WIDTH = 360;
+const STOP_WEIGHT = 10_000;
 
 /** How bad it is to cover an item. Any button may be the one that stops the machine. */
 function weightOf(item: Item, slider: Item): number {
   const { sends, listensFor } = ioOf(item);
-  if (sends?.kind === 'messages') return sends.mode === 'stop' ? 10_000 : 100;
+  if (sends?.kind === 'messages') return sends.mode === 'stop' ? STOP_WEIGHT : 100;
   if (listensFor.some(({ plotted }) => plotted)) return 20;
   return item.id === slider.id ? 10 : 1;
 }
 
-function obstaclesIn(area: Size, panel: Panel, slider: Item): Obstacle[] {
+function obstaclesIn(area: Size, panel: Panel, slider: Item): (Obstacle & { item: Item })[] {
   const canvas = canvasOf(panel);
   const scale = scaleToFit(canvas, area);
   return panel.items.map((item) => ({
@@ -29,7 +30,21 @@ function obstaclesIn(area: Size, panel: Panel, slider: Item): Obstacle[] {
     w: item.w * scale,
     h: item.h * scale,
     weight: weightOf(item, slider),
+    item,
   }));
+}
+
+/** Where the strip goes, and a Stop button that the strip or the keyboard then covers, if any. */
+function arrange(size: Size, area: Size, keyboard: number, panel: Panel, slider: Item) {
+  const obstacles = obstaclesIn(area, panel, slider);
+  const free = { ...area, h: area.h - keyboard };
+  const place = floatingPlace(size, free, obstacles);
+  const covered = obstacles.find(
+    (obstacle) =>
+      obstacle.weight === STOP_WEIGHT &&
+      (overlaps(obstacle, { ...place, ...size }) || obstacle.y + obstacle.h / 2 > free.h),
+  );
+  return { style: { left: place.x, top: place.y }, coveredStop: covered?.item };
 }
 
 interface Props {
@@ -43,18 +58,21 @@ export function ExactValue({ panel, slider, onClose }: Props) {
   const [area, measureArea] = useSize();
   const [size, measureStrip] = useSize();
   const keyboard = useKeyboardHeight();
-  const place =
-    area &&
-    size &&
-    floatingPlace(size, { ...area, h: area.h - keyboard }, obstaclesIn(area, panel, slider));
+  const arranged = area && size && arrange(size, area, keyboard, panel, slider);
   return (
     <View style={styles.layer} onLayout={measureArea}>
       <View
         collapsable={false}
-        style={[styles.floating, place ? { left: place.x, top: place.y } : styles.unplaced]}
+        style={[styles.floating, arranged?.style ?? styles.unplaced]}
         onLayout={measureStrip}
       >
-        <ExactValueStrip key={slider.id} panel={panel} slider={slider} onClose={onClose} />
+        <ExactValueStrip
+          key={slider.id}
+          panel={panel}
+          slider={slider}
+          coveredStop={arranged?.coveredStop}
+          onClose={onClose}
+        />
       </View>
     </View>
   );

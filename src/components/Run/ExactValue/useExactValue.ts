@@ -9,12 +9,14 @@ import type { Panel } from '../../../core/panel/schema';
 import { useConnected } from '../../../hooks/useConnection';
 import { useControlState } from '../../../hooks/useControl';
 
+/** What the strip shows beside the slider's value. It is void once that value has changed. */
 interface Entry {
+  value: string;
   /** What the user has typed and not sent yet. */
   typed?: string;
   problem?: string;
-  /** What the last action did, and the slider's value for as long as that is worth saying. */
-  done?: { note: string; value: string };
+  /** What the last action did. */
+  note?: string;
 }
 
 /** The exact-value strip's field and actions. */
@@ -24,29 +26,32 @@ export function useExactValue(panel: Panel, slider: ItemOf<'slider'>) {
   const { save } = usePanelActions();
   const connected = useConnected();
   const current = useControlState(id, ({ values }) => values[0] ?? '');
-  const [{ typed, problem, done }, setEntry] = useState<Entry>({});
+  /** The value as it is now, which an action may have changed since this render. */
+  const latest = () => controls.states.of(id).get().values[0] ?? '';
+  const [entry, setEntry] = useState<Entry>({ value: current });
+  if (entry.value !== current) setEntry({ value: current });
+  const { typed, problem, note } = entry;
   const text = typed ?? current;
 
   /** Runs `action` with the field's value, or shows why the field has none. */
   const withValue = (action: (value: string, rounded: boolean) => string | false) => () => {
     const result = typedValue(props, text);
-    if (result.value === undefined) return setEntry({ typed: text, problem: result.problem });
-    const note = action(result.value, result.rounded);
-    setEntry(note ? { done: { note, value: result.value } } : {});
+    if (result.value === undefined) return setEntry({ ...entry, problem: result.problem });
+    const done = action(result.value, result.rounded);
+    setEntry({ value: latest(), note: done || undefined });
   };
 
   return {
     text,
     problem,
-    note: done?.value === current ? done.note : undefined,
+    note,
     typing: typed !== undefined,
     atStart: typed === undefined && Number(current) === props.value,
-    type: (next: string) => setEntry({ typed: next }),
+    type: (next: string) => setEntry({ value: current, typed: next }),
     step(direction: 1 | -1) {
-      // Two quick taps can come before a render, so the value is read afresh.
-      const [from] = controls.states.of(id).get().values;
+      const from = (typed !== undefined && typedValue(props, typed).value) || latest();
       controls.set(id, [nextValue(props, Number(from), direction)]);
-      setEntry({});
+      setEntry({ value: latest() });
     },
     send: withValue((value, rounded) => {
       controls.set(id, [value]);

@@ -26,13 +26,13 @@ function LiveButton({ item }: { item: ItemOf<'button'> }) {
   const notes = useControlState(id, ({ otherLines }) => otherLines.join(', '));
   const unconfirmed = useControlState(id, (state) => state.unconfirmed);
 
-  const liftCounts = useCallback(
+  const lift = useCallback(
     ({ x, y }: Point) =>
       !isSwitch ||
       overlaps({ x: x / scale, y: y / scale, w: 0, h: 0 }, { x: 0, y: 0, w, h }, SWITCH_MARGIN),
     [isSwitch, scale, w, h],
   );
-  const { gesture, finger } = useFinger(id, { liftCounts });
+  const { gesture, finger } = useFinger(id, { lift });
   const pressed = useAnimatedStyle(() => ({ opacity: finger.get() ? 0.25 : 0 }));
   const act = useControlAction(id, !isSwitch);
   const corners = useCardCorners();
@@ -49,7 +49,7 @@ function LiveButton({ item }: { item: ItemOf<'button'> }) {
       onAccessibilityAction={() => act()}
       style={{ backgroundColor: fill }}
     >
-      {unconfirmed && <UnconfirmedMark itemId={id} />}
+      {isSwitch && <UnconfirmedMark itemId={id} />}
       <Animated.View
         testID="pressed"
         style={[StyleSheet.absoluteFill, corners, { backgroundColor: pressTintOn(fill) }, pressed]}

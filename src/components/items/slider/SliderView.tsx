@@ -10,10 +10,10 @@ import { useSession } from '../../../context/SessionContext';
 import { draggedValue, nearestValue } from '../../../core/controls/sliderValues';
 import { compileLabel, compileLiveLabel } from '../../../core/expression';
 import { clamp, normalize } from '../../../core/numbers';
-import { overlaps, type Point } from '../../../core/panel/geometry';
+import type { Point } from '../../../core/panel/geometry';
 import type { ItemOf } from '../../../core/panel/itemSchema';
 import { useControlAction } from '../../../hooks/useControl';
-import { TAP_SLOP, useFinger } from '../../../hooks/useFinger';
+import { useFinger } from '../../../hooks/useFinger';
 import { useThumb } from '../../../hooks/useThumb';
 import type { ItemViewProps } from '../definition';
 import { Box } from '../parts/Box';
@@ -22,6 +22,9 @@ import { TouchArea } from '../parts/TouchArea';
 import { LiveValueCard, ValueCard } from '../parts/ValueCard';
 import { along, layOutSlider, type SliderLayout } from './layout';
 import { SliderTrack } from './SliderTrack';
+
+/** A finger that wanders less than this, in dp, has only tapped. A tap on the readout may roll further. */
+const TAP_SLOP = { track: 4, readout: 12 };
 
 /** Shows that the readout of a slider that stays put can be tapped. */
 function ReadoutPlate({ layout }: { layout: SliderLayout }) {
@@ -46,13 +49,22 @@ function LiveSlider({ item }: { item: ItemOf<'slider'> }) {
   const { position, target, settle } = useThumb(id, positionOf);
   /** The thumb's share of the range when the drag began, or null while it is only a tap. */
   const dragStart = useSharedValue<number | null>(null);
+  const onReadout = useMemo(() => {
+    const { x, y, w: width, h: height } = layout.readoutTarget;
+    return (point: Point) => {
+      'worklet';
+      const [across, down] = [point.x / scale - x, point.y / scale - y];
+      return !autoReturn && across >= 0 && across <= width && down >= 0 && down <= height;
+    };
+  }, [layout, scale, autoReturn]);
   const track = useMemo(() => {
     const send = (share: number) => controls.move(id, [draggedValue(props, share, length)]);
-    return (_origin: Point, moved: Point | null) => {
+    return (origin: Point, moved: Point | null) => {
       'worklet';
       if (!moved) return dragStart.set(null);
       const distance = vertical ? -moved.y : moved.x;
-      if (dragStart.get() === null && Math.abs(distance) < TAP_SLOP) return;
+      const slop = onReadout(origin) ? TAP_SLOP.readout : TAP_SLOP.track;
+      if (dragStart.get() === null && Math.abs(distance) < slop) return;
       const start = dragStart.get() ?? target.get()[vertical ? 'y' : 'x'];
       const share = clamp(start + distance / length, 0, 1);
       dragStart.set(start);
@@ -60,15 +72,15 @@ function LiveSlider({ item }: { item: ItemOf<'slider'> }) {
       target.set(along(vertical, share));
       scheduleOnRN(send, share);
     };
-  }, [controls, id, props, vertical, length, position, target, dragStart]);
-  const tap = useCallback(
-    ({ x, y }: Point) => {
-      const point = { x: x / scale, y: y / scale, w: 0, h: 0 };
-      if (!autoReturn && overlaps(point, layout.readoutTarget)) openExactValue(id);
+  }, [controls, id, props, vertical, length, position, target, dragStart, onReadout]);
+  const lift = useCallback(
+    (point: Point) => {
+      if (dragStart.get() === null && onReadout(point)) openExactValue(id);
+      return true;
     },
-    [autoReturn, layout, scale, openExactValue, id],
+    [dragStart, onReadout, openExactValue, id],
   );
-  const { gesture, finger } = useFinger(id, { track, settle, tap });
+  const { gesture, finger } = useFinger(id, { track, settle, lift });
 
   const act = useControlAction(id, autoReturn);
   const stride = Math.max(props.step, (props.max - props.min) / 20);
