@@ -75,7 +75,7 @@ export function FullScreenPlot({ item, onBack }: Props) {
     >
       {/* Clearing also resets the zoom and the cursor. */}
       <Body
-        key={clears}
+        key={`body-${clears}`}
         model={model}
         coverage={coverage}
         onToggleLine={actions.toggleLine}
