@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import * as reanimated from 'react-native-reanimated';
 import * as worklets from 'react-native-worklets';
 
@@ -74,10 +74,13 @@ it('renders every screen and form with sound worklets, no bare text and no warni
   };
 
   const { link } = await drive(everyItem);
-  link.push('a 253\nb 1\nt 31\nbat 900\nd nan\nx 1\ngarbage\n');
+  act(() => link.push('a 253\nb 1\nt 31\nbat 900\nd nan\nx 1\ngarbage\n'));
   await check('25.3');
   expect(uiThreadFunctions().length).toBeGreaterThan(10);
   await visit('Link status', 'Bytes in', 'Close');
+  await tap('Link status');
+  await pass(500);
+  await visit('Find readings', 'Confirm', 'Close');
   await visit(/full screen/i, /mean/, 'Back');
   await tap('Edit');
   await check('Drive');

@@ -8,7 +8,11 @@ const STREAM_MS = 60_000;
 
 /** The digits in `Cell 12:` or `t12 5`. They make a shape of their own, so that each cell keeps its lines. */
 const SENSOR_NUMBER = String.raw`(?<=[A-Za-z_] ?)\d\d?(?= ?[:=])|(?<=^[A-Za-z_]+)\d\d?(?= [^ ]+$)`;
-const VALUES = new RegExp(`(?=\\d)(${SENSOR_NUMBER})|${NUMBER}|\\b${FAILED_WORD}(?![a-z])`, 'g');
+const VALUES = new RegExp(
+  String.raw`(?=[-+.\dNnIiOo])(?:(${SENSOR_NUMBER})|${NUMBER}|\b${FAILED_WORD}(?![a-z]))`,
+  'g',
+);
+
 /** A line such as `Temp:` or `Probe 2 =`. */
 export const LABEL_ONLY = new RegExp(String.raw`^(?![+-]?\d|${FAILED_WORD})\D+(?:\d\d? ?)?[:=]$`);
 

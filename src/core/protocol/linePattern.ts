@@ -72,9 +72,9 @@ export class LinePattern {
   readonly twoLines: boolean;
   /** The literal text right before each id, with no blanks. */
   readonly labels: string[];
+  /** Text that every matching line holds, blanks aside. It rules most lines out cheaply. */
+  readonly required: string;
   private readonly segments: RegExp[];
-  /** Its longest literal text, which rules most lines out cheaply. */
-  private readonly required: string;
 
   /** `source` must have no `patternError`. */
   constructor(source: string) {
@@ -83,7 +83,9 @@ export class LinePattern {
     this.ids = patternIdsOf(source);
     this.twoLines = source.includes('\n');
     this.labels = literals.flatMap((texts) => texts.slice(0, -1));
-    this.required = literals.flat().reduce((a, b) => (b.length > a.length ? b : a));
+    this.required = this.twoLines
+      ? ''
+      : literals.flat().reduce((a, b) => (b.length > a.length ? b : a));
     this.segments = segments.flatMap((parts, index) =>
       parts.join('') === ''
         ? []
@@ -92,8 +94,7 @@ export class LinePattern {
   }
 
   /** The readings of `line`, whose blanks are collapsed, or null if it doesn't match. */
-  match(line: string, withoutBlanks = line.replaceAll(' ', '')): LineReading[] | null {
-    if (!withoutBlanks.includes(this.required)) return null;
+  match(line: string): LineReading[] | null {
     const readings: LineReading[] = [];
     let position = 0;
     for (const segment of this.segments) {

@@ -16,10 +16,11 @@ export interface ParsedLine {
 function matchPatterns(line: string, patterns: readonly LinePattern[], previous: string) {
   const readings: LineReading[] = [];
   const withoutBlanks = line.replaceAll(' ', '');
-  for (const pattern of patterns) {
-    const matched = pattern.twoLines
-      ? pattern.match(`${collapseBlanks(previous)}\n${line}`)
-      : pattern.match(line, withoutBlanks);
+  // An iterator would cost more than the test that it feeds.
+  for (let index = 0; index < patterns.length; index += 1) {
+    const pattern = patterns[index]!;
+    if (!withoutBlanks.includes(pattern.required)) continue;
+    const matched = pattern.match(pattern.twoLines ? `${collapseBlanks(previous)}\n${line}` : line);
     if (!matched) continue;
     // Two patterns may read the same number as the same id, which is still one sample.
     const isNew = ({ id, value }: LineReading) =>
