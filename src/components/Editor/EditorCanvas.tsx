@@ -1,11 +1,13 @@
-import { memo, use, useDeferredValue, useState, useSyncExternalStore } from 'react';
+import { memo, use, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 
 import { colours } from '../../constants/colours';
 import { CanvasScaleContext } from '../../context/CanvasScaleContext';
 import type { Item } from '../../core/panel/itemSchema';
+import { LIMITS } from '../../core/panel/limits';
 import { backToFront } from '../../core/panel/stacking';
+import { useFramesSinceMount } from '../../hooks/useFramesSinceMount';
 import { CanvasItem } from '../Canvas/CanvasItem';
 import { Drag, type DragContext } from './Drag';
 import { Grid } from './Grid';
@@ -13,6 +15,7 @@ import { CornerGrip, Selection } from './Selection';
 
 /** With more items than this, their cards are shown first, and can be dragged at once. */
 const DRAWN_AT_ONCE = 24;
+const DRAWN_PER_STAGE = 50;
 
 interface PlacedProps {
   item: Item;
@@ -34,7 +37,11 @@ export function EditorCanvas({ editor, onOpen }: Omit<DragContext, 'scale'>) {
   const context = { editor, onOpen, scale: use(CanvasScaleContext) };
   const [drag] = useState(() => new Drag());
   const draggedId = useSyncExternalStore(drag.preview.subscribe, () => drag.preview.get()?.id);
-  const blank = useDeferredValue(false, panel.items.length > DRAWN_AT_ONCE);
+  const [stages] = useState(
+    panel.items.length > DRAWN_AT_ONCE ? LIMITS.items / DRAWN_PER_STAGE : 0,
+  );
+  const stage = useFramesSinceMount(stages);
+  const drawn = stage < stages ? stage * DRAWN_PER_STAGE : Infinity;
   const selected = panel.items.find(({ id }) => id === selectedId);
   const gesture = Gesture.Pan()
     .runOnJS(true)
@@ -48,8 +55,13 @@ export function EditorCanvas({ editor, onOpen }: Omit<DragContext, 'scale'>) {
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.surface}>
         <Grid w={panel.canvasWidth} h={panel.canvasHeight} />
-        {backToFront(panel.items).map((item) => (
-          <PlacedItem key={item.id} item={item} dragged={item.id === draggedId} blank={blank} />
+        {backToFront(panel.items).map((item, index) => (
+          <PlacedItem
+            key={item.id}
+            item={item}
+            dragged={item.id === draggedId}
+            blank={index >= drawn}
+          />
         ))}
         {selected && <Selection item={selected} drag={drag} />}
       </View>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { colours } from '../../constants/colours';
@@ -6,6 +6,7 @@ import { formSchemaOf } from '../../core/panel/formSchema';
 import { isVertical, type Item } from '../../core/panel/itemSchema';
 import type { Panel } from '../../core/panel/schema';
 import { useDraft } from '../../hooks/useDraft';
+import { useFramesSinceMount } from '../../hooks/useFramesSinceMount';
 import type { OverlayProps } from '../../hooks/useOverlay';
 import { IconButton } from '../common/IconButton';
 import { FormSheet } from '../form';
@@ -53,7 +54,7 @@ export function PropertiesSheet({
   const edited = sized(draft.lastValid);
 
   // The sheet starts to slide in with its top part, and the other fields are rendered meanwhile.
-  const complete = useDeferredValue(true, false);
+  const complete = useFramesSinceMount(1) > 0;
   const beside = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
   const preview = (
     <ItemPreview item={edited} previewed={draft.previewed} panel={panel} fill={beside} />

@@ -2,12 +2,11 @@ import { type PropsWithChildren, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Observable } from '../../core/Observable';
-import { useOverlay } from '../../hooks/useOverlay';
-import { Dialog } from '../common/Dialog';
 import { PillButton } from '../common/PillButton';
 import { Sheet, type SheetProps } from '../common/Sheet';
 import { FixButton } from './FixButton';
 import { HasProblemsContext, type InvalidField, InvalidFieldsContext } from './invalidFields';
+import { useAskToDiscard } from './useAskToDiscard';
 
 /** From this width, the sheet's bar has room to name an invalid field. */
 const WIDE = 560;
@@ -26,29 +25,11 @@ export function FormSheet({
   children,
   ...sheet
 }: PropsWithChildren<Props>) {
-  const [question, ask] = useOverlay();
+  const [question, askToDiscard] = useAskToDiscard(onClose);
   const { changed, problems } = draft;
   const [invalidFields] = useState(() => new Observable<InvalidField[]>([]));
   const wide = useWindowDimensions().width >= WIDE;
   const fix = problems > 0 && <FixButton fields={invalidFields} problems={problems} inBar={wide} />;
-
-  const askToDiscard = () => {
-    let discarded = false;
-    ask((overlay) => (
-      <Dialog
-        {...overlay}
-        title="Discard changes?"
-        message="What you changed here hasn’t been saved."
-        dismissLabel="Keep editing"
-        action={{ label: 'Discard', destructive: true, run: () => (discarded = true) }}
-        // iOS can't dismiss a sheet while the dialog over it is still going.
-        onHidden={() => {
-          overlay.onHidden();
-          if (discarded) onClose();
-        }}
-      />
-    ));
-  };
 
   const save = () => {
     onSave();
