@@ -1,10 +1,10 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as reanimated from 'react-native-reanimated';
 import * as worklets from 'react-native-worklets';
 
 import { drive, layOut, pass } from '../support/app';
-import { everyItem } from '../support/everyItem';
-import { tap, touch } from '../support/touches';
+import { everyItem, itemLike, panelWith } from '../support/everyItem';
+import { tap, touch, touchItem } from '../support/touches';
 
 const libraryFunctions = new Set([reanimated.withTiming, worklets.scheduleOnRN]);
 
@@ -57,44 +57,83 @@ it('knows a faulty worklet when it sees one', () => {
   expect(faultsOf(faulty, 'faulty')).toHaveLength(2);
 });
 
-it('renders every screen and form with sound worklets, no bare text and no warning', async () => {
-  const errors = jest.spyOn(console, 'error');
-  const check = async (landmark) => {
+describe('with sound worklets, no bare text and no warning, the app renders', () => {
+  let errors;
+  beforeEach(() => {
+    errors = jest.spyOn(console, 'error').mockClear();
+  });
+  afterEach(() => expect(errors).not.toHaveBeenCalled());
+
+  async function check(landmark) {
     await layOut();
     await pass(500);
     expect(screen.getAllByText(landmark)).not.toEqual([]);
     expect(bareText(screen.toJSON())).toEqual([]);
     expect(uiThreadFunctions().flatMap((entry) => faultsOf(entry, entry.name))).toEqual([]);
-  };
-  const visit = async (button, landmark, exit) => {
-    await tap(button);
-    await check(landmark);
-    await tap(exit);
-    await pass(500);
-  };
+  }
 
-  const { link } = await drive(everyItem);
-  act(() => link.push('a 253\nb 1\nt 31\nbat 900\nd nan\nx 1\ngarbage\n'));
-  await check('25.3');
-  expect(uiThreadFunctions().length).toBeGreaterThan(10);
-  await visit('Link status', 'Bytes in', 'Close');
-  await tap('Link status');
-  await pass(500);
-  await visit('Find readings', 'Confirm', 'Close');
-  await visit(/full screen/i, /mean/, 'Back');
-  await tap('Edit');
-  await check('Drive');
-  await visit('Add', 'Add an item', 'Close');
-  await visit('All items', /front to back/, 'Close');
-  await visit('Connection settings', 'Terminator', 'Close');
-  for (const { type, x, y } of everyItem.items) {
-    await (await touch(screen.getByTestId(`item-${type}`), { x: x + 24, y: y + 24 })).lift();
-    await pass(500);
-    await tap('Text colour');
-    await tap('Colour wheel');
-    await check('Hex');
-    await tap('Close');
+  async function leave(button) {
+    await tap(button);
     await pass(500);
   }
-  expect(errors).not.toHaveBeenCalled();
+
+  async function visit(button, landmark, exit) {
+    await tap(button);
+    await check(landmark);
+    await leave(exit);
+  }
+
+  async function openProperties({ type, x, y }) {
+    const [item] = screen.getAllByTestId(`item-${type}`);
+    await (await touch(item, { x: x + 24, y: y + 24 })).lift();
+    await pass(500);
+    if (screen.queryByRole('button', { name: 'More options', expanded: false }))
+      await tap('More options');
+  }
+
+  it('Run, and what opens from it', async () => {
+    const { link } = await drive(everyItem);
+    act(() => link.push('a 253\nb 1\nt 31\nbat 900\nd nan\nGas: 80 ppm\ngarbage\nChoose>'));
+    await check('25.3');
+    expect(uiThreadFunctions().length).toBeGreaterThan(10);
+    await tap('Link status');
+    await check('Bytes in');
+    await tap('Find readings');
+    await pass(500);
+    await check('Gas');
+    await leave('Close');
+    await visit(/full screen/i, /mean/, 'Back');
+    const slider = within(screen.getByTestId('item-slider')).getByTestId('touch-area');
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'activate' } });
+    await check('Make this the start value');
+  });
+
+  it('the Editor, its sheets and every form', async () => {
+    const { link } = await drive({ ...everyItem, linePatterns: ['Temp: {t} C', 'Gas={gas}'] });
+    act(() => link.push('Temp: 31 C\n'));
+    await tap('Edit');
+    await check('Drive');
+    await visit('Add', 'Add an item', 'Close');
+    await visit('All items', /front to back/, 'Close');
+    await visit('Connection settings', 't = 31', 'Close');
+    for (const item of everyItem.items) {
+      await openProperties(item);
+      await tap('Text colour');
+      await tap('Colour wheel');
+      await check('Hex');
+      await leave('Close');
+    }
+    await visit('Arduino sketch', 'Board and wiring', 'Back');
+  });
+
+  it.each(['switch', 'stop'])('a button in %s mode, and its form', async (mode) => {
+    const button = itemLike('button', { label: 'Pump', props: { mode } });
+    await drive(panelWith([button]));
+    await (await touchItem('button')).lift();
+    await check('Pump');
+    await tap('Edit');
+    await check('Pump');
+    await openProperties(button);
+    await check('More options');
+  });
 });
