@@ -36,6 +36,11 @@ export function useOverlay() {
         ? state
         : { serial: state.serial + 1, visible: Boolean(state.next), shown: state.next },
     );
-  const element = <Fragment key={serial}>{shown?.({ visible, onClose, onHidden })}</Fragment>;
+  // The outer fragment keeps this key from clashing with that of another overlay beside it.
+  const element = (
+    <>
+      <Fragment key={serial}>{shown?.({ visible, onClose, onHidden })}</Fragment>
+    </>
+  );
   return [element, open] as const;
 }
