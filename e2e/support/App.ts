@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { MID_LINE_MS } from '../../src/core/protocol/LineFramer';
+
 declare global {
   var standIns: any;
 }
@@ -112,9 +114,11 @@ export class App {
     await this.text(device).tap();
   }
 
+  /** Also waits out the start of the link, in which the app may skip a line as incomplete. */
   async connect(device = 'Loopback') {
     await this.pickDevice(device);
     await expect(this.state).toHaveText(/^Connected/);
+    await this.page.waitForTimeout(MID_LINE_MS + 10);
   }
 
   /** From a fresh start to Run, connected. */

@@ -39,8 +39,9 @@ export const isSwitch = (control: Control): control is ButtonControl & { mode: '
   control.kind === 'messages' && control.mode === 'switch';
 
 /** It keeps its value when it is let go. */
-export const staysPut = (control: Control) =>
-  control.kind === 'values' ? !control.returns : isSwitch(control);
+export const staysPut = (
+  control: Pick<ValueOutput, 'kind' | 'returns'> | Pick<MessageOutput, 'kind' | 'mode'>,
+) => (control.kind === 'values' ? !control.returns : control.mode === 'switch');
 
 export const startValuesOf = (control: Control) =>
   control.kind === 'values' ? control.fields.map(({ start }) => start) : [SWITCH_OFF];

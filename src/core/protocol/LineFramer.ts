@@ -1,6 +1,8 @@
 import { escapeRegExp } from './lineSyntax';
 
 export const MAX_LINE_BYTES = 256;
+/** A line that begins this soon after the link opens may have been under way already. */
+export const MID_LINE_MS = 100;
 /** How much is kept of a line that doesn't end, so that Find readings can propose a line end. */
 const KEPT_BYTES = 1024;
 

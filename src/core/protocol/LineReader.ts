@@ -1,3 +1,4 @@
+import { staysPut } from '../controls/Control';
 import { ioOf, listenIdsOf, type MessageOutput, type ValueOutput } from '../panel/itemIo';
 import type { Panel } from '../panel/schema';
 import { LinePattern } from './linePattern';
@@ -16,10 +17,6 @@ const idsOf = (sends: Output) =>
     : messagesOf(sends).flatMap((message) => parseLine(message).readings)
   ).map(({ id }) => id);
 
-/** A sketch may report the state of a control that stays where it is put. */
-const staysPut = (sends: Output) =>
-  sends.kind === 'values' ? !sends.returns : sends.mode === 'switch';
-
 /** How one interface reads lines: its patterns, and the ids that its items show. */
 export class LineReader {
   readonly lineEnd: string | null;
@@ -35,6 +32,7 @@ export class LineReader {
     this.lineEnd = lineEnd;
     this.patterns = linePatterns.map((source) => new LinePattern(source));
     this.listenIds = new Set(items.flatMap(listenIdsOf));
+    // A sketch may report the state of a control that stays where it is put.
     const reported = items.flatMap((item) => ioOf(item).sends ?? []).filter(staysPut);
     const followed = reported.filter(({ followDevice }) => followDevice);
     this.shownIds = new Set([...this.listenIds, ...followed.flatMap(idsOf)]);

@@ -2,7 +2,7 @@ import { Emitter } from '../Emitter';
 import { UnshownNumbers } from '../findReadings/UnshownNumbers';
 import type { Panel } from '../panel/schema';
 import type { ReadingsStore } from '../readings/ReadingsStore';
-import { LineFramer, MAX_LINE_BYTES } from './LineFramer';
+import { LineFramer, MAX_LINE_BYTES, MID_LINE_MS } from './LineFramer';
 import { LineReader } from './LineReader';
 import { type LineReading, looksLikeText, trimBlanks } from './lineSyntax';
 import type { ParsedLine } from './parseLine';
@@ -12,8 +12,6 @@ import { toBytes, toText } from './utf8';
 
 /** How long a half line may wait before its line ending is taken to be missing. */
 const ENDING_OVERDUE_MS = 2000;
-/** A line that begins this soon after the link opens may have been under way already. */
-const MID_LINE_MS = 100;
 /** A half line that is younger than this was probably only cut by the radio. */
 const UNFINISHED_MS = 150;
 const MAX_PROMPT_DIGITS = 4;
