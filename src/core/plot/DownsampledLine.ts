@@ -28,7 +28,7 @@ export class DownsampledLine {
       from >= this.from &&
       from < this.openFrom &&
       !this.outlivesSamples;
-    points.keepFirst(resumes ? points.indexAt(this.openFrom) : 0);
+    points.length = resumes ? points.indexAt(this.openFrom) : 0;
     if (from > this.from) points.dropFirst(points.indexAt(from) - 1);
     const keptUntil = points.times[points.length - 1] ?? -Infinity;
     if (history) {

@@ -1,22 +1,32 @@
+const FIRST_CAPACITY = 64;
+
+function doubled(numbers: Float64Array) {
+  const larger = new Float64Array(numbers.length * 2);
+  larger.set(numbers);
+  return larger;
+}
+
 /** The points of a drawn line, in time order. A NaN value is a gap in the line. */
 export class Points {
-  readonly times: number[] = [];
-  readonly values: number[] = [];
-
-  get length(): number {
-    return this.times.length;
-  }
+  times = new Float64Array(FIRST_CAPACITY);
+  values = new Float64Array(FIRST_CAPACITY);
+  length = 0;
 
   push(time: number, value: number): void {
-    this.times.push(time);
-    this.values.push(value);
+    const index = this.length++;
+    if (index === this.times.length) {
+      this.times = doubled(this.times);
+      this.values = doubled(this.values);
+    }
+    this.times[index] = time;
+    this.values[index] = value;
   }
 
   /** The index of the first point at or after `time`, or the length if there is none. */
   indexAt(time: number): number {
     const { times } = this;
     let low = 0;
-    let high = times.length;
+    let high = this.length;
     if (high > 0 && times[high - 1]! < time) return high;
     while (low < high) {
       const middle = (low + high) >> 1;
@@ -26,12 +36,10 @@ export class Points {
     return low;
   }
 
-  keepFirst(count: number): void {
-    this.times.length = this.values.length = count;
-  }
-
   dropFirst(count: number): void {
-    this.times.splice(0, count);
-    this.values.splice(0, count);
+    if (count <= 0) return;
+    this.times.copyWithin(0, count, this.length);
+    this.values.copyWithin(0, count, this.length);
+    this.length -= count;
   }
 }

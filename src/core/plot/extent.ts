@@ -11,7 +11,7 @@ export const isEmpty = ({ min, max }: Range) => min > max;
 /** Takes in the height at `time` of the piece of line that ends at point `index`, if any. */
 function widenToCrossing(extent: Range, points: Points, index: number, time: number): void {
   const { times, values } = points;
-  if (index === 0 || index === times.length) return;
+  if (index === 0 || index === points.length) return;
   const share = (times[index]! - time) / (times[index]! - times[index - 1]!);
   const value = values[index]! + (values[index - 1]! - values[index]!) * (share < 1 ? share : 1);
   if (value < extent.min) extent.min = value;

@@ -58,21 +58,32 @@ export class History {
   }
 
   timeAt(index: number): number {
-    return this.blockOf(index).times[index % BLOCK_SIZE]!;
+    return this.blocks[((index - this.start) / BLOCK_SIZE) | 0]!.times[index % BLOCK_SIZE]!;
   }
 
   valueAt(index: number): number {
-    return this.blockOf(index).values[index % BLOCK_SIZE]!;
+    return this.blocks[((index - this.start) / BLOCK_SIZE) | 0]!.values[index % BLOCK_SIZE]!;
   }
 
   /** The index of the first sample at or after `time`, or `end` if there is none. */
   indexAt(time: number): number {
-    return this.search((other) => other < time);
+    const { blocks, start, end } = this;
+    if (start === end || this.timeAt(end - 1) < time) return end;
+    let low = 0;
+    let high = end - start;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (blocks[(middle / BLOCK_SIZE) | 0]!.times[middle % BLOCK_SIZE]! < time) low = middle + 1;
+      else high = middle;
+    }
+    return start + low;
   }
 
   /** The index of the first sample after `time`, or `end` if there is none. */
   indexAfter(time: number): number {
-    return this.search((other) => other <= time);
+    let index = this.indexAt(time);
+    while (index < this.end && this.timeAt(index) === time) index += 1;
+    return index;
   }
 
   /** Finds the extremes from index `from` on. The search ends at index `to` or the time `before`. */
@@ -124,18 +135,6 @@ export class History {
 
   private blockOf(index: number): Block {
     return this.blocks[((index - this.start) / BLOCK_SIZE) | 0]!;
-  }
-
-  private search(isEarlier: (time: number) => boolean): number {
-    let low = this.start;
-    let high = this.end;
-    if (low < high && isEarlier(this.timeAt(high - 1))) return high;
-    while (low < high) {
-      const middle = low + ((high - low) >> 1);
-      if (isEarlier(this.timeAt(middle))) low = middle + 1;
-      else high = middle;
-    }
-    return low;
   }
 }
 
