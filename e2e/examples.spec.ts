@@ -70,3 +70,17 @@ test('the demo rover answers Motor tuning, and Stop switches it off', async ({ a
   await fingers.tap(app.item('button').last());
   await expect.poll(rover(app, ({ motor }) => motor.rpm)).toBe(0);
 });
+
+test('the full-screen plot switches the motor off, and Run says so', async ({ app, fingers }) => {
+  const motorSwitch = app.page.getByRole('switch', { name: 'Motor' });
+  await app.start();
+  await driveExample(app, 'Motor tuning');
+  await expect(app.item('label')).toContainText('switches off when you leave');
+  await fingers.tap(motorSwitch);
+  await expect.poll(rover(app, ({ motor }) => motor.rpm)).toBeGreaterThan(110);
+  await app.button('Full screen').tap();
+  await expect.poll(rover(app, ({ motor }) => motor.rpm)).toBe(0);
+  await app.button('Back').tap();
+  await expect(motorSwitch).not.toBeChecked();
+  expect(await rover(app, ({ motor }) => motor.power)()).toBe(0);
+});

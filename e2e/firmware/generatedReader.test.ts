@@ -6,6 +6,7 @@ import {
   level,
   panelOf,
   slider,
+  toggle,
 } from '../../src/__tests__/sketch/support/panels';
 import { AWKWARD, randomPanel } from '../../src/__tests__/sketch/support/randomPanel';
 import { valueAt } from '../../src/core/numbers';
@@ -18,6 +19,7 @@ import { printFigure } from './support/printFigure';
 import { Terminal } from './support/Terminal';
 import { withTracing } from './support/trace';
 
+const withExampleLines = (source) => source.replace(/^ {2}\/\/ (?=\w+Write)/gm, '');
 const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 /** Starts a panel's sketch. `calls()` gives the calls of its functions since it was last asked. */
@@ -81,6 +83,36 @@ test('silence never starts anything', () => {
   expect(calls()).toEqual(['onSpeed(255)', 'onSpeed(100)', 'onPause(0)']);
 });
 
+test('silence does all that a Stop button does', () => {
+  const { terminal, calls } = start(
+    panelOf([
+      slider('Speed', 'sp'),
+      joystick('Cruise', 'x', 'y', { autoCenter: false }),
+      toggle('Motor', 'run 1', 'run 0'),
+      button('Stop', 'sp 0\nx 0\ny 0\nrun 0', '', { mode: 'stop' }),
+    ]),
+  );
+  terminal.send('sp 200\nx 5\ny 90\nrun 1\n');
+  calls();
+  terminal.run(1250);
+  expect(calls()).toEqual(['onSpeed(0)', 'onCruise(0,90)', 'onCruise(0,0)', 'onMotor(0)']);
+  expect(terminal.lines.slice(-4).sort()).toEqual(['run 0', 'sp 0', 'x 0', 'y 0']);
+});
+
+test('the example lines move nothing at power-on, wherever the controls start', () => {
+  const panel = panelOf([
+    slider('Half', 'h', { value: 128 }),
+    slider('Reverse', 'r', { min: -255, max: 0 }),
+    joystick('Cruise', 'x', 'y', { min: 0, max: 255, autoCenter: false }),
+  ]);
+  const { terminal } = start(panel, {}, withExampleLines);
+  const powered = () => [5, 6, 9].map((pin) => terminal.uno.highMs(pin) > 0);
+  terminal.run(200);
+  expect(powered()).toEqual([false, false, false]);
+  terminal.send('h 129\nr -50\ny 200\n', 100);
+  expect(powered()).toEqual([true, true, true]);
+});
+
 test('messages with no terminator are read between lines, and after noise', () => {
   const items = [button('Go', 'F', 'S'), button('One', '1'), slider('Speed', 'sl1')];
   const { terminal, calls } = start(panelOf(items, { terminateButtons: false }));
@@ -120,7 +152,7 @@ test.each(['uno', 'softwareSerial'])(
   (board) => {
     for (const panel of [panelOf([]), randomPanel(1, 40)]) {
       const { source } = generateSketch(panel, { board, stopOnSilence: true });
-      expect(compileSource(source.replace(/^ {2}\/\/ (?=\w+Write)/gm, '')).warnings).toEqual([]);
+      expect(compileSource(withExampleLines(source)).warnings).toEqual([]);
     }
   },
 );

@@ -94,8 +94,10 @@ void takeLine(char *line) {
 void listen() {
   static char line[32];
   static byte length = 0;
+  static unsigned long lastByteAt = 0;
   while (Serial.available()) {
     char next = Serial.read();
+    lastByteAt = millis();
     if (next == '\n' || next == '\r') {
       if (length < sizeof line) {  // A longer line is ignored.
         line[length] = '\0';
@@ -106,6 +108,7 @@ void listen() {
       line[length++] = next;
     }
   }
+  if (millis() - lastByteAt > SILENCE_MS) length = 0;  // Forget half a line from a lost link.
   if (millis() - lastHeardAt > SILENCE_MS) {
     drive(0, 0);
     digitalWrite(HORN_PIN, LOW);

@@ -46,12 +46,26 @@ test.each([
   expect(generateSketch(car({ name })).fileName).toBe(fileName);
 });
 
+test('an empty interface is told what to add', () => {
+  expect(sketchOf([]).warnings).toEqual([expect.stringContaining('Add a control')]);
+});
+
 describe('functions', () => {
   test('are named after labels, or after messages where a label has no letters', () => {
     const labels = ['int', '1', '1', 'left motor', 'Left\nmotor', '▲', 'Свет'];
     expect(functionsOf(labels.map((label, index) => button(label, `m${index}`)))).toEqual(
       ['onInt', 'on1', 'on1_2', 'onLeftMotor', 'onLeftMotor2', 'onUp', 'onM6'].map((n) => `${n}()`),
     );
+  });
+
+  test('say which of two controls with one label they are for', () => {
+    const { source } = sketchOf([
+      button('Go', 'F', 'f'),
+      button('Go', 'B', 'b'),
+      slider('Go', 'sp'),
+    ]);
+    expect(source).toContain('void onGo2(bool pressed) {  // "Go" ("B"): true when pressed');
+    expect(source).toContain('void onGo3(float value) {  // "Go" ("sp"): 0 to 255');
   });
 
   test('are shared by controls that send the same lines', () => {
@@ -68,9 +82,9 @@ describe('functions', () => {
     expect(functionsOf(poses)).toEqual(['onBase(float value)', 'onElbow(float value)', 'onGo()']);
   });
 
-  test('have an example line that gives no power at rest', () => {
-    const { source } = sketchOf([joystick('Drive', 'x', 'y', { min: 1000, max: 2000 })]);
-    expect(source).toContain('// analogWrite(5, fabs(y - 1500) * 255.0 / 500);');
+  test.each([true, false])('have an example line with no power at the centre', (autoCenter) => {
+    const stick = joystick('Drive', 'x', 'y', { min: 1000, max: 2000, autoCenter });
+    expect(sketchOf([stick]).source).toContain('// analogWrite(5, fabs(y - 1500) * 255.0 / 500);');
   });
 });
 
@@ -104,6 +118,12 @@ describe('an item is left out', () => {
     expect(sketchOf(items, settings).source).not.toMatch(/Servo|Relay|water/);
   });
 
+  test('if it shows the id of a control that is left out', () => {
+    const items = [slider('Servo', 'a', { format: 'A{v}' }), level('Angle', 'a')];
+    expect(leftOut(items)).toEqual(['Servo', 'Angle']);
+    expect(reportsOf(items)).toBeNull();
+  });
+
   test.each([
     ['s', true],
     ['F', true],
@@ -116,6 +136,15 @@ describe('an item is left out', () => {
     expect(leftOut(items, { terminateButtons: false })).toEqual(left ? ['It'] : []);
     expect(leftOut(items)).toEqual([]);
   });
+});
+
+test('the controls that silence does not stop are named', () => {
+  const { notStopped } = sketchOf([
+    ...[slider('Speed', 'sp'), slider('Gain', 'kp'), joystick('Drive', 'x', 'y')],
+    ...[toggle('Motor', 'run 1', 'run 0'), toggle('Lamp', 'L', 'l')],
+    button('Stop', 'sp 0\nrun 0', '', { mode: 'stop' }),
+  ]);
+  expect(notStopped.map(({ label }) => label)).toEqual(['Gain', 'Lamp']);
 });
 
 describe('the heartbeat', () => {
@@ -131,9 +160,24 @@ describe('the heartbeat', () => {
   });
 
   test('is kept if the interface has one, and may be missed twice', () => {
-    const panel = car({ heartbeat: { message: 'ping', everyMs: 2000 } });
+    const panel = car({ heartbeat: { message: 'ping', everyMs: 500 } });
     expect(generateSketch(panel).heartbeat).toBe(panel.heartbeat);
-    expect(generateSketch(panel).silenceMs).toBe(6000);
+    expect(generateSketch(panel).silenceMs).toBe(1500);
+  });
+
+  test('is made faster if a machine would run on for seconds', () => {
+    const panel = car({ heartbeat: { message: 'ping', everyMs: 5000 } });
+    expect(generateSketch(panel)).toMatchObject({
+      heartbeat: { message: 'ping', everyMs: 250 },
+      silenceMs: 1000,
+    });
+    const declined = generateSketch(panel, { board: 'uno', stopOnSilence: false });
+    expect(declined.heartbeat).toBe(panel.heartbeat);
+  });
+
+  test.each(['b1 1', 'sl1 200'])('is replaced if it is the command %j', (message) => {
+    const panel = car({ heartbeat: { message, everyMs: 250 } });
+    expect(generateSketch(panel).heartbeat.message).toBe('hb');
   });
 
   test.each([null, { message: 'hb', everyMs: 250 }])(

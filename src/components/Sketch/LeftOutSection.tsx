@@ -7,16 +7,13 @@ import { ioOf } from '../../core/panel/itemIo';
 import type { LeftOut } from '../../core/sketch/contents';
 import { Section } from '../form';
 import { Row } from '../form/Row';
-import { definitionOf } from '../items/registry';
-
-const nameOf = ({ item }: LeftOut) =>
-  item.label.replace(/\s+/g, ' ').trim() || definitionOf(item.type).title;
+import { itemNames } from './itemNames';
 
 export function LeftOutSection({ leftOut }: { leftOut: LeftOut[] }) {
   return (
     <Section icon="playlist-remove" title="Left out">
-      {groups(leftOut, ({ reason }) => reason).map(([reason, items]) => (
-        <Row key={reason} label={items.map(nameOf).join(', ')} hint={reason} />
+      {groups(leftOut, ({ reason }) => reason).map(([reason, entries]) => (
+        <Row key={reason} label={itemNames(entries.map(({ item }) => item))} hint={reason} />
       ))}
       {leftOut.some(({ item }) => ioOf(item).sends) && (
         <Text style={styles.note}>

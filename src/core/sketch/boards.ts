@@ -96,13 +96,13 @@ struct Reporter : Print {
   }
 } reporter;
 
-// Listens until the phone pauses. A line that was given up is ended with #, so the app ignores it.
+// Listens until the phone pauses. A line that was given up is marked, so the app ignores it.
 void startReport() {
   while (true) {
     do readPhone(); while (millis() - lastByteAt < 3);
     if (!reporter.interrupted) return;
     reporter.interrupted = false;
-    reporter.println('#');
+    reporter.println(F("(cut)"));
   }
 }`;
 

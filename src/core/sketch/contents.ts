@@ -1,10 +1,9 @@
 import { type Input, ioOf, type MessageOutput, type ValueField } from '../panel/itemIo';
 import type { Item } from '../panel/itemSchema';
-import type { LinkSettings, Panel } from '../panel/schema';
+import type { Panel } from '../panel/schema';
 import { splitMessage } from '../protocol/framing';
 import { patternIdsOf } from '../protocol/linePattern';
-
-export type Heartbeat = NonNullable<LinkSettings['heartbeat']>;
+import { parseValueLine } from './valueLine';
 
 export interface ValueControl {
   item: Item;
@@ -38,12 +37,8 @@ export interface Contents {
   leftOut: LeftOut[];
 }
 
-/** A new heartbeat takes the first of these that can't be mistaken for a control's message. */
-const HEARTBEAT_MESSAGES = ['hb', ...'~#!@$%^&*?;:=+|<>.,_'];
-const HEARTBEAT_MS = 250;
-
-const splitLines = (text: string) => text.split(/[\r\n]/).filter(Boolean);
-const unterminatedEnd = (text: string) => text.match(/[^\r\n]+$/) ?? [];
+export const splitLines = (text: string) => text.split(/[\r\n]/).filter(Boolean);
+export const unterminatedEnd = (text: string) => text.match(/[^\r\n]+$/) ?? [];
 export const linesSentBy = ({ press, release }: Button) => [...press, ...release];
 
 /** Whether `text` can be the beginning of a longer line that `field` sends. */
@@ -57,7 +52,10 @@ function beginsValueLine(text: string, { id, min, max, decimals }: ValueField): 
 }
 
 /** A message with no terminator is taken as soon as it is whole, so it mustn't begin another. */
-function longerMessage(text: string, { valueControls, buttons }: Contents): string | undefined {
+export function longerMessage(
+  text: string,
+  { valueControls, buttons }: Contents,
+): string | undefined {
   const field = valueControls
     .flatMap(({ fields }) => fields)
     .find((candidate) => beginsValueLine(text, candidate));
@@ -102,6 +100,14 @@ function sortItems(panel: Panel): Contents {
   return contents;
 }
 
+function idsSentBy(item: Item): string[] {
+  const { sends } = ioOf(item);
+  if (!sends) return [];
+  if (sends.kind === 'values') return sends.fields.map(({ id }) => id);
+  const lines = [sends.press, sends.release].flatMap(splitLines);
+  return lines.flatMap((line) => parseValueLine(line)?.id ?? []);
+}
+
 export function contentsOf(panel: Panel): Contents {
   const all = sortItems(panel);
   const ambiguous = all.buttons.flatMap(({ item, unterminated }) => {
@@ -115,39 +121,16 @@ export function contentsOf(panel: Panel): Contents {
     });
     return reasons.slice(0, 1).map((reason) => ({ item, reason }));
   });
+  const leftOut = [...all.leftOut, ...ambiguous];
+  // Reporting an analogue pin on such an id would move the control that follows it.
+  const unknownIds = new Set(leftOut.flatMap(({ item }) => idsSentBy(item)));
+  const unknown = all.readings
+    .filter(({ id }) => unknownIds.has(id))
+    .map(({ item, id }) => ({ item, reason: `“${id}” belongs to a control that is left out.` }));
   return {
     ...all,
+    readings: all.readings.filter(({ id }) => !unknownIds.has(id)),
     buttons: all.buttons.filter(({ item }) => !ambiguous.some((left) => left.item === item)),
-    leftOut: [...all.leftOut, ...ambiguous],
+    leftOut: [...leftOut, ...unknown],
   };
-}
-
-export function heartbeatLines(heartbeat: Heartbeat | null) {
-  const text = heartbeat ? heartbeat.message + (heartbeat.terminate ? '\n' : '') : '';
-  return { lines: splitLines(text), unterminated: unterminatedEnd(text) };
-}
-
-/** The panel's own heartbeat, or a new one if it has none that a sketch could recognize. */
-export function usableHeartbeat(panel: Panel, contents: Contents): Heartbeat {
-  const buttonEnds = contents.buttons.flatMap(({ unterminated }) => unterminated);
-  const isClear = (heartbeat: Heartbeat) => {
-    const { lines, unterminated } = heartbeatLines(heartbeat);
-    const ends = [...buttonEnds, ...unterminated];
-    return (
-      lines.length > 0 &&
-      !heartbeat.message.includes('\0') &&
-      !unterminated.some((text) => longerMessage(text, contents)) &&
-      !lines.some((line) => ends.some((end) => line !== end && line.startsWith(end)))
-    );
-  };
-  if (panel.heartbeat && isClear(panel.heartbeat)) return panel.heartbeat;
-
-  const sent = contents.buttons.flatMap(linesSentBy);
-  const everyMs = panel.heartbeat?.everyMs ?? HEARTBEAT_MS;
-  for (let index = 0; ; index += 1) {
-    // Past the list come the letters from À on, of which there are more than a panel has messages.
-    const message = HEARTBEAT_MESSAGES[index] ?? String.fromCharCode(0xc0 + index);
-    const heartbeat = { message, everyMs, terminate: panel.terminateButtons };
-    if (!sent.includes(message) && isClear(heartbeat)) return heartbeat;
-  }
 }

@@ -2,7 +2,8 @@ import { group } from 'd3-array';
 
 import type { Button, Contents } from './contents';
 import { pascalCase } from './cpp';
-import { oneLineMessages, parseValueLine, sharedLines, type Variable } from './variables';
+import { parseValueLine } from './valueLine';
+import { oneLineMessages, sharedLines, type Variable } from './variables';
 
 /** A function that the user fills in. */
 interface Named {

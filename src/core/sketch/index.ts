@@ -1,11 +1,14 @@
 import { safeFileName } from '../fileName';
+import type { Item } from '../panel/itemSchema';
 import type { Panel } from '../panel/schema';
 import type { Memory } from './boards';
-import type { Heartbeat, LeftOut } from './contents';
+import type { LeftOut } from './contents';
 import { type Code, paragraphs, quoteInComment, wrapComment } from './cpp';
+import type { Heartbeat } from './heartbeat';
 import { estimateMemory } from './memory';
 import { planSketch, type SketchOptions, type SketchPlan } from './plan';
 import { readerCode } from './readerCode';
+import { controlsNotStopped } from './statements';
 import { userCode } from './userCode';
 
 export interface Sketch {
@@ -15,12 +18,14 @@ export interface Sketch {
   canRest: boolean;
   /** How long the phone may be silent before they are put to rest, or null for no limit. */
   silenceMs: number | null;
+  /** The controls that keep their values even then. */
+  notStopped: Item[];
   /** The heartbeat that the panel must have for this sketch. */
   heartbeat: Heartbeat | null;
   leftOut: LeftOut[];
-  /** An estimate from above. */
+  /** A little more than the sketch takes. */
   memory: Memory;
-  /** Why the sketch may not work on this board. */
+  /** Why the sketch may not do what the user expects. */
   warnings: string[];
 }
 
@@ -37,9 +42,12 @@ function heading({ board, silenceMs, handlers }: SketchPlan, panel: Panel): Code
   ];
 }
 
-function warningsFor({ board, baudRate, variables }: SketchPlan, { flash, ram }: Memory): string[] {
+function warningsFor(plan: SketchPlan, { flash, ram }: Memory): string[] {
+  const { board, baudRate, variables, handlers, reports } = plan;
   const rounded = [...variables.values()].filter(({ exact }) => !exact).map(({ id }) => `“${id}”`);
   return [
+    handlers.length + reports.length === 0 &&
+      'This sketch has nothing to do yet. Add a control or an indicator in the Editor.',
     (flash > board.memory.flash || ram > board.memory.ram) &&
       'This sketch probably won’t fit an Uno or Nano. Remove some items, or use a Mega or an ESP32.',
     baudRate > board.maxBaudRate &&
@@ -62,6 +70,7 @@ export function generateSketch(panel: Panel, options = DEFAULT_SKETCH_OPTIONS): 
     source,
     canRest: plan.rest.length > 0,
     silenceMs: plan.silenceMs,
+    notStopped: controlsNotStopped(plan),
     heartbeat: plan.heartbeat,
     leftOut: plan.leftOut,
     memory,

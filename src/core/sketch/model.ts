@@ -4,7 +4,8 @@ import { type Contents, contentsOf } from './contents';
 import { uniqueNames } from './cpp';
 import { type Handler, handlersOf } from './handlers';
 import { type SwitchState, switchStatesOf } from './switchStates';
-import { parseValueLine, type Variable, variablesOf } from './variables';
+import { parseValueLine } from './valueLine';
+import { type Variable, variablesOf } from './variables';
 
 /** The variables and functions that a panel's sketch has. */
 export interface SketchModel extends Contents {

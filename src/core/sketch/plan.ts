@@ -1,7 +1,7 @@
 import type { Panel } from '../panel/schema';
 import { type BoardId, BOARDS } from './boards';
-import { type Heartbeat, usableHeartbeat } from './contents';
 import { asciiWords } from './cpp';
+import { distinctHeartbeat, fastEnough, type Heartbeat } from './heartbeat';
 import { modelOf, type SketchModel } from './model';
 import { type Report, reportsOf } from './reports';
 import { restStatements } from './statements';
@@ -32,7 +32,8 @@ export function planSketch(panel: Panel, { board, stopOnSilence }: SketchOptions
   const model = modelOf(panel, BOARDS[board]);
   const rest = restStatements(model);
   const checksSilence = stopOnSilence && rest.length > 0;
-  const heartbeat = usableHeartbeat(panel, model);
+  const distinct = distinctHeartbeat(panel, model);
+  const heartbeat = checksSilence ? fastEnough(distinct) : distinct;
   return {
     ...model,
     name: asciiWords(panel.name).join('_') || 'Tillerpad',

@@ -2,8 +2,9 @@
 
 import { plainDecimal } from '../numbers';
 import { toBytes } from '../protocol/utf8';
-import { heartbeatLines, linesSentBy } from './contents';
+import { linesSentBy } from './contents';
 import { block, type Code, conditional, paragraphs, withComment } from './cpp';
+import { heartbeatLines } from './heartbeat';
 import type { SketchPlan } from './plan';
 import { type Report, reportIntervalMs } from './reports';
 import { setVariable, statementsFor } from './statements';
@@ -14,6 +15,7 @@ const VALUE_LINE_BYTES = 44;
 const HALF_LINE_MS = 1000;
 /** Where stray bytes may come with no terminator, only a pause clears them away. */
 const STRAY_BYTES_MS = 50;
+const NO_ACTION = withComment('{}', 'This only shows that the phone is there.');
 
 /** A bound of a range, moved outwards by more than reading it into a float can move it. */
 function looseBound(bound: number, direction: 1 | -1): string {
@@ -56,7 +58,7 @@ function obey(plan: SketchPlan, lines: string[]): Code {
   ];
   return block('void obey()', [
     branches.map(({ test, then }, index) =>
-      conditional(`${index ? 'else ' : ''}if (${test})`, then),
+      conditional(`${index ? 'else ' : ''}if (${test})`, then.length > 0 ? then : [NO_ACTION]),
     ),
     plan.silenceMs !== null && [
       withComment('else return;', 'An unknown or damaged line is no sign of the phone.'),
@@ -74,11 +76,11 @@ function readPhone({ board, silenceMs, leftOut }: SketchPlan, hasUnterminated: b
       block(`while (${board.input}.available())`, [
         `char next = ${board.input}.read();`,
         String.raw`bool ended = next == '\n' || next == '\r';`,
-        String.raw`if (!ended && length < sizeof line - 1) line[length++] = next ? next : '\xff';  // 0 is noise.`,
+        String.raw`if (next == '\0') next = '\xff';  // Noise must not cut a number short.`,
+        'if (!ended && length < sizeof line - 1) line[length++] = next;',
         String.raw`line[length] = '\0';`,
         hasUnterminated && 'if (gotWholeMessage()) ended = true;',
-        'if (ended && length < sizeof line - 1) obey();',
-        'if (ended) length = 0;',
+        'if (ended) { if (length < sizeof line - 1) obey(); length = 0; }  // Skip an overlong line.',
         'lastByteAt = millis();',
       ]),
       withComment(`if (millis() - lastByteAt > ${pauseMs}) length = 0;`, 'Forget half a line.'),

@@ -1,12 +1,14 @@
 // The C++ statements that a line from the phone, or silence, leads to.
 
 import { plainDecimal } from '../numbers';
-import type { Button } from './contents';
+import type { Item } from '../panel/itemSchema';
+import { type Button, linesSentBy } from './contents';
 import { type Code, conditional, linesOf } from './cpp';
 import type { Handler, ValueHandler } from './handlers';
 import { assignmentIn, type SketchModel } from './model';
 import { fitsReport } from './switchStates';
-import { topicOf, type Variable } from './variables';
+import { topicOf } from './valueLine';
+import type { Variable } from './variables';
 
 export const callWithValues = ({ name, variables }: ValueHandler) =>
   `${name}(${variables.map((variable) => variable.name).join(', ')});`;
@@ -85,7 +87,10 @@ function releaseStatements(model: SketchModel, button: Button, line: string): Co
   return [...own, conditional(`if (${variable.name} == ${literal})`, set)];
 }
 
-/** Lets go of each control that returns, and calls each Stop button's handler. */
+const stopLines = ({ buttons }: SketchModel) =>
+  buttons.flatMap(({ mode, press }) => (mode === 'stop' ? press : []));
+
+/** Lets go of each control that returns, and then obeys each Stop button's message. */
 export function restStatements(model: SketchModel): string[] {
   const returning = [...model.variables.values()].filter(({ returns }) => returns);
   const releases = model.buttons
@@ -95,14 +100,24 @@ export function restStatements(model: SketchModel): string[] {
         .filter((line) => !button.press.includes(line))
         .flatMap((line) => releaseStatements(model, button, line)),
     );
-  const stops = model.buttons
-    .filter(({ mode }) => mode === 'stop')
-    .flatMap(({ press }) => press.flatMap((line) => eventCalls(model.handlers, line)));
   const statements = [
     ...returning.map(({ name, start }) => `${name} = ${start};`),
     ...callsUsing(model, returning),
     ...releases,
-    ...stops,
+    ...stopLines(model).map((line) => statementsFor(model, line)),
   ];
-  return [...new Set(statements.map((statement) => linesOf(statement).join('\n')))];
+  return [...new Set(statements.map((code) => linesOf(code).join('\n')).filter(Boolean))];
+}
+
+/** The controls that stay put and that no Stop button sets. Silence leaves them as they are. */
+export function controlsNotStopped(model: SketchModel): Item[] {
+  const stops = stopLines(model);
+  const stoppedIds = stops.map((line) => assignmentIn(model, line)?.variable.id);
+  const isStopped = (line: string) => stops.some((stop) => topicOf(stop) === topicOf(line));
+  return [
+    ...model.valueControls.filter(
+      ({ returns, fields }) => !returns && !fields.every(({ id }) => stoppedIds.includes(id)),
+    ),
+    ...model.buttons.filter((it) => it.mode === 'switch' && !linesSentBy(it).some(isStopped)),
+  ].map(({ item }) => item);
 }

@@ -2,7 +2,8 @@ import { toBytes } from '../protocol/utf8';
 import { MAX_REPORT_BYTES } from './boards';
 import { type Button, linesSentBy } from './contents';
 import { pascalCase } from './cpp';
-import { parseValueLine, topicOf, type Variable, variableName } from './variables';
+import { parseValueLine, topicOf } from './valueLine';
+import { type Variable, variableName } from './variables';
 
 /** A C++ variable that holds the last line that set a switch. The sketch reports that line. */
 export interface SwitchState {

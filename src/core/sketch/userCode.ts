@@ -19,19 +19,19 @@ function takeTurns(pins: number[]) {
 }
 
 /** `parameter` as a duty from 0 to 255, which is 0 where a motor should stand still. */
-function dutyOf({ min, max, start, returns }: Variable, parameter: string): string {
-  const off = returns ? Number(start) : min < 0 && max > 0 ? 0 : min;
-  const reach = Math.max(spanOf({ min, max: off }), spanOf({ min: off, max }));
-  const offset = parameter + plus(-off);
-  const distance = off > min ? `fabs(${offset})` : off === 0 ? offset : `(${offset})`;
+function dutyOf({ min, max, neutral }: Variable, parameter: string): string {
+  const reach = Math.max(spanOf({ min, max: neutral }), spanOf({ min: neutral, max }));
+  const offset = parameter + plus(-neutral);
+  const distance = neutral > min ? `fabs(${offset})` : neutral === 0 ? offset : `(${offset})`;
   return reach === 255 || reach === 0 ? distance : `${distance} * 255.0 / ${plainDecimal(reach)}`;
 }
 
-/** The labels, unless the function's name says the same. */
-function titleOf({ name, labels }: Handler): string {
+/** Says which controls a function is for, unless its name does. `sent` tells equal labels apart. */
+function titleOf({ name, labels }: Handler, sent?: string): string {
   const shown = labels.filter((label) => label.trim());
-  const obvious = shown.every((label) => name === `on${pascalCase(label)}`);
-  return obvious ? '' : `${[...new Set(shown.map(quoteInComment))].slice(0, 3).join(', ')}: `;
+  if (shown.every((label) => name === `on${pascalCase(label)}`)) return '';
+  const title = [...new Set(shown.map(quoteInComment))].slice(0, 3).join(', ');
+  return sent ? `${title} (${quoteInComment(sent)}): ` : `${title}: `;
 }
 
 function valueFunction(handler: ValueHandler, nextPin: () => number | undefined): Code {
@@ -44,7 +44,7 @@ function valueFunction(handler: ValueHandler, nextPin: () => number | undefined)
   return block(
     `void ${handler.name}(${parameters.map(({ type, name }) => `${type} ${name}`).join(', ')})`,
     parameters.slice(-1).map((it) => `// analogWrite(${nextPin()}, ${dutyOf(it, it.name)});`),
-    titleOf(handler) + [...new Set(ranges)].join('; '),
+    titleOf(handler, parameters.map(({ id }) => id).join(', ')) + [...new Set(ranges)].join('; '),
   );
 }
 
@@ -69,7 +69,7 @@ function handlerFunctions({ handlers, board }: SketchModel): Code[] {
         ? ['on', 'true when switched on, false when switched off']
         : ['pressed', 'true when pressed, false when let go'];
     const head = `void ${handler.name}(bool ${parameter})`;
-    return block(head, write(parameter), titleOf(handler) + note);
+    return block(head, write(parameter), titleOf(handler, handler.on) + note);
   });
 }
 
@@ -82,18 +82,24 @@ const buttonsWithoutHandler = ({ buttons, handlers }: SketchModel): Code =>
       return `// The button ${label} sends ${sent}, which the functions above handle.`;
     });
 
+/** The call for power-on. One that could start a motor is only an example line. */
+function startCall(handler: Handler): string[] {
+  if (handler.kind === 'state') return [`${handler.name}(false);`];
+  // A value that only buttons send has no start value.
+  if (handler.kind === 'event' || handler.labels.length === 0) return [];
+  const call = callWithValues(handler);
+  return handler.variables.every(({ start, neutral }) => Number(start) === neutral)
+    ? [call]
+    : [`// ${withComment(call, 'This applies the start value at power-on, with no phone.')}`];
+}
+
 function setUp(plan: SketchPlan): Code {
   const { board, handlers, switchStates } = plan;
-  const startCalls = handlers.flatMap((handler) => {
-    if (handler.kind === 'state') return `${handler.name}(false);`;
-    // A value that only buttons send has no start value.
-    return handler.kind === 'values' && handler.labels.length > 0 ? callWithValues(handler) : [];
-  });
   return block('void setup()', [
     board.begin(plan.name, plan.baudRate),
     withComment(`pinMode(${board.pins.led}, OUTPUT);`, 'Add a line like this for each output pin.'),
     switchStates.map(({ name, start }) => `${name} = ${board.text.literal(start)};`),
-    startCalls.filter((call) => !plan.rest.includes(call)),
+    handlers.flatMap(startCall).filter((call) => !plan.rest.includes(call)),
     plan.rest.length > 0 && 'goToRest();',
   ]);
 }
@@ -105,7 +111,9 @@ export function userCode(plan: SketchPlan): string {
     [
       '// ---- Your part. To try an example line, remove the // in front of it. ----',
       [...variables.values()].map(({ type, name, start }) => `${type} ${name} = ${start};`),
-      switchStates.map(({ name }) => `${board.text.type}${name};`),
+      switchStates.map(({ name }) =>
+        withComment(`${board.text.type}${name};`, 'The last message of a switch, for the phone.'),
+      ),
     ],
     setUp(plan),
     ...handlerFunctions(plan),
@@ -114,7 +122,9 @@ export function userCode(plan: SketchPlan): string {
       block(
         'void sendReadings()',
         reports.map(({ statement }) => statement),
-        'report() takes an id, a value and the number of decimals',
+        reports.some(({ printer }) => printer === 'report')
+          ? 'report() takes an id, a value and the number of decimals'
+          : 'tells the phone how its controls are set',
       ),
     rest.length > 0 && block('void goToRest()', rest, `runs at the start${onSilence}`),
   );

@@ -1,9 +1,9 @@
 import { group } from 'd3-array';
 
-import { decimalsOf, plainDecimal, type Range } from '../numbers';
-import { WIRE_ID_PATTERN } from '../panel/fields';
+import { clamp, decimalsOf, plainDecimal, type Range } from '../numbers';
 import { type Button, type Contents, linesSentBy } from './contents';
 import { pascalCase } from './cpp';
+import { parseValueLine, topicOf } from './valueLine';
 
 /** The C++ variable that holds an id's current value. Its range covers all that is sent for it. */
 export interface Variable extends Range {
@@ -15,6 +15,8 @@ export interface Variable extends Range {
   /** How many decimals a float is sure of, over the whole range. */
   decimals: number;
   start: string;
+  /** The value at which a motor would stand still. */
+  neutral: number;
   /** A control that returns when it is let go sends this id. */
   returns: boolean;
   /** A control that stays where it is put sends this id. */
@@ -23,19 +25,6 @@ export interface Variable extends Range {
 
 const FLOAT_DIGITS = 6;
 const LONG_MAX = 2 ** 31 - 1;
-const VALUE_LINE = new RegExp(String.raw`^(${WIRE_ID_PATTERN}) +(-?\d{1,13}(?:\.\d{1,12})?) *$`);
-
-/** The id and the number of a line such as `sp 0`. */
-export function parseValueLine(line: string) {
-  const [, id, value] = VALUE_LINE.exec(line) ?? [];
-  return id === undefined ? null : { id, value: Number(value) };
-}
-
-/** What a line is about. Lines with the same topic replace each other, as `sp 0` does `sp 9`. */
-export function topicOf(line: string): string {
-  const id = parseValueLine(line)?.id;
-  return id === undefined ? line : `${id}\n`;
-}
 
 export function oneLineMessages(buttons: Button[]): Set<string> {
   const messages = buttons.flatMap(({ press, release }) => [press, release]);
@@ -94,15 +83,18 @@ export function variablesOf(
     const bounds = [...senders.flatMap(({ min, max }) => [min, max]), ...values];
     const decimals = [...senders.map((field) => field.decimals), ...values.map(decimalsOf)];
     const returning = senders.find(({ returns }) => returns);
+    const sender = returning ?? senders[0];
+    const start = sender?.start ?? plainDecimal(released.find((it) => it.id === id)?.value ?? 0);
+    const startsNeutral = sender && (sender.returns || sender.placeholder !== 'v');
+    const [min, max] = [Math.min(...bounds), Math.max(...bounds)];
     return {
       id,
       name: unique(variableName(senders[0]?.title || pascalCase(id), 'Value')),
-      min: Math.min(...bounds),
-      max: Math.max(...bounds),
+      min,
+      max,
       ...numberType(Math.max(...bounds.map(Math.abs)), Math.max(...decimals)),
-      start:
-        (returning ?? senders[0])?.start ??
-        plainDecimal(released.find((sent) => sent.id === id)?.value ?? 0),
+      start,
+      neutral: startsNeutral ? Number(start) : clamp(0, min, max),
       returns: returning !== undefined,
       staysPut: senders.some(({ returns }) => !returns),
     };

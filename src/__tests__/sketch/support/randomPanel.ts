@@ -76,7 +76,7 @@ export function randomPanel(seed, count = 1 + (seed % 12)) {
   ];
 
   const items = Array.from({ length: count }, () => pick(makers)());
-  const heartbeat = { message: pick(['hb', 'ping', '\\"']), everyMs: pick([100, 250, 500]) };
+  const heartbeat = { message: pick(['hb', 'ping', '\\"']), everyMs: pick([100, 5000, 500]) };
   return panelOf(items, {
     name: pick(AWKWARD),
     terminator: pick(['LF', 'CR', 'CRLF']),
