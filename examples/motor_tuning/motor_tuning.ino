@@ -15,6 +15,7 @@ const byte ENCODER_PIN = 2;
 const float PULSES_PER_TURN = 11 * 34;  // The encoder's pulses times the gear ratio.
 
 // The phone sends "tune" every 200 ms. Out of range it can't send a stop, so silence means stop.
+// The app is also silent while another screen, such as the full-screen plot, hides its Stop button.
 const unsigned long SILENCE_MS = 700;
 const unsigned long STEP_MS = 20;
 const unsigned long STANDSTILL_MICROS = 100000;
