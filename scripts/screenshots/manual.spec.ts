@@ -1,6 +1,7 @@
 import { pointIn, test } from '../../e2e/support/test';
+import { car } from '../../src/__tests__/sketch/support/panels';
 
-const EXAMPLES = ['One-letter car', 'Greenhouse', 'Rover'];
+const EXAMPLES = ['One-letter car', 'Motor tuning', 'Greenhouse', 'Rover'];
 
 async function shoot(page, name) {
   await page.waitForTimeout(500);
@@ -71,4 +72,27 @@ test('the manual’s portrait pictures', async ({ app, page, fingers }) => {
   const finger = await fingers.down(await pointIn(app.item('slider'), 0.99, 0.95));
   await finger.moveBy(-86, 0);
   await shoot(page, 'editor');
+});
+
+test('the manual’s picture of tuning a motor', async ({ app, page, fingers }) => {
+  await page.setViewportSize({ width: 384, height: 780 });
+  await app.start();
+  await app.addExample('Motor tuning');
+  await app.open('Motor tuning');
+  await app.connect('Demo rover');
+  await fingers.tap(page.getByRole('switch', { name: 'Motor' }));
+  await fingers.tap(await pointIn(app.item('slider').first(), 0.9, 0.2));
+  for (const target of ['80', '160', '120']) {
+    await app.field('Exact value').fill(target);
+    await app.button('Send').tap();
+    await page.waitForTimeout(3500);
+  }
+  await shoot(page, 'tuning');
+});
+
+test('the manual’s picture of a sketch', async ({ app, page }) => {
+  await page.setViewportSize({ width: 384, height: 780 });
+  await app.start(car());
+  await app.choose('Menu for Car', 'Arduino sketch');
+  await shoot(page, 'sketch');
 });

@@ -10,7 +10,8 @@ import { useKeyboardHeight } from '../../../hooks/useKeyboardHeight';
 import { useSize } from '../../../hooks/useSize';
 import { ExactValueStrip } from './ExactValueStrip';
 
-const WIDTH = 360;
+/** The strip fills the width of an upright phone. */
+const WIDTH = 432;
 const STOP_WEIGHT = 10_000;
 
 /** How bad it is to cover an item. Any button may be the one that stops the machine. */

@@ -17,7 +17,6 @@ import { useFinger } from '../../../hooks/useFinger';
 import { useThumb } from '../../../hooks/useThumb';
 import type { ItemViewProps } from '../definition';
 import { Box } from '../parts/Box';
-import { centred } from '../parts/layout';
 import { TouchArea } from '../parts/TouchArea';
 import { LiveValueCard, ValueCard } from '../parts/ValueCard';
 import { along, layOutSlider, type SliderLayout } from './layout';
@@ -28,8 +27,7 @@ const TAP_SLOP = { track: 4, readout: 12 };
 
 /** Shows that the readout of a slider that stays put can be tapped. */
 function ReadoutPlate({ layout }: { layout: SliderLayout }) {
-  const { rect } = layout.readout;
-  return <Box rect={centred(rect, { w: rect.w + 10, h: rect.h + 6 })} style={styles.plate} />;
+  return <Box rect={layout.plate} style={styles.plate} />;
 }
 
 function LiveSlider({ item }: { item: ItemOf<'slider'> }) {

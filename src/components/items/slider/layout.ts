@@ -4,9 +4,10 @@ import type { Point, Rect } from '../../../core/panel/geometry';
 import type { ItemOf } from '../../../core/panel/itemSchema';
 import { steppedValue } from '../../../core/protocol/values';
 import { TOUCH_TARGET } from '../../../constants/layout';
-import { barIn, layOutCaption, widest } from '../parts/layout';
+import { barIn, centred, layOutCaption, widest } from '../parts/layout';
 
 const THUMB_SIZE = 40;
+const PLATE_PADDING = { x: 4, y: 2 };
 
 /** The thumb's position at `share` of the range. */
 export function along(vertical: boolean, share: number): Point {
@@ -26,7 +27,12 @@ export function layOutSlider(item: ItemOf<'slider'>) {
   const length = vertical ? body.h : body.w;
   const side = Math.min(THUMB_SIZE, vertical ? body.w : body.h + 8, length / 2);
   const lane = barIn(body, vertical, side);
-  const readout = caption.readout.rect;
+  // Under the label, the readout moves down to leave room for its plate.
+  const { rect } = caption.readout;
+  const readout = {
+    ...rect,
+    y: rect.y + (rect.y > caption.label.rect.y ? PLATE_PADDING.y + 1 : 0),
+  };
   const margin = Math.max(12, (TOUCH_TARGET - readout.w) / 2);
   const readoutTarget: Rect = {
     x: readout.x - margin,
@@ -37,7 +43,13 @@ export function layOutSlider(item: ItemOf<'slider'>) {
   return {
     ...caption,
     // On its plate, the readout of a slider that stays put is centred.
-    readout: props.autoReturn ? caption.readout : { ...caption.readout, align: 'center' as const },
+    readout: props.autoReturn
+      ? caption.readout
+      : { ...caption.readout, rect: readout, align: 'center' as const },
+    plate: centred(readout, {
+      w: readout.w + 2 * PLATE_PADDING.x,
+      h: readout.h + 2 * PLATE_PADDING.y,
+    }),
     /** Where the thumb is at min. */
     thumb: { x: lane.x, y: lane.y + lane.h - side, w: side, h: side },
     /** How far the thumb goes from min to max. */
