@@ -100,6 +100,26 @@ test('a full interface marks the chip, and says that there is no room', async ({
   await expect(app.page.getByText('There is no room to plot 1 reading.')).toBeVisible();
 });
 
+test('an interface with 100 items names that limit', async ({ app }) => {
+  await app.drive(
+    panelWith(Array.from({ length: 100 }, (_, n) => itemLike('led', { id: `led-${n}` }))),
+  );
+  await app.push('Gas=80\n'.repeat(3));
+  await app.state.tap();
+  await app.button('Find readings').tap();
+  await app.closeWith('Confirm');
+  await expect(app.page.getByText('holds at most 100 items')).toBeVisible();
+});
+
+test('readings with no line ending keep their places in the list', async ({ app }) => {
+  await app.drive(panelWith([]));
+  await app.push('T21#H40#'.repeat(200));
+  await app.button('Find readings').tap();
+  await expect(app.testId('found-value')).toHaveText(['40', '21']);
+  await app.push('T22#');
+  await expect(app.testId('found-value')).toHaveText(['40', '22']);
+});
+
 test('a pattern is edited beside a recent line, and removed', async ({ app }) => {
   await app.drive({ ...everyItem, linePatterns: ['Temp: {t} F'] });
   await app.push('Temp: 21.5 C\nGas=80\n');
@@ -114,6 +134,8 @@ test('a pattern is edited beside a recent line, and removed', async ({ app }) =>
   expect((await app.stored())[0].linePatterns).toEqual(['Temp: {t} C']);
   await app.button('Connection settings').tap();
   await app.button('Remove pattern 1').tap();
+  await app.field('Line end').fill('\\r\\n');
+  await expect(app.dialog.getByRole('alert')).toContainText('always end a line');
   await app.field('Line end').fill('\\x03');
   await app.closeWith('Save');
   expect((await app.stored())[0]).toMatchObject({ linePatterns: [], lineEnd: '\x03' });

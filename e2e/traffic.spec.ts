@@ -53,6 +53,24 @@ test('sends a typed command with the terminator, and offers it again', async ({ 
   await expect.poll(app.writes).toHaveLength(2);
 });
 
+test('the field and a reply fit in the height that a landscape keyboard leaves', async ({
+  app,
+  page,
+}) => {
+  await app.state.tap();
+  await page.setViewportSize({ width: 640, height: 160 });
+  await app.field('Command').fill('help');
+  await app.field('Command').press('Enter');
+  await app.push('No help here\n');
+  for (const part of [
+    app.field('Command'),
+    app.button('Type help again'),
+    app.text('No help here'),
+  ]) {
+    await expect(part).toBeInViewport({ ratio: 1 });
+  }
+});
+
 test('keeps what is typed while there is no link', async ({ app }) => {
   await app.state.tap();
   await expect(app.testId('log')).toContainText('The device has sent nothing yet.');

@@ -69,7 +69,7 @@ export function PatternSettings({ patterns, lineEnd }: Props) {
     <Section icon="download-outline" title="Line patterns">
       <Text style={styles.help}>
         {
-          'A pattern reads lines such as “Temp: 21.5 C”. Write an id in braces where a number is, and {*} for any text.'
+          'A pattern reads lines such as “Temp:\xa021.5\xa0C”. Write an id in braces where a number is, and {*} for any text.'
         }
       </Text>
       {patterns.value.map((source, index) => (

@@ -35,6 +35,8 @@ export function ReadingList({ readings, waitingIds, header, onChange }: Props) {
       renderItem={({ item }) => (
         <View style={styles.row}>
           <ReadingCard
+            // The list reuses its rows, and would hand a focused id field to another reading.
+            key={item.key}
             reading={item}
             waitingIds={waitingIdsFor(item)}
             onChange={(choice) => onChange(item.key, choice)}

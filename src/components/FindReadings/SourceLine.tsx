@@ -9,15 +9,22 @@ import { escapeControls } from '../../core/protocol/trafficText';
 const VISIBLE = 36;
 
 const shown = (text: string) =>
-  escapeControls(text.replaceAll('\n', ' ↵ ').replace(/[\t\0]+/g, '  '));
+  escapeControls(
+    text
+      .replaceAll('\n', ' ↵ ')
+      .replaceAll('\ufffd', '·')
+      .replace(/[\t\0]+/g, '  '),
+  );
 
 /** The line that a reading came from, with its number marked. */
 export function SourceLine({ line, number }: Pick<FoundReading, 'line' | 'number'>) {
   const before = line.slice(0, number.index);
   const lead = Math.max(2, VISIBLE - number.text.length);
+  // Half of an earlier number would look like a whole one.
+  const start = before.length > lead ? before.slice(1 - lead).replace(/^[\d.]*/, '…') : before;
   return (
     <Text numberOfLines={2} style={styles.line}>
-      {shown(before.length > lead ? `…${before.slice(1 - lead)}` : before)}
+      {shown(start)}
       <Text style={styles.number}>{number.text}</Text>
       {shown(line.slice(number.index + number.text.length))}
     </Text>

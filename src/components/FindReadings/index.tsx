@@ -31,7 +31,7 @@ function problemWith(readings: ReadingChoice[], patternCount: number): string | 
   const invalid = readings.find(({ error }) => error !== undefined);
   if (invalid) return `Fix the id of ${invalid.name || 'a reading'}.`;
   if (patternCount <= MAX_PATTERNS) return null;
-  return `This needs ${patternCount} line patterns, and an interface holds at most ${MAX_PATTERNS}. Untick some readings.`;
+  return `This needs ${patternCount} line patterns, and an interface holds at most ${MAX_PATTERNS}. Untick some readings, or remove patterns in Connection settings.`;
 }
 
 /** Lists the numbers that the device prints and no item shows. Confirm makes readings of them. */
@@ -52,7 +52,9 @@ export function FindReadingsSheet({ panelId, onConfirm, ...overlay }: Props) {
   const header = (
     <>
       <Text style={typography.hint}>
-        No item shows these numbers yet. Check each value, and tick those that you want to see.
+        {readings.some(({ recurs }) => recurs)
+          ? 'Check each value, and tick the readings that you want to see.'
+          : 'A number is ticked when it arrives again. You can also tick it now.'}
       </Text>
       {findings.lineEnd !== null && (
         <Notice

@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { useCallback, useState } from 'react';
 
 import { useSession } from '../../context/SessionContext';
@@ -20,7 +21,13 @@ export interface ReadingChoice extends FoundReading {
 /** The live proposals, with what the user has ticked and typed laid over them. */
 export function useFindings() {
   const { receiver } = useSession();
-  const read = useCallback(() => findReadings(receiver, performance.now()), [receiver]);
+  // Each reading keeps the place that it was first listed in, so that no card moves under a finger.
+  const [places] = useState(() => new Map<string, number>());
+  const read = useCallback(() => {
+    const found = findReadings(receiver, performance.now());
+    found.readings.forEach(({ key }) => places.set(key, places.get(key) ?? places.size));
+    return { ...found, readings: sort(found.readings, ({ key }) => places.get(key)) };
+  }, [receiver, places]);
   const findings = usePolled(read, REFRESH_MS);
   const [choices, setChoices] = useState<ReadonlyMap<string, Choice>>(new Map());
 

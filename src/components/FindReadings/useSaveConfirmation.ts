@@ -4,13 +4,18 @@ import { useCallback, useEffect, useRef } from 'react';
 import { usePanelActions } from '../../context/PanelsContext';
 import { useToast } from '../../context/ToastContext';
 import type { Confirmation } from '../../core/findReadings/confirmReadings';
+import { LIMITS } from '../../core/panel/limits';
 import type { Panel } from '../../core/panel/schema';
 
 const readingsText = (count: number) => `${count} ${count === 1 ? 'reading' : 'readings'}`;
 
-function messageOf({ fed, plotted, noRoom }: Confirmation['counts']): string {
+function messageOf({ panel, counts: { fed, plotted, noRoom } }: Confirmation): string {
   if (noRoom === 0) return `Added ${readingsText(fed + plotted)}`;
-  return `There is no room to plot ${readingsText(noRoom)}. Make room in the Editor, then use Find readings again.`;
+  const remedy =
+    panel.items.length < LIMITS.items
+      ? 'Make room'
+      : `An interface holds at most ${LIMITS.items} items. Delete one`;
+  return `There is no room to plot ${readingsText(noRoom)}. ${remedy} in the Editor, then use Find readings again.`;
 }
 
 /** Gives the function that saves what Find readings confirmed, and offers to undo it. */
@@ -37,7 +42,7 @@ export function useSaveConfirmation(panel: Panel) {
           updatedAt: new Date().toISOString(),
         });
       saveFrom(confirmation.panel);
-      hideToast.current = toast(messageOf(confirmation.counts), {
+      hideToast.current = toast(messageOf(confirmation), {
         label: 'Undo',
         run: () => saveFrom(before),
       });

@@ -10,16 +10,21 @@ import { useConnected } from '../../hooks/useConnection';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 
-function RecentCommands({
-  commands,
-  onPick,
-}: {
+interface RecentProps {
   commands: string[];
+  wide: boolean;
   onPick: (text: string) => void;
-}) {
+}
+
+function RecentCommands({ commands, wide, onPick }: RecentProps) {
   if (commands.length === 0) return null;
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" contentContainerStyle={styles.recent}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      style={wide && styles.recentBeside}
+      contentContainerStyle={styles.recent}
+    >
       {commands.map((command) => (
         <Pressable
           key={command}
@@ -37,8 +42,14 @@ function RecentCommands({
   );
 }
 
+interface Props {
+  /** Recent commands go beside the field, because a landscape keyboard leaves room for one row. */
+  wide: boolean;
+  onSent: () => void;
+}
+
 /** Sends a typed line. A recent command only fills the field, so that a stray tap sends nothing. */
-export function SendField({ onSent }: { onSent: () => void }) {
+export function SendField({ wide, onSent }: Props) {
   const session = useSession();
   const connected = useConnected();
   const [text, setText] = useState('');
@@ -54,38 +65,40 @@ export function SendField({ onSent }: { onSent: () => void }) {
 
   return (
     <View style={styles.bar}>
-      <RecentCommands commands={session.traffic.recentCommands} onPick={setText} />
       {tooLong && (
         <Text role="alert" style={styles.error}>
           A command can have at most {LIMITS.messageLength} characters.
         </Text>
       )}
-      <View style={styles.field}>
-        <Icon name="chevron-right" color={logColours.sent} />
-        <TextInput
-          aria-label="Command"
-          placeholder={connected ? 'Type a command' : 'Connect to send'}
-          placeholderTextColor={logColours.time}
-          cursorColor={logColours.sent}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          spellCheck={false}
-          disableFullscreenUI
-          enterKeyHint="send"
-          blurOnSubmit={false}
-          value={text}
-          onChangeText={setText}
-          onSubmitEditing={send}
-          style={styles.input}
-        />
-        <IconButton
-          icon="send"
-          label="Send"
-          color={logColours.sent}
-          disabled={!ready}
-          onPress={send}
-        />
+      <View style={wide && styles.oneRow}>
+        <RecentCommands commands={session.traffic.recentCommands} wide={wide} onPick={setText} />
+        <View style={[styles.field, wide && styles.fieldBeside]}>
+          <Icon name="chevron-right" color={logColours.sent} />
+          <TextInput
+            aria-label="Command"
+            placeholder={connected ? 'Type a command' : 'Connect to send'}
+            placeholderTextColor={logColours.time}
+            cursorColor={logColours.sent}
+            autoCapitalize="none"
+            autoComplete="off"
+            autoCorrect={false}
+            spellCheck={false}
+            disableFullscreenUI
+            enterKeyHint="send"
+            blurOnSubmit={false}
+            value={text}
+            onChangeText={setText}
+            onSubmitEditing={send}
+            style={styles.input}
+          />
+          <IconButton
+            icon="send"
+            label="Send"
+            color={logColours.sent}
+            disabled={!ready}
+            onPress={send}
+          />
+        </View>
       </View>
     </View>
   );
@@ -93,6 +106,9 @@ export function SendField({ onSent }: { onSent: () => void }) {
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1, borderTopColor: colours.pressed },
+  oneRow: { flexDirection: 'row', alignItems: 'center' },
+  recentBeside: { flexGrow: 0, maxWidth: '40%' },
+  fieldBeside: { flex: 1 },
   recent: { gap: 6, paddingHorizontal: space.md },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   pressed: { opacity: 0.6 },

@@ -58,7 +58,7 @@ export function TrafficSheet(overlay: OverlayProps) {
             following={paused === null}
             onFollow={follow}
           />
-          <SendField onSent={() => follow(true)} />
+          <SendField wide={wide} onSent={() => follow(true)} />
         </View>
       </View>
     </Sheet>

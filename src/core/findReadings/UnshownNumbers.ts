@@ -1,6 +1,7 @@
 import { Observable } from '../Observable';
 import type { LineReader } from '../protocol/LineReader';
-import type { LineShape, RecentLines } from '../protocol/RecentLines';
+import type { LineShape, RecentLine, RecentLines } from '../protocol/RecentLines';
+import { headerLabels, labelOf } from './labels';
 import { proposeLineEnd } from './lineEnd';
 import { splitLines } from './splitLines';
 
@@ -40,6 +41,18 @@ export class UnshownNumbers {
     const unshown = newest.filter(
       ({ text, previous }) => !reader.expects(text, reader.parse(text, previous).readings),
     );
-    return splitLines(unshown).length > 0 ? raised : state;
+    return splitLines(unshown).length > 0 && !this.areHeaders(unshown) ? raised : state;
+  }
+
+  /** Whether these lines, such as `A0,A1`, only name the columns that a pattern reads. */
+  private areHeaders(lines: RecentLine[]): boolean {
+    const { text } = lines[0]!;
+    const count = headerLabels(text).length;
+    return (
+      lines.every((line) => line.text === text) &&
+      this.source.reader.patterns.some(
+        ({ labels }) => labels.length === count && !labels.some((label) => labelOf(label).label),
+      )
+    );
   }
 }

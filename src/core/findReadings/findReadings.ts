@@ -57,11 +57,17 @@ const PROBE = 987654.321;
 
 /** The id that `reader` gives to one number of a line, found by changing that number. */
 function idOfNumber(reader: LineReader, line: string, { index, text }: NumberInLine) {
-  const probed = line.slice(0, index) + PROBE + line.slice(index + text.length);
+  // The dash stays, because a pattern may take it as text.
+  const probed =
+    line.slice(0, index) + (text[0] === '-' ? -PROBE : PROBE) + line.slice(index + text.length);
   const [last = '', previous] = probed.split('\n').reverse();
-  const matches = reader.parse(last, previous).readings.filter(({ value }) => value === PROBE);
+  const matches = reader
+    .parse(last, previous)
+    .readings.filter(({ value }) => Math.abs(value) === PROBE);
   // `301 77` is two columns, although 301 is a valid id.
-  return (matches.find(reader.shows) ?? matches.find(({ id }) => !/^\d/.test(id)))?.id ?? null;
+  return (
+    (matches.find(reader.shows) ?? matches.find(({ id }) => Number.isNaN(Number(id))))?.id ?? null
+  );
 }
 
 /** One reading for each key. Its id is empty unless the interface reads it in some lines already. */
@@ -70,7 +76,7 @@ function readingsIn(formats: LineFormat[], reader: LineReader): FoundReading[] {
     columns.map((column, index) => {
       const samples = lines.map((line) => ({ line, number: line.numbers[index]! }));
       const { line, number } = samples.at(-1)!;
-      const context = columns[0]!.heading || (columns[index - 1]?.name ?? '');
+      const context = column.heading || columns[0]!.heading || (columns[index - 1]?.name ?? '');
       return { ...column, context, samples, readAs: idOfNumber(reader, line.text, number) };
     }),
   );
@@ -79,9 +85,9 @@ function readingsIn(formats: LineFormat[], reader: LineReader): FoundReading[] {
     samples: same.flatMap(({ samples }) => samples).sort((a, b) => a.line.serial - b.line.serial),
     ids: same.map(({ readAs }) => readAs),
   }));
-  // Twice is enough while a slow sketch has printed nothing more often than that.
+  // Twice is enough until a slow sketch has had time to print each reading a third time.
   const mostSamples = max(merged, ({ samples }) => samples.length) ?? 0;
-  const recursFrom = mostSamples < RECURS_FROM ? 2 : RECURS_FROM;
+  const recursFrom = mostSamples <= RECURS_FROM ? 2 : RECURS_FROM;
   const namesakes = new Map(groups(merged, ({ name }) => name));
   return merged.map(({ key, name, context, unit, samples, ids }) => {
     const { line, number } = samples.at(-1)!;
@@ -102,16 +108,20 @@ function readingsIn(formats: LineFormat[], reader: LineReader): FoundReading[] {
 }
 
 /** Gives each reading that has no id one of its own. An item's `temp` is taken for a sketch's `Temp`. */
-function proposeIds(readings: FoundReading[], usedIds: string[], waitingIds: string[]): void {
-  const taken = new Set([...usedIds, ...readings.map(({ id }) => id)]);
+function proposeIds(readings: FoundReading[], { reader, heard }: Receiver, waitingIds: string[]) {
+  // A control's id is never proposed: a measured speed must not move the slider that sets the speed.
+  const usedIds = [...heard.keys(), ...reader.shownIds, ...reader.patternIds];
+  const taken = new Set(readings.map(({ id }) => id));
   const recurringFirst = [...readings].sort((a, b) => Number(b.recurs) - Number(a.recurs));
   for (const reading of recurringFirst.filter(({ id }) => id === '')) {
     const own = idFromName(reading.name || reading.unit) ?? 'value';
-    const free = waitingIds.filter((id) => !taken.has(id));
+    // An item that waits for another pattern's `value` has nothing to do with this one.
+    const mayFeed = idFromName(reading.name) !== null || !reader.patternIds.has(own);
+    const free = waitingIds.filter((id) => mayFeed && !taken.has(id));
     const awaited = free.includes(own)
       ? own
       : free.find((id) => id.toLowerCase() === own.toLowerCase());
-    reading.id = awaited ?? unusedId(own, new Set([...taken, ...waitingIds]));
+    reading.id = awaited ?? unusedId(own, new Set([...taken, ...usedIds]));
     taken.add(reading.id);
   }
 }
@@ -147,12 +157,7 @@ export function findReadings(receiver: Receiver, now: number): Findings {
   const { formats, lineEnd } = formatsAndLineEnd(receiver, now);
   const waitingIds = [...reader.listenIds].filter((id) => !heard.has(id));
   const all = readingsIn(formats, reader);
-  // A control's id is never proposed: a measured speed must not move the slider that sets the speed.
-  proposeIds(
-    all,
-    [...heard.keys(), ...shownIds].filter((id) => !waitingIds.includes(id)),
-    waitingIds,
-  );
+  proposeIds(all, receiver, waitingIds);
   const isShown = ({ readAs }: FoundReading) => readAs !== null && shownIds.has(readAs);
   const readings = all.filter((reading) => !isShown(reading));
   return {

@@ -1,20 +1,14 @@
 import { LABEL_ONLY, type RecentLine } from '../protocol/RecentLines';
+import { takeTurns } from './takeTurns';
 import { LETTER } from './vocabulary';
 
 const WORDS_ONLY = new RegExp(`^${LETTER}\\D*$`);
 const ONE_VALUE = /^[+-]?[\d.]*\D*$/;
 
 /** `Heat`, `21`, `Damp`, `40` and so on. Status messages such as `Stop` don't keep a strict turn. */
-function labelsTakeTurns(lines: RecentLine[]): boolean {
-  const count = new Set(lines.map(({ previous }) => previous)).size;
-  if (count < 2 || lines.length < 2 * count) return false;
-  return lines.every(
-    ({ text, previous }, index) =>
-      ONE_VALUE.test(text) &&
-      WORDS_ONLY.test(previous) &&
-      previous === lines[index % count]!.previous,
-  );
-}
+const labelsTakeTurns = (lines: RecentLine[]) =>
+  lines.every(({ text, previous }) => ONE_VALUE.test(text) && WORDS_ONLY.test(previous)) &&
+  takeTurns(lines.map(({ previous }) => previous));
 
 /** Joins each value of one shape to the label on the line before it, as in `Temp:\n21`, if it has one. */
 export function withLabelLines(lines: RecentLine[]): RecentLine[] {

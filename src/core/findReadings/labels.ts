@@ -12,13 +12,13 @@ export interface ColumnLabel {
 const HAS_LETTER = new RegExp(LETTER);
 const WORD = new RegExp(String.raw`(?:${LETTER}|\d)(?:${LETTER}|[\d_]|[./](?=\w))*`, 'g');
 const NAMING_KEY = new RegExp(`^(?:${NAMING_KEYS}) (?=${LETTER}{2})`);
-const BREAK = /[,;|\t!]| {2,}| [-/:] |->|<\/\w+>/;
+const BREAK = /[,;|\t!，；]| {2,}| [-/:] |->|<\/\w+>/;
 const IS_UNIT = new RegExp(`^(?:${UNITS})$`);
 /** A unit and then the next label, as in `C Hum` or `%Temp`. */
 const UNIT_THEN_LABEL = new RegExp(`^(${UNITS})(?: +|(?=[A-Z][a-z])|(?<=%))(${LETTER}.*)$`);
 const UNIT_IN_BRACKETS = /[([]([^\d)\]][^)\]]{0,7})[)\]][\s:="]*$/;
 /** What stands between a label and its number. */
-const LABEL_END = /(?:[\s:="'([{<*#,;|-]|->)+$/;
+const LABEL_END = /(?:[\s:：="'([{<*#,;|-]|->)+$/;
 
 const wordsOf = (text: string) => (text.match(WORD) ?? []).join(' ');
 
@@ -61,7 +61,7 @@ function divideGap(gap: string, firstGap: string): [unit: string, label: string]
   if (breakAt >= 0) return [text.slice(0, breakAt), text.slice(breakAt)];
   const [, unit, label] = (!IS_UNIT.test(body) && UNIT_THEN_LABEL.exec(body)) || [];
   if (unit && label) return [unit, label + ending];
-  if (/[:=]/.test(ending)) return ['', text];
+  if (/[:：=]/.test(ending)) return ['', text];
   const isUnit =
     !HAS_LETTER.test(firstGap) ||
     /[,;|]/.test(ending) ||
@@ -89,11 +89,12 @@ export function labelsOf(gaps: string[]): ColumnLabel[] {
   });
 }
 
-/** The labels in a line such as `time,temp (C)`, if it is a header for `count` columns. */
-export function headerLabels(line: string, count: number): ColumnLabel[] | null {
+/** The labels in a header line such as `time,A0,temp (C)`. Any other line has none. */
+export function headerLabels(line: string): ColumnLabel[] {
+  if (/(?<![\w.^])\d/.test(line)) return [];
   const fields = line.split(/[,;|\t]/).filter((field) => field.trim() !== '');
   const labels = fields.map(labelOf);
-  return count > 1 && labels.length === count && labels.every(({ label }) => label) ? labels : null;
+  return labels.length > 1 && labels.every(({ label }) => label) ? labels : [];
 }
 
 /**

@@ -1,8 +1,8 @@
-import { groups } from 'd3-array';
+import { difference, sort } from 'd3-array';
 
 import type { RecentLine } from '../protocol/RecentLines';
 import { type ColumnLabel, headerLabels, labelsOf, namesOf } from './labels';
-import { type SplitLine, splitLines, withoutBlanks } from './splitLines';
+import { groupByGaps, type SplitLine, splitLines, withoutBlanks } from './splitLines';
 import { withoutStatusWords } from './statusWords';
 
 export interface FormatColumn extends ColumnLabel {
@@ -20,15 +20,31 @@ export interface LineFormat {
   lines: SplitLine[];
 }
 
-function columnsOf(gaps: string[], headers: RecentLine[]): FormatColumn[] {
+interface Header {
+  text: string;
+  labels: ColumnLabel[];
+}
+
+/** Lines that could name columns, newest first. `A0,A1` could, unless its numbers change. */
+function headersIn(recent: RecentLine[], variants: SplitLine[][]): Header[] {
+  const changing = variants.filter((lines) => lines.some(({ text }) => text !== lines[0]!.text));
+  const texts = (lines: RecentLine[]) => lines.map(({ text }) => text);
+  return [...difference(texts(recent), texts(changing.flat()))]
+    .reverse()
+    .map((text) => ({ text, labels: headerLabels(text) }));
+}
+
+/** The header of columns that have no labels. One that is separated as they are comes first. */
+function headerOf(gaps: string[], headers: Header[]): Header | undefined {
+  const fitting = headers.filter(({ labels }) => labels.length === gaps.length - 1);
+  if (fitting.length === 0 || labelsOf(gaps).some(({ label }) => label)) return undefined;
+  return fitting.find(({ text }) => /[,;|\t] */.exec(text)![0] === gaps[1]) ?? fitting[0];
+}
+
+function columnsOf(gaps: string[], header: Header | undefined): FormatColumn[] {
   const own = labelsOf(gaps);
-  const header = own.some(({ label }) => label)
-    ? undefined
-    : headers
-        .flatMap(({ text }) => [headerLabels(text, own.length) ?? []])
-        .find(({ length }) => length);
   const labels = own.map((column, index) => {
-    const named = header?.[index];
+    const named = header?.labels[index];
     return named ? { ...named, unit: column.unit || named.unit } : column;
   });
   const names = namesOf(labels);
@@ -63,22 +79,22 @@ function withSharedKeys(formats: LineFormat[]): LineFormat[] {
 
 /** Groups lines by their text with the readings taken out, in the order in which they are given. */
 export function formatsOf(recent: RecentLine[]): LineFormat[] {
-  const split = splitLines(recent);
-  const withReadings = new Set(split.map(({ serial }) => serial));
-  const wordsOnly = groups(
-    recent.filter(({ serial }) => !withReadings.has(serial)),
-    ({ text }) => text,
-  ).map(([, [line]]) => line!);
-  const variants = groups(split, ({ gaps }) => withoutBlanks(gaps.join('\r'))).map(([, lines]) => ({
-    gaps: withoutStatusWords(lines.at(-1)!.gaps),
-    lines,
-  }));
-  const formats = groups(variants, ({ gaps }) => withoutBlanks(gaps.join('\r'))).map(
-    ([, alike]) => {
-      const { gaps } = alike[0]!;
-      const lines = alike.flatMap((variant) => variant.lines).sort((a, b) => a.serial - b.serial);
-      return { gaps, lines, columns: columnsOf(gaps, [...wordsOnly].reverse()) };
-    },
+  const variants = groupByGaps(splitLines(recent));
+  const headers = headersIn(recent, variants);
+  const formats = groupByGaps(
+    variants.map((lines) => ({ gaps: withoutStatusWords(lines.at(-1)!.gaps), lines })),
+  ).map((alike) => {
+    const { gaps } = alike[0]!;
+    const lines = sort(
+      alike.flatMap((variant) => variant.lines),
+      ({ serial }) => serial,
+    );
+    return { gaps, lines, header: headerOf(gaps, headers) };
+  });
+  const headerTexts = new Set(formats.map(({ header }) => header?.text));
+  return withSharedKeys(
+    formats
+      .filter(({ lines }) => !headerTexts.has(lines[0]!.text))
+      .map(({ gaps, lines, header }) => ({ gaps, lines, columns: columnsOf(gaps, header) })),
   );
-  return withSharedKeys(formats);
 }

@@ -11,13 +11,20 @@ const patternOf = (gaps: string[], ids: string[]) =>
 
 const isValid = (pattern: string) => linePatternSchema.safeParse(pattern).success;
 
-/** A pattern with no wildcard. The numbers of a clock or a date get ids that nothing listens for. */
+/**
+ * A pattern that spells out a line's clock and date, with ids that nothing listens for. A date with
+ * points can't be read as numbers, and AM turns to PM, so those stay wildcards beside a clock.
+ */
 function exactPatternOf({ text, numbers }: SplitLine, ids: string[]): string {
   const starts = [0, ...numbers.map((number) => number.index + number.text.length)];
   let spare = 0;
   const gaps = starts.map((start, index) =>
     text
       .slice(start, numbers[index]?.index)
+      .replace(
+        /\d+\.\d+\.\d+(?=\W+\d+:\d)|(?<=:\d+ ?)[AP](?=M)|(?<=:\d+\W+)\d+\.\d+\.\d+/g,
+        WILDCARD,
+      )
       .replace(/\d+(?:[:/-][\d.]+){2,}/g, (clock) =>
         clock.replace(/[\d.]+/g, () => `{_${++spare}}`),
       ),

@@ -1,10 +1,14 @@
-import { groups } from 'd3-array';
+import { groups, sort } from 'd3-array';
 
 import { WILDCARD } from '../protocol/linePattern';
 import { FAILED_WORD, looksLikeText } from '../protocol/lineSyntax';
 import type { RecentLine } from '../protocol/RecentLines';
 import { isPartOfText } from './labelDigits';
+import { takeTurns } from './takeTurns';
 import { NAMING_KEYS } from './vocabulary';
+
+const CLOCK = String.raw`(?:[01]?\d|2[0-3]):[0-5]?\d:[0-5]?\d`;
+const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)[a-z]*';
 
 /** Text that holds digits, or changes from line to line, but is no reading. */
 const NOT_READINGS = [
@@ -13,9 +17,12 @@ const NOT_READINGS = [
   // Hardware addresses, dates and clocks.
   String.raw`\b[\dA-Fa-f]{2}(?::[\dA-Fa-f]{2}){5,7}\b`,
   String.raw`\b20\d\d[-/]\d\d?[-/]\d\d?(?:T[\d:.+-]+Z?|\b(?![-/.]\d))`,
-  String.raw`(?<![\d./-])\d\d?[-/]\d\d?[-/]20\d\d\b(?![-/.]\d)`,
-  String.raw`(?<![\d.]|\d:)(?:[01]?\d|2[0-3]):[0-5]?\d:[0-5]?\d(?:\.\d{3})?(?![\d]|[:.]\d)(?: ?[AP]M)?`,
-  String.raw`(?<=(?:[Tt]ime|TIME)[ :=]{1,3})\d\d?:\d\d\b`,
+  String.raw`(?<![\d./-])\d\d?[-/]\d\d?[-/](?:20\d\d\b(?![-/.]\d)|\d\d(?=[ ,;\t]+${CLOCK}))`,
+  String.raw`\b(?:(?:Mon|Tue|Wed|Thu|Fri|Sat|Sun),? )?(?:${MONTH} +\d\d?,?|\d\d? ${MONTH}) (?:${CLOCK} )?20\d\d\b`,
+  String.raw`\b(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b`,
+  String.raw`(?<![\d.]|\d:)${CLOCK}(?:\.\d{3})?(?!\d|[:.]\d)(?: ?[AP]M)?`,
+  String.raw`(?<=(?:[Tt]ime|TIME)[ :=]{1,3})\d+(?::\d\d){1,2}\b`,
+  String.raw`(?<=^\[?)\d\d:[0-5]\d(?=\]? [A-Za-z]+ ?[:=])`,
   // Hexadecimal numbers and bytes, and the checksum of a GPS sentence.
   String.raw`\b(?=(?:\d\d ){0,6}\d?[A-F])[\dA-F]{2}(?: [\dA-F]{2}){3,}\b`,
   String.raw`\b0x[\dA-Fa-f]+`,
@@ -28,10 +35,14 @@ const NOT_READINGS = [
   String.raw`\{[^{}:,\d]+\}`,
 ].join('|');
 
-/** A dash after a digit or another dash separates. A point after a letter ends an abbreviation. */
-const NUMBER_IN_TEXT = String.raw`(?:(?<!\d|\D-)[+-])?(?:\d+|(?<![\w.])\.\d+)(?:\.\d+|\.?[eE][+-]?\d+)*`;
+/** The dashes in `1-2` and `Gap ---2` aren't signs. A point after a letter ends an abbreviation. */
+const NUMBER_IN_TEXT = String.raw`(?:(?<!\d|[^\dA-Za-z]-)[+-])?(?:\d+|(?<![\w.])\.\d+)(?:\.\d+|\.?[eE][+-]?\d+)*`;
 const FAILED_IN_TEXT = String.raw`(?<![A-Za-z\d])${FAILED_WORD}(?![a-z]|O|[.+-]*\d|\s*[:=])`;
 const TOKEN = new RegExp(`(${NOT_READINGS})|${NUMBER_IN_TEXT}|${FAILED_IN_TEXT}`, 'g');
+/** `X--5` shows that a sketch prints a dash after its labels, so its `X-5` is positive. */
+const DASH_THEN_SIGN = /[A-Za-z]--\d/;
+/** What stands before a line's first colon or equals sign, or the `Temp 2` of `Temp 2 21.5`. */
+const FIRST_LABEL = /^[^:=]+(?=[:=])|^[A-Za-z ]+\d\d?(?= +\S+$)/;
 
 export interface NumberInLine {
   text: string;
@@ -45,7 +56,7 @@ export interface SplitLine extends RecentLine {
   gaps: string[];
 }
 
-function splitAtNumbers(line: RecentLine): SplitLine {
+function splitAtNumbers(line: RecentLine, dashEndsLabel: boolean): SplitLine {
   const numbers: NumberInLine[] = [];
   const gaps = [];
   let gap = '';
@@ -56,8 +67,9 @@ function splitAtNumbers(line: RecentLine): SplitLine {
     // A version or a network address, such as 1.2.3, isn't a number.
     if (notReading || (/\d/.test(text) && !Number.isFinite(Number(text)))) gap += WILDCARD;
     else {
-      numbers.push({ text, index });
-      gaps.push(gap);
+      const dash = dashEndsLabel && text[0] === '-' && /[A-Za-z]$/.test(gap) ? '-' : '';
+      numbers.push({ text: text.slice(dash.length), index: index + dash.length });
+      gaps.push(gap + dash);
       gap = '';
     }
   }
@@ -76,22 +88,41 @@ function keepColumns(line: SplitLine, isReading: boolean[]): SplitLine {
 
 export const withoutBlanks = (text: string) => text.replace(/[ \t\0]+/g, '');
 
+/** Puts together those that have the same text around their numbers, blanks aside. */
+export const groupByGaps = <Line extends { gaps: string[] }>(lines: Line[]) =>
+  groups(lines, ({ gaps }) => withoutBlanks(gaps.join('\r'))).map(([, alike]) => alike);
+
+const firstLabelOf = ({ text }: RecentLine) => FIRST_LABEL.exec(text)?.[0] ?? '';
+
+/** For each number in lines that are alike, whether it is a reading. */
+function readingColumns(alike: SplitLine[]): boolean[] {
+  const first = alike[0]!;
+  const { text, gaps, numbers } = first;
+  const labels = sort(alike, ({ serial }) => serial).map(firstLabelOf);
+  const alternatingLength = takeTurns(labels) ? firstLabelOf(first).length : 0;
+  return numbers.map(
+    ({ index: start }, index) =>
+      !isPartOfText({
+        line: text,
+        start,
+        before: gaps[index]!,
+        after: gaps[index + 1]!,
+        index,
+        count: numbers.length,
+        values: [...new Set(alike.map((line) => line.numbers[index]!.text))],
+        inAlternatingLabel: start < alternatingLength,
+      }),
+  );
+}
+
 /** Splits lines at the numbers that are readings. Lines that have none are left out. */
 export function splitLines(lines: RecentLine[]): SplitLine[] {
-  const split = lines.filter(({ text }) => looksLikeText(text)).map(splitAtNumbers);
-  return groups(split, ({ gaps }) => withoutBlanks(gaps.join('\r'))).flatMap(([, alike]) => {
-    const { text, gaps, numbers } = alike[0]!;
-    const isReading = numbers.map(
-      (_, index) =>
-        !isPartOfText({
-          line: text,
-          before: gaps[index]!,
-          after: gaps[index + 1]!,
-          index,
-          count: numbers.length,
-          values: [...new Set(alike.map((line) => line.numbers[index]!.text))],
-        }),
-    );
+  const dashEndsLabel = lines.some(({ text }) => DASH_THEN_SIGN.test(text));
+  const split = lines
+    .filter(({ text }) => looksLikeText(text))
+    .map((line) => splitAtNumbers(line, dashEndsLabel));
+  return groupByGaps(split).flatMap((alike) => {
+    const isReading = readingColumns(alike);
     return isReading.includes(true) ? alike.map((line) => keepColumns(line, isReading)) : [];
   });
 }

@@ -1,5 +1,5 @@
 import { WILDCARD } from '../protocol/linePattern';
-import { LETTER, NAMING_KEYS, STATE_KEYS, STATE_WORDS } from './vocabulary';
+import { LETTER, NAMING_KEYS, STATE_KEYS, STATE_WORDS, UNITS } from './vocabulary';
 
 const FIELD_END = String.raw`(?= *[,;|}\t])`;
 const WORDS = `${LETTER}+(?:[ _-]${LETTER}+)*`;
@@ -28,6 +28,8 @@ const LAST_FIELD = new RegExp(
   String.raw`(?<=[,;|\t(] ?| -+>? |=> )${LETTER}{3}[^:=]*$|(?<=[ ,;|\t])(?:${STATE_WORDS})$`,
   'i',
 );
+/** `% Dry` at the end of a line, but not `degrees Celsius`. */
+const WORDS_AFTER_UNIT = new RegExp(`(?<=^ ?(?!deg|° )(?:${UNITS}) +)${LETTER}{3}[^:=]*$`);
 const HAS_LETTER = new RegExp(LETTER);
 
 /**
@@ -42,6 +44,6 @@ export function withoutStatusWords(gaps: string[]): string[] {
     if (index === 0) return gap.replace(WARNING, WILDCARD);
     if (index < gaps.length - 1) return gap.replace(VALUE_OF_KEY, WILDCARD);
     const last = gap.replace(LAST_VALUE_OF_KEY, WILDCARD);
-    return named ? last.replace(LAST_FIELD, WILDCARD) : last;
+    return named ? last.replace(WORDS_AFTER_UNIT, WILDCARD).replace(LAST_FIELD, WILDCARD) : last;
   });
 }

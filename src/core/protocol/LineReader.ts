@@ -24,13 +24,16 @@ export class LineReader {
   readonly listenIds: ReadonlySet<string>;
   /** Those, and the ids that controls follow. */
   readonly shownIds: ReadonlySet<string>;
+  readonly patterns: readonly LinePattern[];
+  /** The ids that the patterns give. */
+  readonly patternIds: ReadonlySet<string>;
   readonly switchMessages: ReadonlySet<string>;
   private readonly expectedIds: ReadonlySet<string>;
-  private readonly patterns: LinePattern[];
 
   constructor({ linePatterns, lineEnd, items }: Pick<Panel, 'linePatterns' | 'lineEnd' | 'items'>) {
     this.lineEnd = lineEnd;
     this.patterns = linePatterns.map((source) => new LinePattern(source));
+    this.patternIds = new Set(this.patterns.flatMap(({ ids }) => ids));
     this.listenIds = new Set(items.flatMap(listenIdsOf));
     // A sketch may report the state of a control that stays where it is put.
     const reported = items.flatMap((item) => ioOf(item).sends ?? []).filter(staysPut);

@@ -16,7 +16,7 @@ const REMARKS: Record<LineKind, string | null> = {
   failed: 'The sensor’s reading failed',
   overlong: `Ignored: longer than ${MAX_LINE_BYTES} bytes`,
   'not-text': 'Ignored: not text',
-  'decimal-comma': 'Ignored: needs a decimal point, not a comma',
+  'decimal-comma': 'Ignored: needs a decimal point or a line pattern',
   'too-large': 'Ignored: the number is too large',
   'other-shape': 'Needs a line pattern',
 };
@@ -38,8 +38,13 @@ export const escapeControls = (text: string) => text.replace(/[^\t\n -~\xa0-\uff
 /** A line end as it is shown and typed. A blank or a control character is an escape, as in `\x20`. */
 export const lineEndText = (lineEnd: string) => lineEnd.replace(/[^!-~\xa0-\uffff]/g, escaped);
 
+const SHORT_ESCAPES: Record<string, string> = { n: '\n', r: '\r', t: '\t', 0: '\0' };
+
 export const lineEndFromText = (text: string) =>
-  text.replace(/\\x([0-7][\da-f])/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+  text.replace(
+    /\\([nrt0]|[xX][0-7][\dA-Fa-f])/g,
+    (_, code: string) => SHORT_ESCAPES[code] ?? String.fromCharCode(parseInt(code.slice(1), 16)),
+  );
 
 /** Text is shown as text, with an escape for each byte that can't be. Other bytes are shown in hex. */
 export function logTextOf({ bytes, kind }: TrafficLine): string {

@@ -76,6 +76,21 @@ export const SKETCH_OUTPUTS = {
   'JSON and no line ending': '{"t":§t§,"h":§h§}',
   'NUL bytes and no line ending': 'volts §volts§\0\0\0\0',
   'accents in a label': 'Température: §Temperature§ °C\n',
+
+  'particle sizes after a space': 'PM 1.0: §PM_1_0§\t\tPM 2.5: §PM_2_5§\t\tPM 10: §PM_10§\n',
+  'high pin numbers': 'Pin 34: §Pin_34§\nPin 35: §Pin_35§\n',
+  'labels that start with a number': '12V rail: §12V_rail§\n5V rail: §5V_rail§\n',
+  'a number as each label': '1: §value§\n2: §value2§\n',
+  'numbered sensors with no colon': 'Temp 1 §Temp_1§\nTemp 2 §Temp_2§\n',
+  'a part number as a label': 'DS18B20: §DS18B20§ C\n',
+  'two labels and two numbers, with slashes': 'T1/T2: §T1_T2_1§/§T1_T2_2§\n',
+  'a header that holds digits': 'T1,A0,CO2\n§T1§,§A0§,§CO2§\n',
+  'a message between the header and the columns': 't,h\nCard found, logging\n§t§,§h§\n',
+  'a menu in each pass': 'Send 1 to start, 2 to stop\nT=§T§\n',
+  'a short year': '‹31/12/26¦01/01/27›,12:00:05,§value§\n',
+  'a date in words': '‹Thu Dec 31¦Fri Jan  1› 12:00:05 2027 T=§T§\n',
+  'hours and minutes in front': '12:3‹0¦1› T=§T§\n',
+  'a JSON list of sensors': '[{"id":1,"v":§id_1_v§},{"id":2,"v":§id_2_v§}]\n',
 };
 
 /** One pass of a sketch's loop, and the readings in it. */
