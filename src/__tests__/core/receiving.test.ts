@@ -164,7 +164,7 @@ describe('the traffic log', () => {
     ['Температура 21.5', 'Needs a line pattern'],
     ['温度 21.5', 'Needs a line pattern'],
     ['t 21 °C', 'Needs a line pattern'],
-    ['t 23,5', 'Ignored: needs a decimal point, not a comma'],
+    ['t 23,5', 'Ignored: needs a decimal point or a line pattern'],
     ['t 1e999', 'Ignored: the number is too large'],
   ])('shows and explains %s', (line, remark) => {
     const listener = listening().push(`${line}\n`);
