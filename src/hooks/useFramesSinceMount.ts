@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 /**
- * Counts the frames after a component's first, up to `limit`, so that it can draw itself in stages.
+ * Counts the frames since a component mounted, up to `limit`, so that it can draw itself in stages.
  * A deferred value would not do: React starts that render again at every move of a finger.
  */
 export function useFramesSinceMount(limit: number): number {

@@ -54,7 +54,7 @@ export function PropertiesSheet({
   const edited = sized(draft.lastValid);
 
   // The sheet starts to slide in with its top part, and the other fields are rendered meanwhile.
-  const complete = useFramesSinceMount(1) > 0;
+  const complete = useFramesSinceMount(2) === 2;
   const beside = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
   const preview = (
     <ItemPreview item={edited} previewed={draft.previewed} panel={panel} fill={beside} />
