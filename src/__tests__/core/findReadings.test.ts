@@ -125,6 +125,7 @@ describe('what is offered', () => {
     ['温度：23.3℃，湿度：43%', ['温度', '℃', '湿度', '%']],
     ['温度:23度 湿度:43%', ['温度', '度', '湿度', '%']],
     ['Сеть: 12.3 В Ток: 4 мА', ['Сеть', 'В', 'Ток', 'мА']],
+    ['T: 9 C (shed)\nT: 21 C (hall)', ['T shed', 'C', 'T hall', 'C']],
     ['Gap 5 cm Angle: 90', ['Gap', 'cm', 'Angle', '']],
   ])('%s has two names and their units', (line, expected) => {
     const { readings } = hearing(`${line}\n`).find();

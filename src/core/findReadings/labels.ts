@@ -15,7 +15,7 @@ const NAMING_KEY = new RegExp(`^(?:${NAMING_KEYS}) (?=${LETTER}{2})`);
 const BREAK = /[,;|\t!，；]| {2,}| [-/:] |->|<\/\w+>/;
 const IS_UNIT = new RegExp(`^(?:${UNITS})$`);
 /** A unit and then the next label, as in `C Hum` or `%Temp`. */
-const UNIT_THEN_LABEL = new RegExp(`^(${UNITS})(?: +|(?=[A-Z][a-z])|(?<=%))(${LETTER}.*)$`);
+const UNIT_THEN_LABEL = new RegExp(`^(${UNITS})(?: +[(]?|(?=[A-Z][a-z])|(?<=%))(${LETTER}.*)$`);
 const UNIT_IN_BRACKETS = /[([]([^\d)\]][^)\]]{0,7})[)\]][\s:="]*$/;
 /** What stands between a label and its number. */
 const LABEL_END = /(?:[\s:：="'([{<*#,;|-]|->)+$/;
@@ -24,8 +24,9 @@ const wordsOf = (text: string) => (text.match(WORD) ?? []).join(' ');
 
 function tidyUnit(text: string): string {
   const unit = text
-    .replace(/^[\s"']+(?![CF]\b)|[\s"',;|)\]}>*#:.!$&/-]+$/g, '')
+    .replace(/^[\s"']+(?![CF]\b)|[\s"',;|()\]}>*#:.!$&/-]+$/g, '')
     .trim()
+    .replace(/(?<=^deg\w* )(?:celsius|fahrenheit)$/i, (scale) => scale[0]!.toUpperCase())
     .replace(/^(?:[º*'\ufffd]|deg(?:rees?)? ?)(?=[CF]$)|^(?:\ufffd|deg(?:rees?)?)$/, '°');
   const isOneWord = /^[^\s:="{}()\ufffd]{1,10}$/.test(unit) && HAS_LETTER.test(unit);
   if (IS_UNIT.test(unit) || isOneWord) return unit;

@@ -1,9 +1,10 @@
 import { difference, sort } from 'd3-array';
 
 import type { RecentLine } from '../protocol/RecentLines';
-import { type ColumnLabel, headerLabels, labelsOf, namesOf } from './labels';
+import { type ColumnLabel, headerLabels, labelOf, labelsOf, namesOf } from './labels';
 import { groupByGaps, type SplitLine, splitLines, withoutBlanks } from './splitLines';
-import { withoutStatusWords } from './statusWords';
+import { lastWordsOf, withoutStatusWords } from './statusWords';
+import { takeTurns } from './takeTurns';
 
 export interface FormatColumn extends ColumnLabel {
   name: string;
@@ -42,7 +43,11 @@ function headerOf(gaps: string[], headers: Header[]): Header | undefined {
 }
 
 function columnsOf(gaps: string[], header: Header | undefined): FormatColumn[] {
-  const own = labelsOf(gaps);
+  const sensor = labelOf(lastWordsOf(gaps)).label;
+  const own = labelsOf(gaps).map((column) => ({
+    ...column,
+    label: `${column.label} ${sensor}`.trim(),
+  }));
   const labels = own.map((column, index) => {
     const named = header?.labels[index];
     return named ? { ...named, unit: column.unit || named.unit } : column;
@@ -77,20 +82,31 @@ function withSharedKeys(formats: LineFormat[]): LineFormat[] {
   });
 }
 
+/** Merges lines that differ only in a state. Last words that take turns name sensors, not states. */
+function mergeStates(variants: SplitLine[][]): Omit<LineFormat, 'columns'>[] {
+  const general = variants.map((lines) => ({
+    gaps: withoutStatusWords(lines.at(-1)!.gaps),
+    lines,
+  }));
+  return groupByGaps(general).flatMap((alike) => {
+    const merged = sort(
+      alike.flatMap(({ lines }) => lines),
+      ({ serial }) => serial,
+    );
+    return alike.length > 1 && takeTurns(merged.map(({ gaps }) => lastWordsOf(gaps)))
+      ? alike.map(({ lines }) => ({ gaps: lines.at(-1)!.gaps, lines }))
+      : { gaps: alike[0]!.gaps, lines: merged };
+  });
+}
+
 /** Groups lines by their text with the readings taken out, in the order in which they are given. */
 export function formatsOf(recent: RecentLine[]): LineFormat[] {
   const variants = groupByGaps(splitLines(recent));
   const headers = headersIn(recent, variants);
-  const formats = groupByGaps(
-    variants.map((lines) => ({ gaps: withoutStatusWords(lines.at(-1)!.gaps), lines })),
-  ).map((alike) => {
-    const { gaps } = alike[0]!;
-    const lines = sort(
-      alike.flatMap((variant) => variant.lines),
-      ({ serial }) => serial,
-    );
-    return { gaps, lines, header: headerOf(gaps, headers) };
-  });
+  const formats = mergeStates(variants).map((format) => ({
+    ...format,
+    header: headerOf(format.gaps, headers),
+  }));
   const headerTexts = new Set(formats.map(({ header }) => header?.text));
   return withSharedKeys(
     formats

@@ -42,7 +42,7 @@ const TOKEN = new RegExp(`(${NOT_READINGS})|${NUMBER_IN_TEXT}|${FAILED_IN_TEXT}`
 /** `X--5` shows that a sketch prints a dash after its labels, so its `X-5` is positive. */
 const DASH_THEN_SIGN = /[A-Za-z]--\d/;
 /** What stands before a line's first colon or equals sign, or the `Temp 2` of `Temp 2 21.5`. */
-const FIRST_LABEL = /^[^:=]+(?=[:=])|^[A-Za-z ]+\d\d?(?= +\S+$)/;
+const FIRST_LABEL = /^[^:=,;|\t]+(?=[:=])|^[A-Za-z ]+\d\d?(?= +\S+$)/;
 
 export interface NumberInLine {
   text: string;

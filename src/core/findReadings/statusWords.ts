@@ -31,6 +31,14 @@ const LAST_FIELD = new RegExp(
 /** `% Dry` at the end of a line, but not `degrees Celsius`. */
 const WORDS_AFTER_UNIT = new RegExp(`(?<=^ ?(?!deg|° )(?:${UNITS}) +)${LETTER}{3}[^:=]*$`);
 const HAS_LETTER = new RegExp(LETTER);
+const HAS_STATE = new RegExp(String.raw`[:=]|\b(?:${STATE_WORDS})\b`, 'i');
+
+/** The `inside` of `Temp: 21 C inside`, which may be a state or may say which sensor this is. */
+export function lastWordsOf(gaps: string[]): string {
+  const last = gaps.at(-1)!;
+  const words = (WORDS_AFTER_UNIT.exec(last) ?? LAST_FIELD.exec(last))?.[0] ?? '';
+  return gaps.length === 2 && HAS_LETTER.test(gaps[0]!) && !HAS_STATE.test(last) ? words : '';
+}
 
 /**
  * Puts wildcards in place of the words that report a state, so that a pattern goes on matching when

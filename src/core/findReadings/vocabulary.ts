@@ -11,7 +11,7 @@ export const STATE_KEYS = 'status|state|mode|dir|direction|alarm|alert';
 export const STATE_WORDS = 'on|off|true|false|null|high|low|yes|no|ok|open|closed';
 
 export const UNITS = [
-  String.raw`(?:[°º*'\ufffd]|deg(?:rees?)? ?)[CFKС]?|Celsius|Fahrenheit|% ?RH|[%％℃℉]`,
+  String.raw`(?:[°º*'\ufffd]|deg(?:rees?)? ?)(?:[Cc]elsius|[Ff]ahrenheit|[CFKС])?|Celsius|Fahrenheit|% ?RH|[%％℃℉]`,
   String.raw`[ckm]?m(?:/s(?:\^?2|²)?|/h)?|[µum]g/m[3³]|rad(?:/s)?|[lL]/(?:min|h)`,
   String.raw`[mk]?(?:[AW]h|[VAWNJ]|Hz|g|s)|[hk]?Pa|m?bar|psi|rpm|RPM|bpm|BPM|pp[mb]|PPM`,
   String.raw`lux|lx|dBm?|[µu][sT]|m[lL]|in(?:ch(?:es)?)?|ft|mph|[CFKL]`,

@@ -56,7 +56,7 @@ export const SKETCH_OUTPUTS = {
   'XML tags': '<t>§t§</t><h>§h§</h>\n',
   'a state as a column': '§value§,‹ON¦OFF›,§value2§,‹Dry¦Very wet¦Fine›\n',
   'a state after a key': 'Pump: ‹ON¦OFF› Soil: §Soil§ % Door: ‹shut¦ajar›\n',
-  'a comment after a dash': 'Light = §Light§ - ‹Dark¦Very bright›\n',
+  'a comment after a dash': 'Light = §Light§ - ‹Dark¦Dark¦Very bright›\n',
   'nested JSON':
     '{"acc":{"x":§acc_x§,"y":§acc_y§},"gyr":{"x":§gyr_x§,"y":§gyr_y§},"ok":‹true¦false›}\n',
   'JSON that names its sensor':
@@ -90,6 +90,9 @@ export const SKETCH_OUTPUTS = {
   'a short year': '‹31/12/26¦01/01/27›,12:00:05,§value§\n',
   'a date in words': '‹Thu Dec 31¦Fri Jan  1› 12:00:05 2027 T=§T§\n',
   'hours and minutes in front': '12:3‹0¦1› T=§T§\n',
+  'a place after each unit': 'Temp: §Temp_inside§ C inside\nTemp: §Temp_outside§ C outside\n',
+  'a place in brackets': 'Temp: §Temp_attic§ C (attic)\nTemp: §Temp_cellar§ C (cellar)\n',
+  'two scales in words': 'T: §T_C§ degrees Celsius\nT: §T_F§ degrees Fahrenheit\n',
   'a JSON list of sensors': '[{"id":1,"v":§id_1_v§},{"id":2,"v":§id_2_v§}]\n',
 };
 
