@@ -29,12 +29,14 @@ async function drive(touch, seed) {
   const rig = await Rig.connected(sketch, panel);
   const fingers = touch(rig);
   const paths = fingers.map(() => [random() * 2 * Math.PI, 100 + random() * 200]);
-  await rig.run(1000 + random() * 1000, (ms) =>
+  const move = () =>
     paths.forEach(([startAngle, msPerRadian], index) => {
-      const angle = startAngle + ms / msPerRadian;
+      const angle = startAngle + rig.uno.now / msPerRadian;
       fingers[index].move(Math.cos(angle), Math.sin(angle));
-    }),
-  );
+    });
+  await rig.run(1000 + random() * 1000, move);
+  // A damaged line can read as 0. A trial counts only if the machine is moving when it is let go.
+  for (let tries = 0; tries < 20 && !moving(rig); tries += 1) await rig.run(96, move);
   expect(moving(rig)).toBe(true);
   return { rig, fingers };
 }

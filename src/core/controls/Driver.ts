@@ -12,15 +12,9 @@ import {
 } from './Control';
 import type { ControlValues } from './ControlValues';
 import { markOf } from './marks';
+import { idsDrivenBy, replacedValues, setsAlike } from './replacing';
 import type { Sender } from './Sender';
 import { onSamePad, type Touch, Touches } from './Touches';
-
-/** Whether one of `lines` sets `id` as a line in `form` would. A sketch may read only one form. */
-const setsAlike = (lines: WireLine[], id: string, form: Pick<WireLine, 'format' | 'ending'>) =>
-  lines.some(
-    ({ drives, format, ending }) =>
-      drives.includes(id) && format?.key === form.format?.key && ending === form.ending,
-  );
 
 /** It sends when its finger lifts. If its touch ends in any other way, it sends at most a stop. */
 const actsOnLift = (control: Control) =>
@@ -78,8 +72,11 @@ export class Driver {
   /** Ends the touches at once. Each sends its release, rest or final value, and nothing is pressed. */
   letGo(touches = this.touches.all, next: WireLine[] = [], spared: Touch[] = []): void {
     touches.forEach((touch) => this.remove(touch));
-    touches.forEach((touch, index) => {
-      const releasedAlready = touches.slice(0, index).some((other) => onSamePad(touch, other));
+    // A format that carries a value of `next` goes last, so that no older value follows it.
+    const carriesNext = ({ control }: Touch) => Number(replacedValues(control, next).size > 0);
+    const inOrder = [...touches].sort((a, b) => carriesNext(a) - carriesNext(b));
+    inOrder.forEach((touch, index) => {
+      const releasedAlready = inOrder.slice(0, index).some((other) => onSamePad(touch, other));
       if (!releasedAlready) this.release(touch, next, spared);
     });
     touches.forEach(({ control }) => this.touchChanged.emit(control));
@@ -121,7 +118,6 @@ export class Driver {
   private stopAll({ press }: ButtonControl): void {
     const { protocol } = this.sender;
     const ownValues = valuesIn(press);
-    this.values.set(ownValues);
     this.letGo(this.touches.all, press);
     const displaced = ([id, start]: [string, string]) =>
       !ownValues.has(id) &&
@@ -136,9 +132,9 @@ export class Driver {
   private release({ control, values }: Touch, next: WireLine[], spared: Touch[]): void {
     const { protocol } = this.sender;
     if (control.kind === 'values' && values) {
-      const final = this.finalValues(control, values).filter(
-        ([id]) => !setsAlike(next, id, control),
-      );
+      const replaced = replacedValues(control, next);
+      const final = this.finalValues(control, values, next).filter(([id]) => !replaced.has(id));
+      this.values.set(replaced);
       // A value that was sent during the drag is no new command, so it ends no other touch.
       const isNew = control.returns || control.sendOnRelease;
       this.sendValues(control, new Map(final), next, isNew ? spared : this.touches.all);
@@ -155,12 +151,13 @@ export class Driver {
   }
 
   /** What a control that a finger has moved to `values` sends as it is let go. */
-  private finalValues(control: ValueControl, values: string[]): [string, string][] {
+  private finalValues(control: ValueControl, values: string[], next: WireLine[]) {
     if (control.returns) return [...valuesById(control, startValuesOf(control))];
     const final = [...valuesById(control, values)];
     if (control.sendOnRelease)
       return this.sender.protocol.stopRules.restRepeatOf(final) ? final : [];
-    return final.filter(([id, value]) => this.values.get(id)?.value === value);
+    const taken = idsDrivenBy(next);
+    return final.filter(([id, value]) => !taken.has(id) && this.values.get(id)?.value === value);
   }
 
   private sendMessage(command: Command, next: WireLine[] = [], spared: Touch[] = []): void {
@@ -173,9 +170,9 @@ export class Driver {
 
   /** Ends every touch but the `spared` that drives one of the ids that `lines` are sent for. */
   private takeOver(lines: WireLine[], spared: Touch[], next: WireLine[] = []): void {
-    const ids = new Set(lines.flatMap(({ drives }) => drives));
-    const others = this.touches.driving(ids).filter((touch) => !spared.includes(touch));
-    this.values.set(new Map([...valuesIn(lines)].filter(([id]) => ids.has(id))));
+    const others = this.touches
+      .driving(idsDrivenBy(lines))
+      .filter((touch) => !spared.includes(touch));
     this.letGo(others, [...lines, ...next], spared);
   }
 
