@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { type PropsWithChildren, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { colours } from '../../constants/colours';
@@ -35,6 +35,11 @@ const schemaOf = (panel: Panel) =>
     error: 'can’t be seen on this item’s background',
   });
 
+/** The sheet starts to slide in with its top part, and these fields are rendered meanwhile. */
+function AfterFirstPaint({ children }: PropsWithChildren) {
+  return useFramesSinceMount(2) === 2 ? children : null;
+}
+
 export function PropertiesSheet({
   panel,
   item,
@@ -53,8 +58,6 @@ export function PropertiesSheet({
     isVertical(edited) === isVertical(item) ? edited : { ...edited, w: item.h, h: item.w };
   const edited = sized(draft.lastValid);
 
-  // The sheet starts to slide in with its top part, and the other fields are rendered meanwhile.
-  const complete = useFramesSinceMount(2) === 2;
   const beside = useWindowDimensions().width >= SIDE_BY_SIDE_WIDTH;
   const preview = (
     <ItemPreview item={edited} previewed={draft.previewed} panel={panel} fill={beside} />
@@ -94,13 +97,11 @@ export function PropertiesSheet({
         notice={isCopy && <CopyNotice item={root} panel={panel} />}
       >
         <LabelSection item={root} />
-        {complete && (
-          <>
-            <Form props={root.at('props')} panel={panel} itemId={item.id} />
-            <TextSection item={root} />
-            {MoreForm && <MoreForm props={root.at('props')} panel={panel} itemId={item.id} />}
-          </>
-        )}
+        <AfterFirstPaint>
+          <Form props={root.at('props')} panel={panel} itemId={item.id} />
+          <TextSection item={root} />
+          {MoreForm && <MoreForm props={root.at('props')} panel={panel} itemId={item.id} />}
+        </AfterFirstPaint>
       </PreviewLayout>
     </FormSheet>
   );
