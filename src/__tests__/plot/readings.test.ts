@@ -24,6 +24,13 @@ test('samples, marks, a pause and hidden lines last until another interface is o
   expect(held()).toEqual([[], [], { snapshot: null, hiddenIds: [] }]);
 });
 
+test('a line that is added to a paused plot has its samples from before the pause', () => {
+  const recorder = new Recorder(0).chunk(0, { a: [1], b: [2] });
+  const paused = recorder.store.snapshot(['a']);
+  recorder.chunk(100, { a: [3], b: [4] });
+  expect(samplesOf(paused.history('b'))).toEqual([[0, 2]]);
+});
+
 test('a listener hears of its own id once a chunk, and a repeated value is the same reading', () => {
   const recorder = new Recorder();
   const [a, b] = [jest.fn(() => recorder.store.latest('a')), jest.fn()];

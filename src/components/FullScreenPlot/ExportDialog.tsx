@@ -13,7 +13,6 @@ function Progress({ job }: { job: FileExport }) {
   const percent = useSelector(job.state, ({ progress }) => Math.floor(progress * 100));
   return (
     <>
-      {' '}
       <View
         accessible
         role="progressbar"

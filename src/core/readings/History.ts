@@ -52,9 +52,10 @@ export class History {
     this.revision += 1;
   }
 
-  /** What is held now, whatever is added or dropped later. The samples are shared, not copied. */
-  snapshot(): ReadonlyHistory {
-    return Object.assign(new History(), this, { blocks: [...this.blocks] });
+  /** What is held up to a time, whatever is added or dropped later. The samples are not copied. */
+  snapshot(until = Infinity): ReadonlyHistory {
+    const own = { blocks: [...this.blocks], end: this.indexAfter(until) };
+    return Object.assign(new History(), this, own);
   }
 
   timeAt(index: number): number {
@@ -139,5 +140,8 @@ export class History {
 }
 
 export type ReadonlyHistory = Readonly<
-  Omit<History, 'append' | 'breakLine' | 'setTime' | 'oldestBlock' | 'dropOldestBlock'>
+  Omit<
+    History,
+    'append' | 'breakLine' | 'setTime' | 'sampleCount' | 'oldestBlock' | 'dropOldestBlock'
+  >
 >;

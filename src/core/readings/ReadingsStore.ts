@@ -117,17 +117,25 @@ export class ReadingsStore implements Readings {
     }
   }
 
-  /** The readings of `ids` as they are now, whatever arrives later. */
+  /**
+   * The readings of `ids` as they are now, whatever arrives later. A line that is added to a paused
+   * plot gets what the recording still holds of it from before the pause.
+   */
   snapshot(ids: readonly string[]): Readings {
     const endTime = this.endTime();
     const latest = new Map(ids.map((id) => [id, this.latest(id)]));
-    const histories = new Map(ids.map((id) => [id, this.recording.snapshot(id)]));
+    const histories = new Map<string, ReadonlyHistory | undefined>();
+    const history = (id: string) => {
+      if (!histories.has(id)) histories.set(id, this.recording.snapshot(id, endTime));
+      return histories.get(id);
+    };
+    ids.forEach(history);
     return {
       live: false,
       marks: [...this.marks],
       endTime: () => endTime,
       latest: (id) => latest.get(id) ?? NO_READING,
-      history: (id) => histories.get(id),
+      history,
       clockTimeOf: (time) => this.clockTimeOf(time),
     };
   }

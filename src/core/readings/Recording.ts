@@ -4,7 +4,7 @@ import { BLOCK_SIZE } from './Block';
 import { Burst } from './Burst';
 import { History, type ReadonlyHistory } from './History';
 import type { Received } from './Readings';
-import { RowGrouper } from './RowGrouper';
+import { couldBeOnePass, RowGrouper } from './RowGrouper';
 
 /** All plotted ids together keep at least this many samples. */
 export const RECORDING_SAMPLES = 1_000_000;
@@ -15,8 +15,9 @@ export const SAMPLES_PER_ID = 2000;
 export class Recording {
   private readonly histories = new Map<string, History>();
   private plotted: ReadonlySet<string> = new Set();
+  private readonly plotOrder = () => [...this.plotted];
   private readonly burst = new Burst();
-  private rows = new RowGrouper();
+  private rows = new RowGrouper(this.plotOrder);
   private sampleCount = 0;
 
   get lastSampleAt(): number {
@@ -38,7 +39,9 @@ export class Recording {
       .filter((line) => line.length > 0);
     if (plottedLines.length === 0) return;
     burst.startChunk(now);
-    plottedLines.forEach((line) => this.addLine(line, now));
+    plottedLines.forEach((line, at) =>
+      this.addLine(line, now, at === 0 && couldBeOnePass(plottedLines)),
+    );
     burst.endChunk(now);
     this.dropOldest();
   }
@@ -50,7 +53,7 @@ export class Recording {
   /** Nothing that comes after `now` is joined to what came before, by a line or in a row. */
   interrupt(now: number): void {
     this.burst.settle(now);
-    this.rows = new RowGrouper();
+    this.rows = new RowGrouper(this.plotOrder, now);
     this.histories.forEach((history) => history.breakLine());
   }
 
@@ -58,9 +61,9 @@ export class Recording {
     return this.histories.get(id);
   }
 
-  snapshot(id: string): ReadonlyHistory | undefined {
+  snapshot(id: string, until: number): ReadonlyHistory | undefined {
     this.burst.settle();
-    return this.histories.get(id)?.snapshot();
+    return this.histories.get(id)?.snapshot(until);
   }
 
   clear(id: string): void {
@@ -68,17 +71,17 @@ export class Recording {
     this.histories.delete(id);
   }
 
-  private addLine(line: Received[], now: number): void {
+  private addLine(line: Received[], now: number, leadsChunk: boolean): void {
     // A row holds one sample of each id, so a line that repeats an id goes on in the next row.
     const repeatAt = line.findIndex(({ id }, at) => line.findIndex((r) => r.id === id) < at);
     const rest = repeatAt < 0 ? null : line.splice(repeatAt);
-    if (this.rows.addLine(line, now)) this.burst.startRow();
+    if (this.rows.addLine(line, now, leadsChunk)) this.burst.startRow();
     for (const { id, value } of line) {
       if (!this.histories.has(id)) this.histories.set(id, new History());
       this.burst.add(this.histories.get(id)!, value);
     }
     this.sampleCount += line.length;
-    if (rest) this.addLine(rest, now);
+    if (rest) this.addLine(rest, now, false);
   }
 
   private dropOldest(): void {
