@@ -23,7 +23,7 @@ test('a file has raw values, clock times, converted values and marks, and a row 
   recorder.sleptMs = 3_600_000;
   recorder.chunk(1000, { a: [3] });
   expect(recorder.csv({ labelExpr: '{v}*0.1 °C', lineNames: ['Air'] }).split('\r\n')).toEqual([
-    '\uFEFFTime (s),a (raw),b (raw),Clock time,Air (°C),Sent',
+    'Time (s),a (raw),b (raw),Clock time,Air (°C),Sent',
     '0.0000,253,-2,2027-01-08 14:00:00.000,25.3,',
     '0.1000,,,2027-01-08 14:00:00.100,,kp 30.4',
     '0.2500,,4000000000,2027-01-08 14:00:00.250,,',

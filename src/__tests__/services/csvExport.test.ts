@@ -45,7 +45,7 @@ test('a million samples are written in small parts, and shared as one whole file
   const [header, ...rows] = Buffer.from(await cached().bytes())
     .toString()
     .split('\r\n');
-  expect(header).toBe('\uFEFFTime (s),a (raw),b (raw),Clock time,a (°C),Sent');
+  expect(header).toBe('Time (s),a (raw),b (raw),Clock time,a (°C),Sent');
   expect(rows.pop()).toBe('');
   expect(rows).toHaveLength(500_000);
   expect(rows.findIndex((row, pass) => !row.includes(`,${pass},1,`))).toBe(-1);

@@ -10,8 +10,6 @@ import type { Line, PlotModel } from './model';
 const ROWS_PER_PART = 200;
 /** A command that was sent this long before the first sample may be its cause, so it is kept. */
 const MARK_LEAD_MS = 60_000;
-/** Without this mark, Excel reads `°C` as `Â°C`. */
-const BYTE_ORDER_MARK = '\uFEFF';
 
 /** A cell of the user's text. The apostrophe keeps a spreadsheet from reading a formula or number. */
 function textCell(text: string): string {
@@ -95,8 +93,8 @@ export function* csvParts(model: PlotModel, times = ALL_TIME): Generator<FilePar
     ...converted.map(({ line }) => textCell(`${line.name} (${line.conversion.unit || 'readout'})`)),
     'Sent',
   ].join(',');
-  const isAscii = [header, ...marks.map(({ text }) => text)].every((text) => /^[ -~]*$/.test(text));
-  let rows = [`${isAscii ? '' : BYTE_ORDER_MARK}${header}\r\n`];
+  // There is no byte order mark, because scripts would read it as part of the first column's name.
+  let rows = [`${header}\r\n`];
 
   for (let markIndex = 0; ;) {
     const mark = marks[markIndex];
@@ -109,8 +107,9 @@ export function* csvParts(model: PlotModel, times = ALL_TIME): Generator<FilePar
       row += `,${numberCell(column.value)}`;
     }
     row += `,${clockCell(readings.clockTimeOf(time))},`;
-    for (const { line, value } of converted)
+    for (const { line, value } of converted) {
       row += `${convertedCell(line.conversion.formula(value))},`;
+    }
     if (mark?.time === time) {
       row += textCell(mark.text);
       markIndex += 1;
