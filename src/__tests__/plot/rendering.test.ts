@@ -64,6 +64,18 @@ test('a plot scrolls without painting when data stops, and rests once it is empt
   expect(screen.getByText('Waiting for a')).toBeOnTheScreen();
 });
 
+test('in the Editor, a plot holds what was recorded, or else names its ids', async () => {
+  const { link } = await drive(panelWith([plotOf('a', '#7048E8'), plotOf('z', '#009E73')]));
+  await workFor(link, 'a 1\na 2\n');
+  await tap('Edit');
+  await layOut();
+  await pass(500);
+  expect(await workFor(link, 'a 357\nz 1\n')).toEqual(NO_WORK);
+  const strokes = screen.UNSAFE_getAllByType(Path).map(({ props }) => props.stroke);
+  expect(strokes).toContain('#7048E8');
+  expect(screen.getAllByText(/^Plots|^Waiting/)).toEqual([screen.getByText('Plots z')]);
+});
+
 test('a paused plot does nothing with what arrives', async () => {
   const { link } = await drive(panelWith([plotOf('a', '#7048E8')]));
   await workFor(link, 'a 1\na 2\n');

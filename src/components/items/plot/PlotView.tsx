@@ -1,10 +1,12 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { useSession } from '../../../context/SessionContext';
+import { countSamples } from '../../../core/plot/coverage';
 import { plotModelOf } from '../../../core/plot/model';
 import { previewReadings } from '../../../core/plot/previewReadings';
-import { NO_READINGS } from '../../../core/readings/Readings';
+import { newestView, timesOf } from '../../../core/plot/timeView';
+import { NO_READING, NO_READINGS } from '../../../core/readings/Readings';
 import { usePlot } from '../../../hooks/plot/usePlot';
 import type { ScreenProps } from '../../../navigation/routes';
 import type { ItemViewProps } from '../definition';
@@ -20,12 +22,17 @@ function LivePlot({ item }: ItemViewProps<'plot'>) {
   return <PlotCard item={item} model={model} actions={{ ...actions, expand }} />;
 }
 
+/** A form's preview draws made-up curves. The Editor draws the recording, but no live numbers. */
 function StillPlot({ item, mode }: ItemViewProps<'plot'>) {
   const { props } = item;
-  const model = useMemo(
-    () => plotModelOf(props, mode === 'preview' ? previewReadings(props) : NO_READINGS),
-    [props, mode],
-  );
+  const { readings } = useSession();
+  const [recorded] = useState(() => ({ ...readings.snapshot([]), latest: () => NO_READING }));
+  const model = useMemo(() => {
+    if (mode === 'preview') return plotModelOf(props, previewReadings(props));
+    const still = plotModelOf(props, recorded);
+    const isEmpty = countSamples(still, timesOf(newestView(still.windowMs), recorded)) === 0;
+    return isEmpty ? { ...still, readings: NO_READINGS } : still;
+  }, [props, mode, recorded]);
   return <PlotCard item={item} model={model} actions={null} />;
 }
 

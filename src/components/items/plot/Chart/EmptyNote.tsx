@@ -21,10 +21,9 @@ interface Props extends Size {
 
 function whyEmpty({ visibleLines, readings }: PlotModel, view: TimeView): string {
   if (visibleLines.length === 0) return 'Every line is hidden';
-  const waiting = isScrolling(view, readings) || readings === NO_READINGS;
-  return waiting
-    ? `Waiting for ${visibleLines.map(({ id }) => id).join(', ')}`
-    : 'No readings here';
+  const ids = visibleLines.map(({ id }) => id).join(', ');
+  if (readings === NO_READINGS) return `Plots ${ids}`;
+  return isScrolling(view, readings) ? `Waiting for ${ids}` : 'No readings here';
 }
 
 /** Says why a plot of `w` by `h` shows no line. */
