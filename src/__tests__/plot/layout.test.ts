@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { layOutCaption } from '../../components/items/parts/layout';
 import { textWidth } from '../../core/panel/fitText';
 import { fitHeading, layOutCard } from '../../core/plot/cardLayout';
 import { fitLegend, splitCell } from '../../core/plot/legendLayout';
@@ -86,4 +87,10 @@ test.each([
   names.forEach((name, at) =>
     expect(splitCell(legend[at], name, size).value.w).toBeGreaterThanOrEqual(0),
   );
+});
+
+test('a readout takes the whole width of a card that has no room for its label', () => {
+  const item = { w: 104, h: 48, label: 'Speed', textSize: 14 };
+  const { label, readout, body } = layOutCaption(item, '-1517.25 rpm', 16);
+  expect([label.rect.w, readout.rect.w]).toEqual([0, body.w]);
 });

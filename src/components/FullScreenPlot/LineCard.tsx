@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   toggle: { ...StyleSheet.absoluteFill, borderRadius: RADIUS },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flex: 1, minWidth: 32, fontSize: 14, fontWeight: '600', color: colours.text },
-  value: { ...typography.title, ...typography.figures, flexShrink: 1 },
+  value: { ...typography.title, ...typography.figures, flexShrink: 1, textAlign: 'right' },
   note: {
     ...typography.caption,
     ...typography.figures,

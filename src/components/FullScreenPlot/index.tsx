@@ -42,7 +42,7 @@ export function FullScreenPlot({ item, onBack }: Props) {
       <Dialog
         {...dialog}
         title="Clear this plot?"
-        message={`This deletes the recorded samples of ${names}, on every plot that shows them.`}
+        message={`This deletes the recorded samples of ${names}. Other plots lose them too, unless they are paused.`}
         action={{ label: 'Clear', run: clear, destructive: true }}
       />
     ));

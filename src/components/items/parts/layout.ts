@@ -60,11 +60,8 @@ export function layOutCaption(
   const stacked =
     item.h >= item.w && textWidth(item.label, item.textSize) + readoutWidth + 2 * GAP > inner.w;
   const room = inner.h * (item.h >= item.w ? 0.4 : 0.55);
-  const readoutRoom = clamp(
-    neededEms * READABLE_NUMBER,
-    inner.w * (item.label ? 0.55 : 1),
-    inner.w,
-  );
+  const sharedRoom = clamp(neededEms * READABLE_NUMBER, inner.w * (item.label ? 0.55 : 1), inner.w);
+  const readoutRoom = inner.w - sharedRoom - GAP < NARROWEST_LABEL ? inner.w : sharedRoom;
   const readoutBox = stacked
     ? { w: inner.w, h: room * 0.45 }
     : { w: Math.min(readoutWidth, readoutRoom), h: room };
