@@ -11,6 +11,9 @@ export const RECORDING_SAMPLES = 1_000_000;
 /** Each plotted id keeps at least this many, however busy the others are. */
 export const SAMPLES_PER_ID = 2000;
 
+const firstRepeatIn = (line: Received[]) =>
+  line.findIndex(({ id }, at) => line.findIndex((other) => other.id === id) < at);
+
 /** The samples of every plotted id. When it is full, the oldest are dropped a block at a time. */
 export class Recording {
   private readonly histories = new Map<string, History>();
@@ -73,7 +76,7 @@ export class Recording {
 
   private addLine(line: Received[], now: number, leadsChunk: boolean): void {
     // A row holds one sample of each id, so a line that repeats an id goes on in the next row.
-    const repeatAt = line.findIndex(({ id }, at) => line.findIndex((r) => r.id === id) < at);
+    const repeatAt = line.length > 1 ? firstRepeatIn(line) : -1;
     const rest = repeatAt < 0 ? null : line.splice(repeatAt);
     if (this.rows.addLine(line, now, leadsChunk)) this.burst.startRow();
     for (const { id, value } of line) {

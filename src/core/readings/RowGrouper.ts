@@ -90,11 +90,11 @@ export class RowGrouper {
     }
     if (paused) this.burst += 1;
     if (state.burst === this.burst) this.raggedRow = this.row.serial;
-    for (const each of states) {
+    states.forEach((each) => {
       each.row = this.row.serial;
       each.burst = this.burst;
       each.rowCount += 1;
-    }
+    });
     this.previousPauseMs = pauseMs;
     this.pauseMs = 0;
     return startsRow;
