@@ -1,5 +1,6 @@
 import { copyPanel, emptyPanel, unusedName } from '../../core/panel/create';
 import { withUnusedIds } from '../../core/panel/ids';
+import { itemSchema } from '../../core/panel/itemSchema';
 import { panelSchema } from '../../core/panel/schema';
 import { item, panelWith } from './support/panels';
 
@@ -43,7 +44,7 @@ test('a new item takes ids that nothing sends or listens for', () => {
     item('joystick', 'b', { sendIdY: 'v2' }),
     item('plot', 'c', { listenIds: ['a', 'v3'] }),
     item('label', 'd', { listenId: null }),
-  ];
+  ].map((other) => itemSchema.parse(other));
   const make = (serial) => item('slider', 'e', { sendId: `v${serial}` });
   expect(withUnusedIds(others, make).props.sendId).toBe('v4');
 });

@@ -29,22 +29,20 @@ export function SliderForm({ props }: ItemFormProps<'slider'>) {
         />
       </Section>
       <Section icon="palette-outline" title="Look">
+        <ExpressionField field={props.at('labelExpr')} sample={props.value.max} />
         <SwitchField label="Vertical" field={props.at('vertical')} />
         <ColourField label="Track colour" field={props.at('trackColor')} />
-        <ColourField label="Thumb colour" field={props.at('thumbColor')} />
       </Section>
     </>
   );
 }
 
 export function SliderMoreForm({ props }: ItemFormProps<'slider'>) {
-  const { sendId, max, autoReturn, labelExpr, format, sendOnRelease, repeatMs } = props.value;
+  const { sendId, max, autoReturn, format, sendOnRelease, repeatMs } = props.value;
   return (
-    <MoreOptions
-      inUse={labelExpr !== '{v}' || format !== null || sendOnRelease || repeatMs !== null}
-    >
+    <MoreOptions inUse={format !== null || sendOnRelease || repeatMs !== null}>
       <Section icon="eye-outline" title="What it shows">
-        <ExpressionField field={props.at('labelExpr')} sample={max} />
+        <ColourField label="Thumb colour" field={props.at('thumbColor')} />
         {autoReturn ? null : (
           <SwitchField
             label="Follow the device"
