@@ -3,7 +3,7 @@ import { type PropsWithChildren, useEffect, useMemo, useReducer } from 'react';
 import { messageOf } from '../core/errors';
 import type { Observable } from '../core/Observable';
 import type { Panel } from '../core/panel/schema';
-import { isPanel, PanelStore, type SaveFailure } from '../core/storage/PanelStore';
+import { isPanel, NOT_ANSWERING, PanelStore, type SaveFailure } from '../core/storage/PanelStore';
 import {
   INITIAL_PANEL_LIST,
   panelListReducer,
@@ -11,6 +11,9 @@ import {
 } from '../reducers/panelListReducer';
 import { requiredContext } from './required';
 import { useServices } from './ServicesContext';
+
+/** A slower read is reported. If it ends after all, the list still appears. */
+export const LOAD_TIMEOUT_MS = 4000;
 
 interface PanelActions {
   load: () => void;
@@ -40,10 +43,16 @@ export function PanelsProvider({ children }: PropsWithChildren) {
     const store = new PanelStore(storage);
     return {
       load: () => {
-        store.load().then(
-          (records) => dispatch({ type: 'list/loaded', records }),
-          (error: unknown) => dispatch({ type: 'list/loadFailed', error: messageOf(error) }),
-        );
+        const fail = (error: string) => dispatch({ type: 'list/loadFailed', error });
+        const timer = setTimeout(() => fail(NOT_ANSWERING), LOAD_TIMEOUT_MS);
+        dispatch({ type: 'list/loadStarted' });
+        store
+          .load()
+          .finally(() => clearTimeout(timer))
+          .then(
+            (records) => dispatch({ type: 'list/loaded', records }),
+            (error: unknown) => fail(`Storage said: ${messageOf(error)}`),
+          );
       },
       save: (panel) => {
         store.save(panel);

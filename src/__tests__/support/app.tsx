@@ -39,8 +39,16 @@ export async function layOut() {
 }
 
 /** Renders the whole app on stand-ins, with these interfaces stored. */
-export async function startApp(...panels) {
+export function startApp(...panels) {
   const rows = new Map(panels.map((panel) => [`interface:${panel.id}`, JSON.stringify(panel)]));
+  return startAppOn({
+    getAllKeys: async () => [...rows.keys()],
+    getItem: async (key) => rows.get(key),
+    setItem: async (key, text) => void rows.set(key, text),
+  });
+}
+
+export async function startAppOn(storage) {
   const bluetooth = new FakeBluetooth();
   const services = {
     bluetooth,
@@ -48,11 +56,7 @@ export async function startApp(...panels) {
     display: new FakeDisplay(),
     lifecycle: new FakeLifecycle(),
     tilt: new FakeTiltSensor(),
-    storage: {
-      getAllKeys: async () => [...rows.keys()],
-      getItem: async (key) => rows.get(key),
-      setItem: async (key, text) => void rows.set(key, text),
-    },
+    storage,
     newId: () => crypto.randomUUID(),
   };
   render(<App services={services} />);

@@ -1,4 +1,5 @@
 import { usePanelActions, usePanelList } from '../../context/PanelsContext';
+import { isLoaded } from '../../reducers/panelListReducer';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
@@ -14,10 +15,11 @@ interface Props extends ListNavigation {
 }
 
 export function PanelList({ onAbout, ...navigation }: Props) {
-  const { loading, loadError, records } = usePanelList();
+  const list = usePanelList();
+  const { loading, loadError, records } = list;
   const { load } = usePanelActions();
   const actions = useListActions(navigation);
-  const ready = !loading && loadError === null;
+  const ready = isLoaded(list);
   const example: MenuEntry = {
     title: 'Add an example',
     icon: 'robot-outline',
@@ -42,7 +44,7 @@ export function PanelList({ onAbout, ...navigation }: Props) {
         <EmptyState
           icon="database-alert-outline"
           title="Couldn’t read your interfaces"
-          hint={`Nothing has been changed. Storage said: ${loadError}`}
+          hint={`Nothing has been changed. ${loadError}`}
         >
           <Button label="Try again" onPress={load} />
         </EmptyState>

@@ -27,12 +27,17 @@ function curveOf(line: number, bounds: Bounds, endTime: number) {
   return { history, latest: { value, stale: false } };
 }
 
+/** All that a preview's curves depend on. Colours and names are not part of it. */
+export const previewShapeOf = (props: PropsOf<'plot'>) => ({
+  endTime: props.windowSec * 1000,
+  lines: linesOf(props).map(({ id, axis }) => ({ id, bounds: boundsOf(props, axis) })),
+});
+
+export type PreviewShape = ReturnType<typeof previewShapeOf>;
+
 /** Made-up curves that fill a plot's window and bounds. */
-export function previewReadings(props: PropsOf<'plot'>): Readings {
-  const endTime = props.windowSec * 1000;
-  const curves = new Map(
-    linesOf(props).map(({ id, axis }, line) => [id, curveOf(line, boundsOf(props, axis), endTime)]),
-  );
+export function previewReadings({ endTime, lines }: PreviewShape): Readings {
+  const curves = new Map(lines.map(({ id, bounds }, line) => [id, curveOf(line, bounds, endTime)]));
   return {
     ...NO_READINGS,
     endTime: () => endTime,

@@ -36,6 +36,8 @@ type Change = Panel | null;
 /** A write that takes longer than this is reported, and later writes no longer wait for it. */
 export const WRITE_TIMEOUT_MS = 3000;
 
+export const NOT_ANSWERING = 'The phone’s storage is not answering.';
+
 const describeError = (error: unknown) =>
   /full|quota|no space|out of space/i.test(messageOf(error))
     ? 'Storage is full. Delete an old interface, or free some space on the phone.'
@@ -118,7 +120,7 @@ export class PanelStore {
     return new Promise((resolve) => {
       const write = this.write(id).catch(describeError);
       const timer = setTimeout(() => {
-        resolve('The phone’s storage is not answering.');
+        resolve(NOT_ANSWERING);
         // If it succeeds later, this flush ends the failure, or repairs what it has overwritten.
         void write.then((cause) => cause === undefined && this.flush());
       }, WRITE_TIMEOUT_MS);

@@ -4,7 +4,11 @@ import { useMemo, useState } from 'react';
 import { useSession } from '../../../context/SessionContext';
 import { countSamples } from '../../../core/plot/coverage';
 import { plotModelOf } from '../../../core/plot/model';
-import { previewReadings } from '../../../core/plot/previewReadings';
+import {
+  previewReadings,
+  type PreviewShape,
+  previewShapeOf,
+} from '../../../core/plot/previewReadings';
 import { newestView, timesOf } from '../../../core/plot/timeView';
 import { NO_READING, NO_READINGS } from '../../../core/readings/Readings';
 import { usePlot } from '../../../hooks/plot/usePlot';
@@ -22,20 +26,29 @@ function LivePlot({ item }: ItemViewProps<'plot'>) {
   return <PlotCard item={item} model={model} actions={{ ...actions, expand }} />;
 }
 
-/** A form's preview draws made-up curves. The Editor draws the recording, but no live numbers. */
-function StillPlot({ item, mode }: ItemViewProps<'plot'>) {
+/** A form's preview draws made-up curves. It keeps them while only a colour or a name changes. */
+function PreviewPlot({ item }: ItemViewProps<'plot'>) {
+  const { props } = item;
+  const shape = JSON.stringify(previewShapeOf(props));
+  const readings = useMemo(() => previewReadings(JSON.parse(shape) as PreviewShape), [shape]);
+  const model = useMemo(() => plotModelOf(props, readings), [props, readings]);
+  return <PlotCard item={item} model={model} actions={null} />;
+}
+
+/** The Editor draws the recording, but no live numbers. */
+function StillPlot({ item }: ItemViewProps<'plot'>) {
   const { props } = item;
   const { readings } = useSession();
   const [recorded] = useState(() => ({ ...readings.snapshot([]), latest: () => NO_READING }));
   const model = useMemo(() => {
-    if (mode === 'preview') return plotModelOf(props, previewReadings(props));
     const still = plotModelOf(props, recorded);
     const isEmpty = countSamples(still, timesOf(newestView(still.windowMs), recorded)) === 0;
     return isEmpty ? { ...still, readings: NO_READINGS } : still;
-  }, [props, mode, recorded]);
+  }, [props, recorded]);
   return <PlotCard item={item} model={model} actions={null} />;
 }
 
 export function PlotView(props: ItemViewProps<'plot'>) {
+  if (props.mode === 'preview') return <PreviewPlot {...props} />;
   return props.mode === 'run' ? <LivePlot {...props} /> : <StillPlot {...props} />;
 }
