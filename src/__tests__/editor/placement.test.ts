@@ -90,6 +90,17 @@ it.each([
   expect(plot.h).toBeGreaterThanOrEqual(224);
 });
 
+it.each([1, 2])('keeps new controls off each other when %i plots fill the canvas', (plots) => {
+  const panel = built({ w: 360, h: 584 }, Array(plots).fill('plot'));
+  const pitch = 576 / plots;
+  panel.items.forEach((plot, row) => Object.assign(plot, { y: 8 + row * pitch, h: pitch - 8 }));
+  for (const type of ['button', 'slider', 'joystick', 'button', 'button', 'button']) {
+    panel.items.push(newItem(type, `item-${panel.items.length}`, panel));
+  }
+  expect(overlapping(panel.items.slice(plots))).toEqual([]);
+  expectToImport(panel);
+});
+
 it('adds any number of ready-made switches and Stop buttons', () => {
   const panel = built(PHONE.portrait, []);
   for (const template of [...ITEM_TEMPLATES.slice(8), ...ITEM_TEMPLATES.slice(8)]) {

@@ -103,6 +103,7 @@ export function Editor({ panel: opened, onDone }: Props) {
         {panel.items.length === 0 && (
           <View style={StyleSheet.absoluteFill}>
             <EmptyState
+              onCard
               icon="shape-square-rounded-plus"
               title="Add your first item"
               hint="Tap Add to place one. Then drag it to move it, pull its corner to resize it, and tap it to set what it sends or shows."

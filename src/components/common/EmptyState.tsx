@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { colours } from '../../constants/colours';
-import { space } from '../../constants/layout';
+import { card, space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import { Icon, type IconName } from './Icon';
 
@@ -10,19 +10,23 @@ interface Props {
   icon: IconName;
   title: string;
   hint: string;
+  /** Sets it apart from a background that is not plain. */
+  onCard?: boolean;
 }
 
 /** Fills a screen that has nothing to list. Its children are what to do next. */
-export function EmptyState({ icon, title, hint, children }: PropsWithChildren<Props>) {
+export function EmptyState({ icon, title, hint, onCard, children }: PropsWithChildren<Props>) {
   const short = useWindowDimensions().height < 480;
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      <Icon name={icon} size={short ? 56 : 88} color={colours.faint} />
-      <Text role="heading" style={styles.title}>
-        {title}
-      </Text>
-      <Text style={[styles.hint, short && styles.wideHint]}>{hint}</Text>
-      <View style={styles.actions}>{children}</View>
+      <View style={[styles.column, onCard && styles.card]}>
+        <Icon name={icon} size={short || onCard ? 56 : 88} color={colours.faint} />
+        <Text role="heading" style={styles.title}>
+          {title}
+        </Text>
+        <Text style={[styles.hint, short && styles.wideHint]}>{hint}</Text>
+        {children !== undefined && <View style={styles.actions}>{children}</View>}
+      </View>
     </ScrollView>
   );
 }
@@ -32,9 +36,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm,
     padding: space.lg,
   },
+  column: { maxWidth: '100%', alignItems: 'center', gap: space.sm },
+  card: { ...card, padding: space.lg },
   title: { ...typography.title, textAlign: 'center' },
   hint: { ...typography.hint, maxWidth: 360, paddingHorizontal: space.sm, textAlign: 'center' },
   wideHint: { maxWidth: 640 },

@@ -45,7 +45,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  box: { borderRadius: RADIUS, paddingHorizontal: space.md, paddingVertical: space.md },
+  box: {
+    rowGap: space.xs,
+    borderRadius: RADIUS,
+    paddingHorizontal: space.md,
+    paddingVertical: space.md,
+  },
   message: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
   besideButtons: { maxWidth: 580 },
   buttons: { flexDirection: 'row', alignItems: 'center', marginLeft: 'auto' },

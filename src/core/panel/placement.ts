@@ -33,7 +33,19 @@ function alignedSpot(size: Size, taken: Rect[], canvas: Size): Rect | null {
 export const coversAny = (rect: Rect, others: Rect[]) =>
   others.some((other) => overlaps(rect, other));
 
-/** Where a new item goes: in free space, smaller if need be, or else on top near the middle. */
+const areaOf = ({ w, h }: Size) => w * h;
+
+/** A place over the large items, which it can't hide, and clear of the rest. Or else near the middle. */
+function spotOnTop(size: Size, taken: Rect[], canvas: Size): Rect {
+  const { w, h } = size;
+  const large = Math.max(2 * areaOf(size), ...taken.map((rect) => areaOf(rect) / 2));
+  const small = taken.filter((rect) => areaOf(rect) < large);
+  const stagger = ((taken.length % 7) - 3) * STAGGER;
+  const middle = { x: snap((canvas.w - w) / 2) + stagger, y: snap((canvas.h - h) / 2) + stagger };
+  return alignedSpot(size, small, canvas) ?? keepInside({ ...middle, w, h }, canvas);
+}
+
+/** Where a new item goes: in free space, smaller if need be, or else on top of others. */
 export function findPlace(size: Size, min: Size, taken: Rect[], canvas: Size): Rect {
   const lengths = (side: keyof Size) =>
     new Set(FRACTIONS.map((part) => Math.max(min[side], snap((size[side] + GRID) * part) - GRID)));
@@ -44,10 +56,7 @@ export function findPlace(size: Size, min: Size, taken: Rect[], canvas: Size): R
     const spot = alignedSpot(smaller, taken, canvas);
     if (spot) return spot;
   }
-  const { w, h } = size;
-  const stagger = ((taken.length % 7) - 3) * STAGGER;
-  const middle = { x: snap((canvas.w - w) / 2) + stagger, y: snap((canvas.h - h) / 2) + stagger };
-  return keepInside({ ...middle, w, h }, canvas);
+  return spotOnTop(size, taken, canvas);
 }
 
 /** Moves `shape` to free space if it covers something and there is any. It keeps its size. */
