@@ -61,6 +61,26 @@ test.describe('on a sheet whose buttons lie over the header’s', () => {
   }
 });
 
+test.describe('when the next row takes the place of the one that was tapped', () => {
+  test('a double tap removes one plot line', async ({ app, page, fingers }) => {
+    const props = { listenIds: ['a', 'b', 'c'], lineColors: ['#D9480F', '#1C7ED6', '#7048E8'] };
+    await app.edit(panelWith([itemLike('plot', { props })]));
+    await fingers.tap(app.item('plot'));
+    await doubleTap({ page, fingers }, app.button('Remove line 1'));
+    await app.closeWith('Save');
+    expect((await itemsOf(app))[0].props.listenIds).toEqual(['b', 'c']);
+  });
+
+  test('a double tap removes one pattern', async ({ app, page, fingers }) => {
+    const linePatterns = [...'abcdefgh'].map((id) => `${id} is {${id}}`);
+    await app.edit(panelWith([], { linePatterns }));
+    await app.button('Connection settings').tap();
+    await doubleTap({ page, fingers }, app.button('Remove pattern 1'));
+    await app.closeWith('Save');
+    expect((await app.stored())[0].linePatterns).toEqual(linePatterns.slice(1));
+  });
+});
+
 test('a button that stays the same takes both taps', async ({ app, page, fingers }) => {
   await app.edit(panelWith([]));
   for (const title of ['LED', 'Label', 'Button']) await app.add(title);

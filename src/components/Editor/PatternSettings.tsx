@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { colours, logColours } from '../../constants/colours';
+import { logColours } from '../../constants/colours';
 import { space } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import { useSession } from '../../context/SessionContext';
@@ -15,8 +15,7 @@ import {
 } from '../../core/protocol/trafficText';
 import type { Field } from '../../hooks/useDraft';
 import { usePolled } from '../../hooks/usePolled';
-import { IconButton } from '../common/IconButton';
-import { ActionRow, LinesField, Section, TextField } from '../form';
+import { ActionRow, LinesField, RemoveButton, Section, TextField } from '../form';
 
 const REFRESH_MS = 1000;
 
@@ -81,10 +80,9 @@ export function PatternSettings({ patterns, lineEnd }: Props) {
           footer={
             <View style={styles.footer}>
               <PatternPreview source={source} />
-              <IconButton
+              <RemoveButton
                 icon="trash-can-outline"
                 label={`Remove pattern ${index + 1}`}
-                color={colours.danger}
                 onPress={() => remove(index)}
               />
             </View>

@@ -8,6 +8,7 @@ export { LinesField } from './LinesField';
 export { ListenIdField } from './ListenIdField';
 export { MoreOptions } from './MoreOptions';
 export { NumberField } from './NumberField';
+export { RemoveButton } from './RemoveButton';
 export { Group, Section } from './Section';
 export { type Suggestion, Suggestions } from './Suggestions';
 export { OptionSwitch, SwitchField } from './SwitchField';

@@ -1,19 +1,18 @@
 import { Fragment } from 'react';
 
-import { colours } from '../../../constants/colours';
 import { LINE_COLOURS } from '../../../constants/plot';
 import { labelError } from '../../../core/expression';
 import { conversionOf } from '../../../core/expression/conversion';
 import { idsUsedBy } from '../../../core/panel/ids';
 import { LIMITS } from '../../../core/panel/limits';
 import { linesOf, type PlotLine, withLines } from '../../../core/panel/plotLines';
-import { IconButton } from '../../common/IconButton';
 import {
   ActionRow,
   ColourField,
   ExpressionField,
   ListenIdField,
   NumberField,
+  RemoveButton,
   Section,
 } from '../../form';
 import type { ItemFormProps } from '../definition';
@@ -51,10 +50,9 @@ export function PlotForm({ props, panel }: ItemFormProps<'plot'>) {
           <Fragment key={line}>
             <ListenIdField label={`Line ${line + 1} id`} field={props.at('listenIds').at(line)}>
               {listenIds.length > 1 && (
-                <IconButton
+                <RemoveButton
                   icon="minus-circle-outline"
                   label={`Remove line ${line + 1}`}
-                  color={colours.danger}
                   onPress={() => removeLine(line)}
                 />
               )}
