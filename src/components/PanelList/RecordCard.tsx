@@ -20,7 +20,7 @@ export function RecordCard({ record, actions }: Props) {
   const share: MenuEntry = {
     title: 'Export',
     icon: 'tray-arrow-up',
-    run: () => actions.share(record),
+    run: () => void actions.share(record),
   };
   const remove: MenuEntry = {
     title: 'Delete',
