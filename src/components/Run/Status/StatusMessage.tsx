@@ -45,7 +45,14 @@ export function StatusMessage({ tint, icon, lead, text, action, onPress }: Props
 }
 
 const styles = StyleSheet.create({
-  target: { flex: 1, minWidth: 0, height: STATUS_HEIGHT, alignItems: 'stretch', borderRadius: 10 },
+  target: {
+    width: 260,
+    flexGrow: 1,
+    flexShrink: 1,
+    height: STATUS_HEIGHT,
+    alignItems: 'stretch',
+    borderRadius: 10,
+  },
   message: {
     height: STATUS_HEIGHT - space.sm,
     flexDirection: 'row',

@@ -51,7 +51,6 @@ export function UnconfirmedDialog({ items, ...overlay }: OverlayProps & { items:
     <Dialog
       {...overlay}
       title="Unconfirmed values"
-      message="The device may have restarted, so it may not hold what these controls show."
       dismissLabel="Not now"
       action={{
         label: 'Send these values',
@@ -71,6 +70,9 @@ export function UnconfirmedDialog({ items, ...overlay }: OverlayProps & { items:
           return control && <ControlRow key={item.id} item={item} control={control} />;
         })}
       </View>
+      <Text style={typography.hint}>
+        The device may have restarted, so it may not hold what these controls show.
+      </Text>
     </Dialog>
   );
 }

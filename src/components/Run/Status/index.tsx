@@ -91,5 +91,5 @@ export function StatusLine({ items, inHeader }: { items: Item[]; inHeader: boole
 
 const styles = StyleSheet.create({
   line: { height: STATUS_HEIGHT, flexDirection: 'row', gap: space.xs, paddingHorizontal: space.sm },
-  inHeader: { flex: 1, minWidth: 220, paddingHorizontal: 0 },
+  inHeader: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },
 });
