@@ -4,6 +4,7 @@ import type { Panel } from '../panel/schema';
 import { LinePattern } from './linePattern';
 import { collapseBlanks, type LineReading, trimBlanks } from './lineSyntax';
 import { type ParsedLine, parseLine } from './parseLine';
+import { PatternIndex } from './PatternIndex';
 
 type Output = ValueOutput | MessageOutput;
 
@@ -29,10 +30,12 @@ export class LineReader {
   readonly patternIds: ReadonlySet<string>;
   readonly switchMessages: ReadonlySet<string>;
   private readonly expectedIds: ReadonlySet<string>;
+  private readonly patternIndex: PatternIndex;
 
   constructor({ linePatterns, lineEnd, items }: Pick<Panel, 'linePatterns' | 'lineEnd' | 'items'>) {
     this.lineEnd = lineEnd;
     this.patterns = linePatterns.map((source) => new LinePattern(source));
+    this.patternIndex = new PatternIndex(this.patterns);
     this.patternIds = new Set(this.patterns.flatMap(({ ids }) => ids));
     this.listenIds = new Set(items.flatMap(listenIdsOf));
     // A sketch may report the state of a control that stays where it is put.
@@ -46,7 +49,7 @@ export class LineReader {
   readonly shows = ({ id }: LineReading): boolean => this.shownIds.has(id);
 
   parse(text: string, previous = ''): ParsedLine {
-    return parseLine(text, this.patterns, previous);
+    return parseLine(text, this.patternIndex.candidatesFor(text), previous);
   }
 
   /** Whether the interface has a use for a line: an item shows it, or it reports a control's state. */
