@@ -32,6 +32,20 @@ test('a double tap on Disconnect does not connect again', async ({ app, page, fi
   await expect(app.state).toHaveText(/^Disconnected/);
 });
 
+test('a double tap that closes a sheet does not press the control under it', async ({
+  app,
+  page,
+  fingers,
+}) => {
+  const button = itemLike('button', { x: 0, y: 0, w: 412, h: 815 });
+  await app.drive(panelWith([button], { canvasWidth: 412, canvasHeight: 815 }));
+  await app.state.tap();
+  await doubleTap({ page, fingers }, app.button('Close', app.dialog));
+  await app.overlaysGone();
+  await fingers.tap(app.item('button'));
+  await expect.poll(app.writes).toEqual(['F\n', 'S\n']);
+});
+
 test('a double tap opens a menu, or chooses one entry', async ({ app, page, fingers }) => {
   await app.start(...['Car', 'Boat', 'Crane'].map((name) => panelWith([], { name })));
   await doubleTap({ page, fingers }, page.getByRole('button', { name: /^Menu for/ }).first());

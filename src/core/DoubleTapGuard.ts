@@ -9,6 +9,8 @@ const SLOWEST_RESPONSE_MS = 3000;
 
 export interface TouchStart extends Point {
   at: number;
+  /** It was on a sheet or dialog. */
+  onOverlay: boolean;
 }
 
 /**
@@ -24,8 +26,8 @@ export class DoubleTapGuard {
 
   private timer?: ReturnType<typeof setTimeout>;
 
-  onTouchStart(point: Point): void {
-    this.lastTouch = { ...point, at: performance.now() };
+  onTouchStart(point: Point, onOverlay = false): void {
+    this.lastTouch = { ...point, onOverlay, at: performance.now() };
   }
 
   /** Call this when a screen, sheet, menu or button has appeared or disappeared. */

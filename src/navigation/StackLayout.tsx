@@ -17,7 +17,7 @@ export function StackLayout({ topScreen, children }: PropsWithChildren<Props>) {
   const [guard] = useState(() => new DoubleTapGuard());
   useLayoutEffect(() => guard.onContentChange(), [guard, topScreen]);
   const { top } = useSafeAreaInsets();
-  // Any touch on a control can be a stop, so on Run only the header is guarded.
+  // Any touch on a control can be a stop, so a tap on a screen guards only Run's header.
   const maxY = topScreen === 'Run' ? top + HEADER_HEIGHT : undefined;
   return (
     <DoubleTapContext value={guard}>

@@ -10,23 +10,25 @@ import { useObservable } from '../../hooks/useObservable';
 const SLOP = TOUCH_TARGET / 2;
 
 interface Props {
-  /** Nothing below this distance from the window's top is blocked. */
+  /** Below this distance from the window's top, only the place of a tap on an overlay is blocked. */
   maxY?: number;
+  /** This is the window of a sheet or dialog. */
+  overlay?: boolean;
 }
 
 /** Fills a window, tells the guard of each touch, and covers the place that the guard blocks. */
-export function DoubleTapBlocker({ maxY = Infinity, children }: PropsWithChildren<Props>) {
+export function DoubleTapBlocker({ maxY = Infinity, overlay, children }: PropsWithChildren<Props>) {
   const guard = useDoubleTapGuard();
   const blocked = useObservable(guard.blocked);
   const cover = blocked && {
     left: blocked.x - SLOP,
     top: blocked.y - SLOP,
     width: 2 * SLOP,
-    height: Math.min(blocked.y + SLOP, maxY) - (blocked.y - SLOP),
+    height: Math.min(blocked.y + SLOP, blocked.onOverlay ? Infinity : maxY) - (blocked.y - SLOP),
   };
 
   const noteTouch = ({ nativeEvent }: GestureResponderEvent) => {
-    guard.onTouchStart({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+    guard.onTouchStart({ x: nativeEvent.pageX, y: nativeEvent.pageY }, overlay);
     return false;
   };
 

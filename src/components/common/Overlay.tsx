@@ -71,7 +71,7 @@ export function Overlay({
       style={styles.modal}
     >
       <GestureHandlerRootView style={styles.fill}>
-        <DoubleTapBlocker>
+        <DoubleTapBlocker overlay>
           <Pressable
             aria-hidden
             tabIndex={-1}
