@@ -192,3 +192,20 @@ test('start values in a shared frame carry none of the values that the user decl
   phone.controls.sendStartValues(['l', 'r']);
   expect(new Set(await linesOver(2000))).toEqual(new Set(['0,0']));
 });
+
+test.each([
+  ['went quiet before', false, true],
+  ['was heard after', true, false],
+])('a stop that is too old to resend, where the device %s it', async (_, heard, unconfirmed) => {
+  await setFan(200);
+  phone.link.push('t 1\n');
+  await wait(100);
+  phone.link.writeMode = 'vanish';
+  phone.steer('fan', 0).release();
+  await wait(100);
+  phone.connection.disconnect();
+  if (heard) phone.link.push('t 1\n');
+  await wait(61_000);
+  await phone.connect();
+  expect(phone.shown('fan')).toMatchObject(shows(0, unconfirmed));
+});

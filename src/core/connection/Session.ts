@@ -32,6 +32,8 @@ export class Session {
   private readonly sentValues: SentValues;
   private appInFront = true;
   private runInFront = false;
+  /** When this socket last received anything, also while it was draining. */
+  private heardAt = -Infinity;
 
   constructor(private readonly services: SessionServices) {
     this.sentValues = new SentValues(services.storage, this.timers);
@@ -79,6 +81,7 @@ export class Session {
     void this.sentValues.load().then(() => this.controls.publishAll());
     return unsubscribeAll([
       link.onData((chunk) => {
+        this.heardAt = performance.now();
         this.timers.runOverdue();
         this.connection.receive(chunk);
       }),
@@ -145,7 +148,9 @@ export class Session {
       if (command.mark && this.writer) this.readings.mark(command.mark, performance.now());
     };
     const onLost = () => this.sentValues.linkLost(address);
-    const host = { write, onWritten, onFailure, onLost };
+    const onClosed = () => this.sentValues.linkClosed(address, this.heardAt);
+    const host = { write, onWritten, onFailure, onLost, onClosed };
+    this.heardAt = -Infinity;
     return new LinkWriter({ panelId, address }, baudRate, host, this.stops, this.timers);
   }
 }

@@ -14,6 +14,8 @@ const MAX_WAIT_MS = 100;
 export interface LinkWriterHost extends Pick<SendQueueHost, 'write' | 'onFailure'> {
   onWritten(command: Command): void;
   onLost(): void;
+  /** The user closed the link, and its last stops have been written. */
+  onClosed(): void;
 }
 
 /** A final value that is no stop need not go, once a newer command sets all that it would. */
@@ -142,7 +144,9 @@ export class LinkWriter {
   }
 
   private checkDrained(): void {
-    if (this.onDrained && this.queue.empty && !this.repeats.pending) this.close();
+    if (!this.onDrained || !this.queue.empty || this.repeats.pending) return;
+    this.host.onClosed();
+    this.close();
   }
 
   private close(): void {

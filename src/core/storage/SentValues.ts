@@ -62,8 +62,17 @@ export class SentValues {
   }
 
   linkLost(address: string): void {
+    this.doubtChangesSince(address, performance.now() - UNCERTAIN_MS);
+  }
+
+  /** A device that was talking and has gone quiet may be out of range, though no loss was noticed. */
+  linkClosed(address: string, heardAt: number): void {
+    if (performance.now() - heardAt <= UNCERTAIN_MS) this.doubtChangesSince(address, heardAt);
+  }
+
+  private doubtChangesSince(address: string, time: number): void {
     for (const sent of this.deviceAt(address).values()) {
-      if (performance.now() - (sent.changedAt ?? -Infinity) > UNCERTAIN_MS) continue;
+      if ((sent.changedAt ?? -Infinity) < time) continue;
       sent.doubted = true;
       this.unsaved.add(address);
     }
